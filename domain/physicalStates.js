@@ -1,0 +1,1 @@
+export const PHYSICAL_STATES = ['solid', 'powder', 'sludge', 'viscous', 'liquid', 'gas'];

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { decodeRecord, encodeRecord, StorageFault } from '../domain/records.js';
+
+const PREFIX = 'waste:';
+
+async function attempt(reason, call) {
+    try {
+        return await call();
+    } catch (error) {
+        throw new StorageFault(reason, error);
+    }
+}
+
+/** The record's data, or null when nothing was ever stored under the key. */
+export async function readRecord(key, schema) {
+    const text = await attempt('read', () => AsyncStorage.getItem(PREFIX + key));
+    return text === null ? null : decodeRecord(text, schema);
+}
+
+/** `{ key, data }` or `{ key, fault }` for each stored key, so that one bad record hides no other. */
+export async function readRecords(keys, schema) {
+    if (keys.length === 0) return [];
+    const pairs = await attempt('read', () => AsyncStorage.multiGet(keys.map((key) => PREFIX + key)));
+    return pairs
+        .filter(([, text]) => text !== null)
+        .map(([storedKey, text]) => {
+            const key = storedKey.slice(PREFIX.length);
+            try {
+                return { key, data: decodeRecord(text, schema) };
+            } catch (fault) {
+                return { key, fault };
+            }
+        });
+}
+
+export const writeRecord = (key, data) =>
+    attempt('write', () => AsyncStorage.setItem(PREFIX + key, encodeRecord(data)));
+
+export const removeRecord = (key) => attempt('write', () => AsyncStorage.removeItem(PREFIX + key));
+
+export async function recordKeys(start) {
+    const keys = await attempt('read', () => AsyncStorage.getAllKeys());
+    return keys.filter((key) => key.startsWith(PREFIX + start)).map((key) => key.slice(PREFIX.length));
+}
+
+/** Frees the key of a damaged record, and keeps its text under another key for recovery. */
+export async function setRecordAside(key) {
+    const text = await attempt('read', () => AsyncStorage.getItem(PREFIX + key));
+    if (text === null) return;
+    await attempt('write', () => AsyncStorage.setItem(`${PREFIX}damaged:${key}:${Date.now()}`, text));
+    await removeRecord(key);
+}

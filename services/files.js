@@ -1,0 +1,42 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Paths are relative to this folder, because iOS moves the app's container at each update.
+const ROOT = 'archive';
+
+const fileAt = (path) => new File(Paths.document, ROOT, path);
+
+function prepared(path) {
+    const file = fileAt(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+}
+
+function removeIfPresent(entry) {
+    if (entry.exists) entry.delete();
+}
+
+/** Moves a temporary file, such as a re-encoded photo, into the archive. */
+export const keepFile = async (temporaryUri, path) => new File(temporaryUri).move(prepared(path));
+
+export const copyFile = async (from, to) => fileAt(from).copy(prepared(to), { overwrite: true });
+
+export const writeText = async (path, text) => prepared(path).write(text);
+
+export const readText = async (path) => fileAt(path).text();
+
+export const fileExists = async (path) => fileAt(path).exists;
+
+/** An image for a document: the iOS print view cannot load local files. */
+export const readDataUri = async (path) =>
+    `data:image/${path.endsWith('.png') ? 'png' : 'jpeg'};base64,${await fileAt(path).base64()}`;
+
+/** An address that `Image` can show. */
+export const displayUri = async (path) => fileAt(path).uri;
+
+export const removeFile = async (path) => removeIfPresent(fileAt(path));
+
+export const removeFolder = async (path) => removeIfPresent(new Directory(Paths.document, ROOT, path));
+
+/** Removes the named folders from the system's cache. */
+export const emptyCache = async (...folders) =>
+    folders.forEach((folder) => removeIfPresent(new Directory(Paths.cache, folder)));

@@ -1,0 +1,43 @@
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+
+const store = createStore('waste-archive', 'files');
+
+async function blobAt(path) {
+    const blob = await get(path, store);
+    if (!blob) throw new Error(`No file at ${path}`);
+    return blob;
+}
+
+export async function keepFile(temporaryUri, path) {
+    const response = await fetch(temporaryUri);
+    await set(path, await response.blob(), store);
+    URL.revokeObjectURL(temporaryUri);
+}
+
+export const copyFile = async (from, to) => set(to, await blobAt(from), store);
+
+export const writeText = (path, text) => set(path, new Blob([text]), store);
+
+export const readText = async (path) => (await blobAt(path)).text();
+
+export const fileExists = async (path) => (await get(path, store)) !== undefined;
+
+export async function readDataUri(path) {
+    const blob = await blobAt(path);
+    return new Promise((resolve, reject) => {
+        const reader = new FileReader();
+        reader.onload = () => resolve(reader.result);
+        reader.onerror = () => reject(reader.error);
+        reader.readAsDataURL(blob);
+    });
+}
+
+export const displayUri = readDataUri;
+
+export const removeFile = (path) => del(path, store);
+
+export const removeFolder = async (path) =>
+    delMany(await keys(store).then((paths) => paths.filter((stored) => stored.startsWith(`${path}/`))), store);
+
+/** A browser keeps no cache files of ours. */
+export const emptyCache = async () => undefined;

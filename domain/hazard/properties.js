@@ -1,0 +1,6 @@
+export const HP_CODES = Array.from({ length: 15 }, (_, index) => `HP${index + 1}`);
+
+export const OUTCOMES = ['triggered', 'testNeeded', 'notTriggered'];
+
+/** The codes of the results that have one outcome, in HP order. */
+export const hpsWith = (results, outcome) => results.filter((result) => result.outcome === outcome).map(({ hp }) => hp);

@@ -1,0 +1,49 @@
+import { translatorFor } from '../../locales/index.js';
+import { formatNumber } from '../numbers.js';
+
+// Never rounded for display: 999.9999999 must not read as the limit of 1,000.
+export const exactNumber = (value, language) => formatNumber(value, language, { maxDecimals: 15 });
+
+export const mgKgText = (value, language) => `${exactNumber(value, language)} mg/kg`;
+
+export const statementText = ({ class: hazardClass, h }) => (h.startsWith('EUH') ? h : `${hazardClass} ${h}`);
+
+/** "Aquatic Acute 1 H400; Aquatic Chronic 1 H410; acute M 100". */
+export function classificationText({ classification, mFactorAcute, mFactorChronic }, language) {
+    const t = translatorFor(language);
+    return [
+        ...classification.map(statementText),
+        mFactorAcute && t('hazard.mFactor.acute', { factor: mFactorAcute }),
+        mFactorChronic && t('hazard.mFactor.chronic', { factor: mFactorChronic }),
+    ]
+        .filter(Boolean)
+        .join('; ');
+}
+
+function cutOffText(terms, language) {
+    const cutOffs = [...new Set(terms.map(({ cutOffPercent }) => cutOffPercent))];
+    const percent = (cutOff) => `${exactNumber(cutOff, language)} %`;
+    if (cutOffs.length === 1) return cutOffs[0] === null ? '' : percent(cutOffs[0]);
+    const codesAt = (cutOff) => terms.filter((term) => term.cutOffPercent === cutOff).map(({ h }) => h);
+    return cutOffs.map((cutOff) => `${codesAt(cutOff).join('/')} ${percent(cutOff)}`).join(', ');
+}
+
+/** A `criterionSummary` in words: "sum of H314 ≥ 5 %, cut-off 1 %". */
+export function criterionText({ method, limitPercent, maxViscosity, terms }, language) {
+    const t = translatorFor(language);
+    if (limitPercent === null) return t(`hazard.rules.${method}`);
+
+    const termText = ({ h, categories, weight }) =>
+        (weight > 1 ? `${weight} × ${h}` : h) + (categories.length ? ` cat. ${categories[0]}` : '');
+    const cutOffs = cutOffText(terms, language);
+    return [
+        t(`hazard.rules.${method}`, {
+            terms: terms.map(termText).join(' + '),
+            limit: exactNumber(limitPercent, language),
+        }),
+        cutOffs && t('hazard.rules.cutOff', { cutOffs }),
+        maxViscosity && t('hazard.rules.viscosity', { limit: exactNumber(maxViscosity, language) }),
+    ]
+        .filter(Boolean)
+        .join(', ');
+}

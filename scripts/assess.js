@@ -1,5 +1,5 @@
 // Usage: npm run -s assess < mixtures.jsonl. The formats are in docs/hazard.md.
-import Big from 'big.js';
+import { Big } from 'big.js';
 import * as v from 'valibot';
 import { evaluateHazards } from '../domain/hazard/engine.js';
 import { HP_CODES, hpsWith } from '../domain/hazard/properties.js';

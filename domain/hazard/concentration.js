@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { parseNumber } from '../numbers.js';
 import { WHOLE_MG_KG } from './engine.js';
 import { MG_KG_PER_PERCENT } from './thresholds.js';

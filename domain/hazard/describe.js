@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { translatorFor } from '../../locales/index.js';
 import { compoundFactor, isBelowLimit, UNIT_SYMBOLS } from './concentration.js';
 import { MG_KG_PER_PERCENT } from './thresholds.js';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import table from '../../data/hazard/thresholds.json' with { type: 'json' };
 
 export const THRESHOLDS = table;

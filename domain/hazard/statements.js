@@ -1,0 +1,44 @@
+import statements from '../../data/hazard/statements.json' with { type: 'json' };
+import { foldedWords } from '../text.js';
+import { readStatement } from './classification.js';
+import { criterionSummary, usesOf } from './thresholds.js';
+
+/** `{ h, classes, text }` for each base code. Only a code whose limit depends on the category has several classes. */
+export const STATEMENTS = statements;
+
+// A number, with whatever prefix and suffix a safety data sheet gives it: "H 360Df", "euh032", "41".
+const CODE_IN_QUERY = /\b(?:euh|h)?(\d{2,3})[ifd]{0,2}\b/gi;
+
+/** Finds statements by a word of their text or class, or by one or more codes, as in a pasted "H302+H332, H410". */
+export function searchStatements(query) {
+    const codes = [...query.matchAll(CODE_IN_QUERY)].map(([, digits]) => digits);
+    if (codes.length) return STATEMENTS.filter(({ h }) => codes.some((digits) => h.slice(-3).startsWith(digits)));
+
+    const words = foldedWords(query);
+    return STATEMENTS.filter(({ h, classes, text }) => {
+        const known = foldedWords([h, ...classes, text.it, text.en].join(' '));
+        return words.every((word) => known.some((candidate) => candidate.startsWith(word)));
+    });
+}
+
+/** The properties that a base code can trigger, as `{ hp, criteria }` in HP order. */
+export function propertiesOf(h) {
+    const uses = usesOf(h);
+    return [...new Set(uses.map(({ criterion }) => criterion.hp))].map((hp) => ({
+        hp,
+        criteria: uses
+            .filter(({ criterion }) => criterion.hp === hp)
+            .map(({ criterion }) => criterionSummary(criterion)),
+    }));
+}
+
+export const isSameStatement = (a, b) => {
+    const [first, second] = [readStatement(a), readStatement(b)];
+    return first.code === second.code && first.category === second.category;
+};
+
+/** Adds a `{ class, h }` statement to a classification, or takes it out. A code keeps one category only. */
+export function toggleStatement(classification, statement) {
+    const others = classification.filter((held) => readStatement(held).code !== statement.h);
+    return classification.some((held) => isSameStatement(held, statement)) ? others : [...others, statement];
+}

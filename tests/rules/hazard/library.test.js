@@ -1,0 +1,108 @@
+import { is } from 'valibot';
+import { readStatement } from '../../../domain/hazard/classification.js';
+import { readSubstanceForm, substanceFormOf } from '../../../domain/hazard/customSubstance.js';
+import { BUNDLED_SUBSTANCES, searchSubstances } from '../../../domain/hazard/library.js';
+import { propertiesOf, searchStatements, STATEMENTS, toggleStatement } from '../../../domain/hazard/statements.js';
+import { substanceSchema } from '../../../domain/hazard/substance.js';
+import { CRITERIA } from '../../../domain/hazard/thresholds.js';
+import { bundled, classified } from './mixtures.js';
+
+test('the 64 bundled substances are valid, with CAS numbers that pass their check digit', () => {
+    expect(BUNDLED_SUBSTANCES).toHaveLength(64);
+    for (const substance of BUNDLED_SUBSTANCES) {
+        expect(is(substanceSchema, substance)).toBe(true);
+        expect(readSubstanceForm(substanceFormOf(substance, 'it'), substance).errors).toBeUndefined();
+    }
+});
+
+test('every code in the table or on a substance can be picked', () => {
+    const used = [
+        ...CRITERIA.flatMap(({ terms }) => terms.map(({ h }) => h)),
+        ...BUNDLED_SUBSTANCES.flatMap(({ classification }) => classification.map((held) => readStatement(held).code)),
+    ];
+    expect(used.filter((code) => !STATEMENTS.some(({ h }) => h === code))).toEqual([]);
+});
+
+test.each([
+    ['PIOMBO', 'lead-compounds'],
+    ['pb', 'lead-compounds'],
+    ['As', 'arsenic-trioxide'],
+    ['cromo VI', 'chromium-trioxide'],
+    ['cromo esavalente', 'chromium-trioxide'],
+    ['nickel', 'nickel-oxide'],
+    ['benzo(a)pirene', 'benzo-a-pyrene'],
+    ['benzene', 'benzene'],
+    ['71-43-2', 'benzene'],
+    ['C10-C40', 'hydrocarbons-c10-c40'],
+    ['IPA', 'naphthalene'],
+])('"%s" finds %s first', (query, id) => {
+    expect(searchSubstances(BUNDLED_SUBSTANCES, query, 'it')[0].id).toBe(id);
+});
+
+test.each([
+    ['h360Df', ['H360']],
+    ['H 350i', ['H350']],
+    ['H302+H332, EUH032', ['H302', 'H332', 'EUH032']],
+    ['cancro', ['H350', 'H351']],
+    ['skin corr', ['H314']],
+    ['H999', []],
+])('"%s" finds the statements %j', (query, codes) => {
+    expect(searchStatements(query).map(({ h }) => h)).toEqual(codes);
+});
+
+test('the lookup gives each property of a code with its limits', () => {
+    const limitsOf = (h) => propertiesOf(h).map(({ hp, criteria }) => [hp, criteria.map((one) => one.limitPercent)]);
+    expect(limitsOf('H314')).toEqual([
+        ['HP4', [1]],
+        ['HP8', [5]],
+    ]);
+    expect(limitsOf('H300')).toEqual([['HP6', [0.1, 0.25]]]);
+    expect(limitsOf('H336')).toEqual([]);
+});
+
+test('picking a statement replaces another category of its code, and picking it again removes it', () => {
+    const [first, second, suffixed, base] = classified(
+        'Acute Tox. 1:H300;Acute Tox. 2:H300;Repr. 1A:H360Df;Repr. 1A/1B:H360',
+    );
+    expect(toggleStatement([first], second)).toEqual([second]);
+    expect(toggleStatement([second, suffixed], base)).toEqual([second]);
+});
+
+describe('a custom substance', () => {
+    const form = {
+        ...substanceFormOf(undefined, 'it'),
+        name: ' Formaldeide ',
+        classification: classified('Carc. 1B:H350'),
+    };
+
+    test('is tidied as it is read', () => {
+        const { substance } = readSubstanceForm({ ...form, cas: '50000', mFactorAcute: '1.000' });
+        expect(substance).toMatchObject({
+            name: { it: 'Formaldeide' },
+            cas: '50-00-0',
+            mFactorAcute: 1000,
+            custom: true,
+        });
+        expect(is(substanceSchema, substance)).toBe(true);
+    });
+
+    test.each([
+        ['name', ' ', 'name'],
+        ['name', 'x'.repeat(121), 'nameTooLong'],
+        ['cas', 'abc', 'cas'],
+        ['cas', '50-00-1', 'casCheckDigit'],
+        ['classification', [], 'statements'],
+        ['mFactorAcute', '0', 'mFactor'],
+        ['mFactorChronic', '2,5', 'mFactor'],
+    ])('refuses a bad %s', (field, value, error) => {
+        expect(readSubstanceForm({ ...form, [field]: value })).toEqual({ errors: { [field]: error } });
+    });
+
+    test('copied from a bundled one gets its own id and keeps the element factor', () => {
+        const source = bundled('zinc-oxide');
+        const { substance } = readSubstanceForm(form, source);
+        expect(substance.id).not.toBe(source.id);
+        expect(substance.element).toEqual(source.element);
+        expect(readSubstanceForm(form, substance).substance.id).toBe(substance.id);
+    });
+});

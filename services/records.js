@@ -50,3 +50,16 @@ export async function setRecordAside(key) {
     await attempt('write', () => AsyncStorage.setItem(`${PREFIX}damaged:${key}:${Date.now()}`, text));
     await removeRecord(key);
 }
+
+let lastChange = Promise.resolve();
+
+/** Reads, changes and writes a record, one change at a time. A record that cannot be read is never written over. */
+export function changeRecord(key, schema, change) {
+    const run = async () => {
+        const data = await change(await readRecord(key, schema));
+        await writeRecord(key, data);
+        return data;
+    };
+    lastChange = lastChange.then(run, run);
+    return lastChange;
+}

@@ -1,0 +1,4 @@
+export { ActionButton } from './ActionButton';
+export { Chip, ChipStrip } from './Chip';
+export { IconAction } from './IconAction';
+export { Touchable } from './Touchable';

@@ -1,0 +1,64 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useBookmarks } from '../../contexts/CatalogueContext';
+import { displayCode, ENTRIES_IN_FORCE, findEntry } from '../../domain/catalogue/entries';
+import { searchCatalogue } from '../../domain/catalogue/search';
+import { useText } from '../../hooks/useText';
+import { Copy, EmptyState } from '../common';
+import { FieldFrame, PickerBox, SearchField } from '../inputs';
+import { BottomSheet, SheetList } from '../modals';
+import { CodeRow } from './CodeRow';
+import { CodeSummary } from './CodeSummary';
+
+const CodeChooser = ({ current, onPick }) => {
+    const { t } = useText();
+    const { favourites, recents } = useBookmarks();
+    const [query, setQuery] = useState('');
+    const searched = useDeferredValue(query);
+
+    const entries = useMemo(() => {
+        if (searched.trim() !== '') return searchCatalogue(searched);
+        const known = [...recents.value, ...favourites.value].map(({ code }) => code);
+        const likely = [...(current?.successors ?? []), ...(current?.mirrorPartners ?? []), ...known];
+        return [...new Set([...likely.map(findEntry).filter(Boolean), ...ENTRIES_IN_FORCE])];
+    }, [searched, current, favourites.value, recents.value]);
+
+    return (
+        <>
+            <SearchField label={t('catalogue.search')} value={query} onChangeText={setQuery} />
+            <SheetList
+                data={entries}
+                keyExtractor={(entry) => entry.code}
+                renderItem={({ item }) => <CodeRow entry={item} onPress={onPick} />}
+                ListEmptyComponent={<EmptyState icon="search-outline" title={t('catalogue.noMatch')} />}
+            />
+        </>
+    );
+};
+
+/** A field that holds a six-digit code, or null, chosen from the catalogue. */
+export const CodeField = ({ value, onChange, ...frame }) => {
+    const { t } = useText();
+    const [isChoosing, setChoosing] = useState(false);
+    const entry = findEntry(value);
+
+    const pick = (code) => {
+        setChoosing(false);
+        onChange(code);
+    };
+
+    return (
+        <FieldFrame {...frame}>
+            <PickerBox
+                label={`${frame.label}: ${entry ? displayCode(entry.code) : t('catalogue.choose')}`}
+                icon="search-outline"
+                invalid={Boolean(frame.error)}
+                onPress={() => setChoosing(true)}
+            >
+                {entry ? <CodeSummary entry={entry} /> : <Copy color="muted">{t('catalogue.choose')}</Copy>}
+            </PickerBox>
+            <BottomSheet visible={isChoosing} title={frame.label} onClose={() => setChoosing(false)} scroll={false}>
+                <CodeChooser current={entry} onPick={pick} />
+            </BottomSheet>
+        </FieldFrame>
+    );
+};

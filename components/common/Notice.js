@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useText } from '../../hooks/useText';
+import { radii, space, tones } from '../../utils/tokens';
+import { ActionButton } from '../buttons/ActionButton';
+import { Copy } from './Copy';
+import { Glyph } from './Glyph';
+import { Column } from './Layout';
+
+/** A tinted banner. `actions` is a list of `{ label, onPress }`. */
+export const Notice = ({ tone = 'info', icon, title, actions = [], children }) => {
+    const { ink, fill, icon: toneIcon } = tones[tone];
+    return (
+        <View style={[styles.notice, { backgroundColor: fill }]} role={tone === 'danger' ? 'alert' : undefined}>
+            <Glyph name={icon ?? toneIcon} color={ink} />
+            <Column gap="xs" grow>
+                {title ? (
+                    <Copy variant="strong" style={{ color: ink }}>
+                        {title}
+                    </Copy>
+                ) : null}
+                {children ? <Copy variant="caption">{children}</Copy> : null}
+                {actions.map((action) => (
+                    <ActionButton key={action.label} variant="secondary" compact {...action} />
+                ))}
+            </Column>
+        </View>
+    );
+};
+
+export const ResponsibilityNotice = () => {
+    const { t } = useText();
+    return (
+        <Notice tone="neutral" icon="shield-checkmark-outline">
+            {t('common.responsibility')}
+        </Notice>
+    );
+};
+
+const styles = StyleSheet.create({
+    notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radii.md },
+});

@@ -1,0 +1,83 @@
+import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePane } from '../../contexts/PaneContext';
+import { useWideLayout } from '../../hooks/useWideLayout';
+import { colors, sizes, space } from '../../utils/tokens';
+import { PageHeader } from './PageHeader';
+
+/** The tab bar clears the home bar on a phone's tabs; everywhere else the page must. */
+function useBottomInset() {
+    const { bottom } = useSafeAreaInsets();
+    const isWide = useWideLayout();
+    return usePane() === 'tab' && !isWide ? 0 : bottom;
+}
+
+function useScrollProps() {
+    const paddingBottom = space.xxxl + useBottomInset();
+    return {
+        contentContainerStyle: [styles.bounded, styles.content, { paddingBottom }],
+        keyboardShouldPersistTaps: 'handled',
+        // A page of plain text must still scroll from a keyboard.
+        tabIndex: 0,
+    };
+}
+
+/** A screen: gradient header, a body of reading width, and an optional pinned footer. */
+export const Page = ({ headerContent, footer, scroll = true, scrollRef, children, ...header }) => {
+    const scrollProps = useScrollProps();
+    const bottom = useBottomInset();
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            <PageHeader {...header}>{headerContent}</PageHeader>
+            {scroll ? (
+                <ScrollView ref={scrollRef} {...scrollProps}>
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={styles.body}>{children}</View>
+            )}
+            {footer ? (
+                <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+                    <View style={[styles.bounded, styles.footerContent]}>{footer}</View>
+                </View>
+            ) : null}
+        </KeyboardAvoidingView>
+    );
+};
+
+const RowGap = () => <View style={styles.rowGap} />;
+
+/** The virtualised body of a `Page` with `scroll={false}`. */
+export const PageList = (props) => {
+    const { contentContainerStyle, ...scrollProps } = useScrollProps();
+    return (
+        <FlatList
+            {...scrollProps}
+            contentContainerStyle={[contentContainerStyle, styles.list]}
+            ItemSeparatorComponent={RowGap}
+            ListHeaderComponentStyle={styles.listHeader}
+            ListFooterComponentStyle={styles.listFooter}
+            windowSize={7}
+            {...props}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    body: { flex: 1 },
+    bounded: { width: '100%', maxWidth: sizes.readingWidth, alignSelf: 'center', paddingHorizontal: space.lg },
+    content: { paddingTop: space.lg, gap: space.lg },
+    list: { gap: 0 },
+    rowGap: { height: space.sm },
+    listHeader: { marginBottom: space.md },
+    listFooter: { marginTop: space.md },
+    footer: {
+        paddingTop: space.md,
+        backgroundColor: colors.surface,
+        borderTopWidth: 1,
+        borderTopColor: colors.hairline,
+    },
+    footerContent: { gap: space.sm },
+});

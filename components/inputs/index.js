@@ -1,0 +1,7 @@
+export { CheckField } from './CheckField';
+export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { FieldFrame, PickerBox } from './FieldFrame';
+export { numberProblem } from './numberProblem';
+export { SearchField } from './SearchField';
+export { NumberField, TextField } from './TextField';

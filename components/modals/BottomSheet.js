@@ -1,0 +1,70 @@
+import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../../hooks/useText';
+import { colors, radii, sizes, space } from '../../utils/tokens';
+import { IconAction } from '../buttons/IconAction';
+import { Copy } from '../common/Copy';
+import { Row } from '../common/Layout';
+import { Actionsheet, ActionsheetBackdrop, ActionsheetContent } from '../gluestack';
+
+/** Its children scroll. With `scroll={false}` it is tall instead, for a search field over a `SheetList`. */
+export const BottomSheet = ({ visible, title, onClose, scroll = true, footer, children }) => {
+    const { t } = useText();
+    const insets = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
+
+    return (
+        <Actionsheet isOpen={visible} onClose={onClose}>
+            <ActionsheetBackdrop />
+            <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + space.xxxl }]}>
+                <ActionsheetContent
+                    aria-label={title}
+                    h="auto"
+                    style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}
+                >
+                    <Row style={styles.titleRow}>
+                        <Copy variant="heading" role="heading" aria-level={2} style={styles.title}>
+                            {title}
+                        </Copy>
+                        <IconAction icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+                    </Row>
+                    {scroll ? (
+                        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                            {children}
+                        </ScrollView>
+                    ) : (
+                        <View style={[styles.content, styles.shrink, { height }]}>{children}</View>
+                    )}
+                    {footer ? <View style={styles.content}>{footer}</View> : null}
+                </ActionsheetContent>
+            </KeyboardAvoidingView>
+        </Actionsheet>
+    );
+};
+
+export const SheetList = (props) => (
+    <FlatList keyboardShouldPersistTaps="handled" windowSize={5} contentContainerStyle={styles.list} {...props} />
+);
+
+const styles = StyleSheet.create({
+    dock: {
+        flex: 1,
+        width: '100%',
+        maxWidth: sizes.readingWidth,
+        pointerEvents: 'box-none',
+    },
+    sheet: {
+        maxHeight: '100%',
+        alignItems: 'stretch',
+        paddingHorizontal: 0,
+        paddingTop: space.sm,
+        backgroundColor: colors.page,
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+    },
+    titleRow: { paddingLeft: space.lg, paddingRight: space.sm },
+    title: { flex: 1 },
+    content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+    shrink: { flexShrink: 1 },
+    list: { gap: space.sm, paddingBottom: space.lg },
+});

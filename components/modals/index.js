@@ -1,0 +1,2 @@
+export { BottomSheet, SheetList } from './BottomSheet';
+export { FeedbackHost } from './FeedbackHost';

@@ -1,0 +1,3 @@
+export { RestoreButton } from './RestoreButton';
+export { StandInControls } from './StandInControls';
+export { StoreProblem } from './StoreProblem';

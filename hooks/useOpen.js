@@ -1,0 +1,18 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { usePane } from '../contexts/PaneContext';
+
+/** Opens a detail screen: on top of this one or, from a tablet's list pane, in place of the detail beside it. */
+export function useOpen() {
+    const navigation = useNavigation();
+    const isListPane = usePane() === 'list';
+
+    return useCallback(
+        (name, params) => {
+            const besideList = (state) =>
+                CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] });
+            navigation.dispatch(isListPane ? besideList : StackActions.push(name, params));
+        },
+        [navigation, isListPane],
+    );
+}

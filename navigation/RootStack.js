@@ -1,0 +1,35 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useWideLayout } from '../hooks/useWideLayout';
+import { BottomTabs } from './BottomTabs';
+import { Frame } from './Frame';
+import { DETAIL_NAMES, ROUTES, TABS_ROUTE } from './routes';
+import { RouteScreen } from './RouteScreen';
+
+const Stack = createStackNavigator();
+const NO_PARAMS = {};
+
+const DetailContent = ({ route, navigation }) => (
+    <RouteScreen name={route.name} pane="detail" route={route} navigation={navigation} />
+);
+
+export const RootStack = () => {
+    const isWide = useWideLayout();
+    return (
+        <Stack.Navigator
+            layout={(props) => <Frame {...props} />}
+            screenOptions={({ route }) => ({
+                headerShown: false,
+                animation: isWide ? 'none' : 'slide_from_right',
+                // A stroke that starts at the edge of the signature pad is not a swipe back.
+                ...(ROUTES[route.name]?.fullScreen && { gestureEnabled: false }),
+                // On the web the card would otherwise grow with its content and scroll the header away.
+                cardStyle: { flex: 1 },
+            })}
+        >
+            <Stack.Screen name={TABS_ROUTE} component={BottomTabs} />
+            {DETAIL_NAMES.map((name) => (
+                <Stack.Screen key={name} name={name} component={DetailContent} initialParams={NO_PARAMS} />
+            ))}
+        </Stack.Navigator>
+    );
+};

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { ROUTES, TABS_ROUTE } from '../../navigation/routes';
+import { storedPairs } from './stored';
+
+/** Lets storage calls, transitions and overlays finish. */
+export const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name, role = 'button') {
+    fireEvent.press(screen.getByRole(role, { name }));
+    await settle();
+}
+
+export async function type(label, text) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await settle();
+}
+
+/** Starts the whole app on fake timers. With `keepStorage` it is a relaunch. */
+export async function renderApp({ route, params, language = 'en', subscribed = true, records, keepStorage } = {}) {
+    jest.useFakeTimers();
+    if (!keepStorage) {
+        await AsyncStorage.clear();
+        await AsyncStorage.multiSet(storedPairs({ language, subscribed, records }));
+    }
+    const navigationRef = createNavigationContainerRef();
+    render(<App navigationRef={navigationRef} />);
+    await settle();
+    await settle();
+
+    async function goTo(name, routeParams) {
+        const target = ROUTES[name].icon ? [TABS_ROUTE, { screen: name }, { pop: true }] : [name, routeParams];
+        act(() => navigationRef.navigate(...target));
+        await settle();
+    }
+    if (route) await goTo(route, params);
+    return { goTo, navigationRef };
+}

@@ -1,0 +1,82 @@
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { hazardWarning } from '../../domain/cases/signing';
+import { calculationSummary } from '../../domain/cases/values';
+import { HP_CODES } from '../../domain/hazard/properties';
+import { useOpen } from '../../hooks/useOpen';
+import { useText } from '../../hooks/useText';
+import { ActionButton } from '../buttons';
+import { Column, Notice } from '../common';
+import { CheckField, ChoiceField } from '../inputs';
+import { CaseField } from './CaseField';
+import { problemText } from './problemText';
+
+const HP_OPTIONS = HP_CODES.map((code) => ({ value: code, label: code }));
+
+const Calculation = ({ draft: { record, change } }) => {
+    const { t, language } = useText();
+    const { confirm } = useFeedback();
+    const open = useOpen();
+
+    function calculate() {
+        change({});
+        open('HpAssessment', { caseId: record.id });
+    }
+
+    async function remove() {
+        const isAgreed = await confirm({
+            title: t('cases.calculation.removeTitle'),
+            message: t('cases.calculation.removeMessage'),
+            confirmLabel: t('cases.photos.removeConfirm'),
+            destructive: true,
+        });
+        if (isAgreed) change({ assessment: null });
+    }
+
+    if (!record.assessment) {
+        return (
+            <ActionButton
+                variant="secondary"
+                icon="flask-outline"
+                label={t('cases.calculation.add')}
+                onPress={calculate}
+            />
+        );
+    }
+    const actions = [
+        { label: t('cases.calculation.review'), onPress: calculate },
+        { label: t('cases.calculation.remove'), onPress: remove },
+    ];
+    return (
+        <Notice icon="flask-outline" actions={actions}>
+            {calculationSummary(record.assessment, language)}
+        </Notice>
+    );
+};
+
+/** What the technician declares about hazard, and the calculation behind it. */
+export const HazardFields = ({ draft, error, ref }) => {
+    const { t } = useText();
+    const { record, change } = draft;
+    const warning = problemText(t, hazardWarning(record));
+    return (
+        <Column ref={ref} collapsable={false}>
+            <ChoiceField
+                multiple
+                label={t('cases.fields.declaredHps')}
+                options={HP_OPTIONS}
+                value={record.declaredHps}
+                hint={record.declaredHps.map((hp) => `${hp} ${t(`hazard.names.${hp}`)}`).join('\n')}
+                error={error}
+                onChange={(declaredHps) => change({ declaredHps })}
+            />
+            <CheckField
+                label={t('cases.popGround')}
+                value={record.popGround}
+                onChange={(popGround) => change({ popGround })}
+            />
+            {warning ? <Notice tone="warning">{warning}</Notice> : null}
+            <Calculation draft={draft} />
+            <CaseField field="hazardBasis" draft={draft} />
+        </Column>
+    );
+};

@@ -1,0 +1,92 @@
+import { openSettings } from 'expo-linking';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { MAX_CAPTION_LENGTH, MAX_PHOTOS } from '../../domain/cases/record';
+import { useText } from '../../hooks/useText';
+import { ActionButton, IconAction } from '../buttons';
+import { Card } from '../cards';
+import { Notice, ProgressBar, Row, Section } from '../common';
+import { LimitedField } from './LimitedField';
+import { StoredImage } from './StoredImage';
+
+const PhotoRow = memo(function PhotoRow({ photo, number, change, onRemove }) {
+    const { t } = useText();
+    const edit = (changes) =>
+        change(({ photos }) => ({
+            photos: photos.map((other) => (other.id === photo.id ? { ...other, ...changes } : other)),
+        }));
+    return (
+        <Row style={styles.row}>
+            <StoredImage path={photo.path} label={t('cases.photos.numbered', { number })} style={styles.thumbnail} />
+            <LimitedField
+                grow
+                field="caption"
+                label={t('cases.photos.caption', { number })}
+                value={photo.caption}
+                maxLength={MAX_CAPTION_LENGTH}
+                onChange={edit}
+            />
+            <IconAction
+                icon="trash-outline"
+                color="danger"
+                label={t('cases.photos.remove', { number })}
+                onPress={() => onRemove(photo)}
+            />
+        </Row>
+    );
+});
+
+/** `controls` comes from `useCasePhotos`. */
+export const PhotoEditor = ({ draft: { record, change }, controls }) => {
+    const { t } = useText();
+    const { progress, problem } = controls;
+    const source = (icon, key, onPress) => (
+        <ActionButton
+            grow
+            variant="secondary"
+            icon={icon}
+            label={t(key)}
+            disabled={progress !== null}
+            onPress={onPress}
+        />
+    );
+    return (
+        <Section title={t('cases.photos.title', { held: record.photos.length, max: MAX_PHOTOS })}>
+            <Card>
+                {record.photos.map((photo, index) => (
+                    <PhotoRow
+                        key={photo.id}
+                        photo={photo}
+                        number={index + 1}
+                        change={change}
+                        onRemove={controls.remove}
+                    />
+                ))}
+                {progress && (
+                    <ProgressBar share={(progress.done + 1) / (progress.total + 1)} label={t('cases.photos.adding')} />
+                )}
+                {problem && (
+                    <Notice
+                        tone="danger"
+                        actions={
+                            problem === 'denied' ? [{ label: t('common.openSettings'), onPress: openSettings }] : []
+                        }
+                    >
+                        {t(problem === 'failed' ? 'cases.faults.picture' : `cases.photos.${problem}`, {
+                            max: MAX_PHOTOS,
+                        })}
+                    </Notice>
+                )}
+                <Row wrap>
+                    {source('camera-outline', 'cases.photos.camera', controls.addFromCamera)}
+                    {source('images-outline', 'cases.photos.library', controls.addFromLibrary)}
+                </Row>
+            </Card>
+        </Section>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { alignItems: 'flex-end' },
+    thumbnail: { width: 72, height: 72 },
+});

@@ -1,0 +1,51 @@
+import { useExports } from '../../contexts/ExportContext';
+import { currentRevision } from '../../domain/cases/record';
+import { displayMoment } from '../../domain/dates';
+import { useText } from '../../hooks/useText';
+import { LANGUAGES } from '../../locales';
+import { ActionButton } from '../buttons';
+import { Card } from '../cards';
+import { Column, Copy, GlyphCircle, Row, Section } from '../common';
+
+/** The issued sheets, newest first. Sharing one needs no subscription. */
+export const RevisionList = ({ record }) => {
+    const { t } = useText();
+    const { progress, shareDocument } = useExports();
+    if (record.revisions.length === 0) return null;
+
+    const revisionCard = (revision) => {
+        const isCurrent = revision === currentRevision(record);
+        return (
+            <Card key={revision.number}>
+                <Row gap="md">
+                    <GlyphCircle name="document-text-outline" tone={isCurrent ? 'success' : 'neutral'} />
+                    <Column gap="xs" grow>
+                        <Copy variant="strong">
+                            {t(isCurrent ? 'cases.detail.revision' : 'cases.detail.superseded', {
+                                number: revision.number,
+                            })}
+                        </Copy>
+                        <Copy variant="caption" color="muted">
+                            {`${revision.signerName}, ${revision.signerRole}\n${displayMoment(revision.signedAt)}`}
+                        </Copy>
+                    </Column>
+                </Row>
+                <Row wrap>
+                    {LANGUAGES.map((language) => (
+                        <ActionButton
+                            key={language}
+                            grow
+                            compact
+                            variant="secondary"
+                            icon="share-outline"
+                            label={t(`cases.export.languages.${language}`)}
+                            disabled={progress !== null}
+                            onPress={() => shareDocument(record, 'sheet', language, revision)}
+                        />
+                    ))}
+                </Row>
+            </Card>
+        );
+    };
+    return <Section title={t('cases.detail.revisions')}>{[...record.revisions].reverse().map(revisionCard)}</Section>;
+};

@@ -1,0 +1,13 @@
+export { ArchiveNotices, MissingCase, UnsavedNotice } from './ArchiveNotices';
+export { CaseCard, StatusTag } from './CaseCard';
+export { CaseFacts } from './CaseFacts';
+export { CaseFilterChips } from './CaseFilterChips';
+export { CaseForm } from './CaseForm';
+export { CasePicker } from './CasePicker';
+export { ExportProgress } from './ExportProgress';
+export { LimitedField } from './LimitedField';
+export { PhotoEditor } from './PhotoEditor';
+export { RevisionList } from './RevisionList';
+export { SignaturePad } from './SignaturePad';
+export { SignerFields } from './SignerFields';
+export { StoredImage } from './StoredImage';

@@ -1,0 +1,40 @@
+import { nanoid } from 'nanoid/non-secure';
+import { createContext, useContext, useMemo } from 'react';
+import { EMPTY_PROFILE, profileSchema } from '../domain/cases/profile';
+import { useStoredRecord } from '../hooks/useStoredRecord';
+import { removeFile } from '../services/files';
+import { choosePictures, discardPickedPictures, keepPicture, LOGO } from '../services/images';
+
+const ProfileContext = createContext(null);
+
+export const ProfileProvider = ({ children }) => {
+    const record = useStoredRecord('profile', profileSchema, EMPTY_PROFILE);
+
+    const value = useMemo(() => {
+        const saveProfile = (changes, options) => record.update((profile) => ({ ...profile, ...changes }), options);
+
+        // Only the file that the stored profile does not name is removed. Signed sheets have their own copies.
+        async function replaceLogo(logoPath) {
+            const unused = (await saveProfile({ logoPath })) ? record.value.logoPath : logoPath;
+            if (unused) await removeFile(unused);
+        }
+
+        async function chooseLogo() {
+            const [uri] = await choosePictures(1);
+            if (!uri) return;
+            const logoPath = `profile/logo-${nanoid()}.png`;
+            await keepPicture(uri, logoPath, LOGO).finally(discardPickedPictures);
+            await replaceLogo(logoPath);
+        }
+
+        return { profile: record.value, record, saveProfile, chooseLogo, removeLogo: () => replaceLogo(null) };
+    }, [record]);
+
+    return <ProfileContext value={value}>{children}</ProfileContext>;
+};
+
+/**
+ * `profile` is `{ name, details, logoPath, logoPosition, signerName, signerRole }`; `record` is its `useStoredRecord`.
+ * `saveProfile(changes)` resolves to whether it was saved.
+ */
+export const useProfile = () => useContext(ProfileContext);

@@ -1,0 +1,45 @@
+export const UNITS = ['kg', 't', 'm3', 'l'];
+
+const line = { maxLength: 200 };
+const paragraph = { maxLength: 2000, multiline: true };
+// Earlier values are offered again: from every case, or only from the same client's.
+const recurring = { ...line, suggest: 'all' };
+const recurringForClient = { ...line, suggest: 'client' };
+
+/** Every typed field of a case. The record, the editor, the documents and the CSV all follow this table. */
+export const TEXT_FIELDS = {
+    description: paragraph,
+    client: recurring,
+    job: recurringForClient,
+    site: recurringForClient,
+    // Kept as typed, so that a draft never loses or guesses an ambiguous "1.250".
+    quantity: { maxLength: 24 },
+    destinationFacility: recurring,
+    originProcess: paragraph,
+    hazardBasis: paragraph,
+    producerName: recurringForClient,
+    producerTaxCode: { ...recurringForClient, maxLength: 32 },
+    producerAddress: recurringForClient,
+    packaging: recurring,
+    appearance: line,
+    testReport: line,
+    laboratory: recurring,
+    treatment: paragraph,
+    composition: paragraph,
+    landfillBans: paragraph,
+    landfillCategory: recurring,
+    precautions: paragraph,
+    recoveryCheck: paragraph,
+    notes: paragraph,
+};
+
+/** The groups that the editor folds away. `landfill` is items c, d and h to k of D.Lgs. 36/2003, Allegato 5. */
+export const OPTIONAL_GROUPS = {
+    producer: ['producerName', 'producerTaxCode', 'producerAddress'],
+    waste: ['appearance', 'packaging'],
+    analysis: ['testReport', 'testReportDate', 'laboratory'],
+    landfill: ['treatment', 'composition', 'landfillBans', 'landfillCategory', 'precautions', 'recoveryCheck'],
+    other: ['date', 'notes'],
+};
+
+export const DAY_FIELDS = ['date', 'testReportDate'];

@@ -1,0 +1,123 @@
+import { customAlphabet } from 'nanoid/non-secure';
+import * as v from 'valibot';
+import { dayOf } from '../dates.js';
+import { assessmentSchema } from '../hazard/assessment.js';
+import { HP_CODES, hpsWith } from '../hazard/properties.js';
+import { PHYSICAL_STATES } from '../physicalStates.js';
+import { TEXT_FIELDS, UNITS } from './fields.js';
+
+export const MAX_PHOTOS = 30;
+export const MAX_CAPTION_LENGTH = 200;
+
+// Ids name folders and are read aloud from a sheet, so they have one letter case and no look-alikes.
+const newId = customAlphabet('23456789ABCDEFGHJKLMNPQRSTUVWXYZ', 14);
+
+const eachTextField = (value) => Object.fromEntries(Object.keys(TEXT_FIELDS).map((name) => [name, value]));
+const idSchema = v.pipe(v.string(), v.regex(/^[0-9A-Z]+$/));
+const codeSchema = v.pipe(v.string(), v.regex(/^\d{6}$/));
+const daySchema = v.pipe(v.string(), v.isoDate());
+
+const caseSchema = v.object({
+    id: idSchema,
+    reference: v.string(),
+    status: v.picklist(['draft', 'signed', 'exported']),
+    createdAt: v.string(),
+    updatedAt: v.string(),
+    date: daySchema,
+    code: v.nullable(codeSchema),
+    physicalState: v.nullable(v.picklist(PHYSICAL_STATES)),
+    unit: v.picklist(UNITS),
+    ...eachTextField(v.string()),
+    testReportDate: v.nullable(daySchema),
+    declaredHps: v.array(v.picklist(HP_CODES)),
+    popGround: v.boolean(),
+    classification: v.nullable(
+        v.object({
+            text: v.string(),
+            code: codeSchema,
+            confidence: v.picklist(['high', 'medium', 'low']),
+            reasoning: v.object({ it: v.string(), en: v.string() }),
+        }),
+    ),
+    assessment: v.nullable(assessmentSchema),
+    photos: v.array(v.object({ id: v.string(), path: v.string(), caption: v.string(), takenAt: v.string() })),
+    revisions: v.array(
+        v.object({
+            number: v.number(),
+            signedAt: v.string(),
+            signerName: v.string(),
+            signerRole: v.string(),
+            path: v.string(),
+            imagePaths: v.array(v.string()),
+        }),
+    ),
+});
+
+/** What stands in a case's place from the moment it is deleted until its files are gone. */
+const tombstoneSchema = v.object({ id: idSchema, deleted: v.literal(true) });
+
+export const storedCaseSchema = v.union([caseSchema, tombstoneSchema]);
+
+export const caseFolder = (caseId) => `cases/${caseId}`;
+
+function freshIdentity(now) {
+    const id = newId();
+    const date = dayOf(now);
+    return {
+        id,
+        reference: `${date.replace(/-/g, '').slice(2)}-${id.slice(0, 4)}`,
+        status: 'draft',
+        createdAt: now.toISOString(),
+        updatedAt: now.toISOString(),
+        date,
+        photos: [],
+        revisions: [],
+    };
+}
+
+export const newCase = (seed = {}, now = new Date()) => ({
+    ...freshIdentity(now),
+    ...eachTextField(''),
+    code: seed.code ?? null,
+    description: seed.description ?? '',
+    physicalState: seed.physicalState ?? null,
+    unit: 'kg',
+    testReportDate: null,
+    declaredHps: [],
+    popGround: false,
+    classification: seed.classification ?? null,
+    assessment: null,
+});
+
+/** A new draft with the same answers. The photos show the earlier waste, so they stay behind with the signature. */
+export const duplicateOf = (record, now = new Date()) => ({ ...record, ...freshIdentity(now) });
+
+export const isDraft = (record) => record.status === 'draft';
+
+/** The revision that matches the case as it stands, or null for a draft. */
+export const currentRevision = (record) => (isDraft(record) ? null : record.revisions[record.revisions.length - 1]);
+
+export const reopened = (record) => ({ ...record, status: 'draft' });
+
+export const inHpOrder = (hps) => HP_CODES.filter((hp) => hps.includes(hp));
+
+export const triggeredHps = (assessment) => hpsWith(assessment?.results ?? [], 'triggered');
+
+/** Declares what the assessment found, in place of what the previous one found. The user's own ticks stay. */
+export function withAssessment(record, assessment) {
+    const replaced = triggeredHps(record.assessment);
+    const ownHps = record.declaredHps.filter((hp) => !replaced.includes(hp));
+    return {
+        ...reopened(record),
+        assessment,
+        declaredHps: inHpOrder([...ownHps, ...triggeredHps(assessment)]),
+        popGround: assessment.popExceeded || (record.popGround && !record.assessment?.popExceeded),
+    };
+}
+
+export function newPhoto(caseId, now = new Date()) {
+    const id = newId();
+    return { id, path: `${caseFolder(caseId)}/photo-${id}.jpg`, caption: '', takenAt: now.toISOString() };
+}
+
+export const isOnIssuedSheet = (record, path) => record.revisions.some(({ imagePaths }) => imagePaths.includes(path));

@@ -1,0 +1,46 @@
+import { translatorFor } from '../../locales/index.js';
+import { displayDay } from '../dates.js';
+import { hpsWith } from '../hazard/properties.js';
+import { formatNumber, parseNumber } from '../numbers.js';
+import { DAY_FIELDS } from './fields.js';
+
+// Enough for any number that the parser accepts, so that a quantity is never rounded.
+export const EXACT = { maxDecimals: 15 };
+
+function quantityText({ quantity, unit }, language) {
+    const t = translatorFor(language);
+    const { value, error } = parseNumber(quantity);
+    if (error === 'empty') return '';
+    const amount = error ? t('cases.unreadQuantity', { text: quantity.trim() }) : formatNumber(value, language, EXACT);
+    return `${amount} ${t(`cases.units.${unit}`)}`;
+}
+
+/** A field as screens and documents show it, or "" when it is empty. */
+export function fieldText(record, field, language) {
+    const value = record[field];
+    if (field === 'quantity') return quantityText(record, language);
+    if (field === 'producerName') return value.trim() || record.client.trim();
+    if (!value) return '';
+    if (field === 'physicalState') return translatorFor(language)(`common.states.${value}`);
+    return DAY_FIELDS.includes(field) ? displayDay(value) : value.trim();
+}
+
+/** The declared grounds of hazard as `{ code, name }`. */
+export function declaredHazards({ declaredHps, popGround }, language) {
+    const t = translatorFor(language);
+    const hps = declaredHps.map((code) => ({ code, name: t(`hazard.names.${code}`) }));
+    return popGround ? [...hps, { code: 'POP', name: t('cases.popGround') }] : hps;
+}
+
+/** What a calculation found and what it left open, in a sentence or two. */
+export function calculationSummary({ results, popExceeded }, language) {
+    const t = translatorFor(language);
+    const [triggered, open] = ['triggered', 'testNeeded'].map((outcome) => hpsWith(results, outcome).join(', '));
+    return [
+        triggered ? t('cases.calculation.triggered', { hps: triggered }) : t('cases.calculation.none'),
+        open && t('cases.calculation.open', { hps: open }),
+        popExceeded && t('cases.calculation.pop'),
+    ]
+        .filter(Boolean)
+        .join(' ');
+}

@@ -1,0 +1,96 @@
+import versions from '../../data/versions.json' with { type: 'json' };
+import { translatorFor } from '../../locales/index.js';
+import { currentRevision } from '../cases/record.js';
+import { declaredHazards, fieldText } from '../cases/values.js';
+import { isUnofficial } from '../catalogue/codeSheet.js';
+import { displayCode, findEntry } from '../catalogue/entries.js';
+import { HP_CODES } from '../hazard/properties.js';
+
+// A document is plain data with every word already chosen: see docs/stored-format.md. These are its shared parts.
+
+/**
+ * Cells for the named fields. An empty field is left out, unless it is `expected`: a facility should see that an
+ * answer it looks for is missing.
+ */
+export function fieldsBlock(record, language, fields, expected = []) {
+    const t = translatorFor(language);
+    const cells = fields
+        .map((field) => ({ field, value: fieldText(record, field, language) }))
+        .filter(({ field, value }) => value || expected.includes(field))
+        .map(({ field, value }) => ({
+            label: t(`cases.fields.${field}`),
+            value: value || t('documents.notStated'),
+            missing: !value,
+        }));
+    return cells.length > 0 && { type: 'fields', cells };
+}
+
+export const textBlock = (...paragraphs) => ({ type: 'text', paragraphs });
+
+export function hazardsBlock(record, language) {
+    const t = translatorFor(language);
+    const declared = declaredHazards(record, language);
+    return {
+        type: 'hazards',
+        boxes: HP_CODES.map((code) => ({ code, ticked: record.declaredHps.includes(code) })),
+        declared,
+        none: declared.length > 0 ? null : t('documents.noHazardDeclared'),
+    };
+}
+
+/** Titled sections from `{ key: blocks }`, without the empty ones. */
+export const sectionsOf = (language, blocksByKey) =>
+    Object.entries(blocksByKey)
+        .map(([key, blocks]) => ({
+            title: translatorFor(language)(`documents.sections.${key}`),
+            blocks: blocks.filter(Boolean),
+        }))
+        .filter(({ blocks }) => blocks.length > 0);
+
+function codeBanner(record, language) {
+    const t = translatorFor(language);
+    const entry = findEntry(record.code);
+    const label = t('cases.fields.code');
+    if (!entry) return { label, code: '– – –', wording: t('documents.notStated'), hazardous: false, remarks: [] };
+    return {
+        label,
+        code: displayCode(entry.code),
+        wording: entry.description[language],
+        hazardous: entry.hazardous,
+        verdict: t(entry.hazardous ? 'documents.hazardous' : 'documents.nonHazardous'),
+        remarks: [
+            entry.mirror && t('documents.mirrorOf', { codes: entry.mirrorPartners.map(displayCode).join(', ') }),
+            entry.withdrawn && t('documents.withdrawn'),
+            isUnofficial(entry, language) && t('documents.unofficialTranslation'),
+        ].filter(Boolean),
+    };
+}
+
+/** All that the sheet and the report share. `company` is `{ name, details, logoPath }`. */
+export function documentFrame(kind, record, company, language) {
+    const t = translatorFor(language);
+    const revision = currentRevision(record);
+    const edition = revision ? t('documents.revision', { number: revision.number }) : t('documents.draft');
+    return {
+        language,
+        title: t(`documents.${kind}.title`),
+        nameParts: [t(`documents.${kind}.file`), record.code ?? '', record.client, record.reference, edition],
+        identity: `${t('documents.number', { reference: record.reference })} · ${edition}`,
+        dateLine: t('documents.caseOf', { date: fieldText(record, 'date', language) }),
+        draftMark: revision ? null : t('documents.draftMark'),
+        company: { name: company.name.trim(), details: company.details.trim(), logoPath: company.logoPath },
+        banner: codeBanner(record, language),
+        photosTitle: t('documents.sections.photos'),
+        photos: record.photos.map(({ path, caption }, index) => ({
+            path,
+            label: t('cases.photos.numbered', { number: index + 1 }),
+            caption: caption.trim(),
+        })),
+        dataVersions: [
+            t('documents.catalogueVersion', { version: versions.catalogue }),
+            record.assessment && t('documents.thresholdsVersion', { version: record.assessment.thresholdsVersion }),
+        ]
+            .filter(Boolean)
+            .join(' '),
+    };
+}

@@ -1,0 +1,63 @@
+import { translatorFor } from '../../locales/index.js';
+import { OPTIONAL_GROUPS } from '../cases/fields.js';
+import { currentRevision } from '../cases/record.js';
+import { calculationSummary } from '../cases/values.js';
+import { displayMoment } from '../dates.js';
+import { describeAssessment } from '../hazard/describe.js';
+import { documentFrame, fieldsBlock, hazardsBlock, sectionsOf, textBlock } from './content.js';
+
+const EXPECTED = [
+    'producerName',
+    'client',
+    'site',
+    'description',
+    'physicalState',
+    'quantity',
+    'originProcess',
+    'testReport',
+    'destinationFacility',
+];
+
+/** The calculation in brief. Its open points and warnings print too, so that it never reads cleaner than it is. */
+const calculationBlock = ({ assessment }, language) =>
+    textBlock(calculationSummary(assessment, language), ...describeAssessment(assessment, language).warnings);
+
+function signingOf(record, t) {
+    const revision = currentRevision(record);
+    return {
+        title: t('documents.sections.declaration'),
+        declaration: t('documents.declaration'),
+        signerLabel: t('documents.signer'),
+        signerName: revision?.signerName ?? '',
+        signerRole: revision?.signerRole ?? '',
+        dateLine: revision ? t('documents.signedOn', { moment: displayMoment(revision.signedAt) }) : '',
+        signatureLabel: t('documents.signature'),
+        signatureNote: t(revision ? 'documents.signatureNote' : 'documents.draftMark'),
+        producerLabel: t('documents.producerSignature'),
+    };
+}
+
+/** The characterisation sheet of a case as it stands, in one language. */
+export function sheetContent(record, company, language) {
+    const t = translatorFor(language);
+    const fields = (names, expected = EXPECTED) => fieldsBlock(record, language, names, expected);
+    // One landfill answer shows the whole list, so that an unanswered item is seen.
+    const landfill = fields(OPTIONAL_GROUPS.landfill) && fields(OPTIONAL_GROUPS.landfill, OPTIONAL_GROUPS.landfill);
+    return {
+        ...documentFrame('sheet', record, company, language),
+        sections: sectionsOf(language, {
+            producer: [fields([...OPTIONAL_GROUPS.producer, 'client', 'job', 'site'])],
+            identification: [fields(['description']), fields(['physicalState', 'quantity', ...OPTIONAL_GROUPS.waste])],
+            origin: [fields(['originProcess'])],
+            hazards: [
+                hazardsBlock(record, language),
+                record.assessment && calculationBlock(record, language),
+                fields(['hazardBasis', ...OPTIONAL_GROUPS.analysis]),
+            ],
+            destination: [fields(['destinationFacility', 'notes'])],
+            landfill: landfill ? [landfill, textBlock(t('documents.landfillValidity'))] : [],
+        }),
+        signing: signingOf(record, t),
+        notice: `${t('documents.responsibility')} ${t('documents.sheet.notice')}`,
+    };
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { Card, LinkRow, RowCard } from '../components/cards';
+import { ArchiveNotices, ExportProgress } from '../components/cases';
+import { Glyph, Notice, Page } from '../components/common';
+import { ChoiceField } from '../components/inputs';
+import { useExports } from '../contexts/ExportContext';
+import { isDraft } from '../domain/cases/record';
+import { useCase } from '../hooks/useCase';
+import { useCaseList } from '../hooks/useCaseList';
+import { useText } from '../hooks/useText';
+import { LANGUAGES } from '../locales';
+
+/** Without a `caseId` it offers only the CSV. */
+export default function ExportScreen({ route }) {
+    const { t, language: appLanguage } = useText();
+    const { record } = useCase(route.params?.caseId);
+    const list = useCaseList();
+    const { progress, shareDocument, shareList } = useExports();
+    const [language, setLanguage] = useState(appLanguage);
+
+    const row = (kind, icon, onPress, hintValues) => (
+        <LinkRow
+            icon={icon}
+            title={t(`cases.export.${kind}`)}
+            subtitle={t(`cases.export.${kind}Hint`, hintValues)}
+            trailing={<Glyph name="share-outline" />}
+            disabled={progress !== null}
+            onPress={onPress}
+        />
+    );
+    const scope = {
+        cases: t('cases.list.count', { count: list.rows.length }),
+        filter: [list.client?.name ?? t('cases.list.allClients'), list.job?.name].filter(Boolean).join(' · '),
+    };
+
+    return (
+        <Page
+            title={t('cases.export.title')}
+            subtitle={record && t('cases.detail.title', { reference: record.reference })}
+            footer={progress && <ExportProgress />}
+        >
+            <Card>
+                <ChoiceField
+                    label={t('cases.export.language')}
+                    options={LANGUAGES.map((value) => ({ value, label: t(`cases.export.languages.${value}`) }))}
+                    value={language}
+                    onChange={setLanguage}
+                />
+            </Card>
+            {record && isDraft(record) && <Notice tone="warning">{t('cases.export.draft')}</Notice>}
+            {record && (
+                <RowCard>
+                    {row('sheet', 'document-text-outline', () => shareDocument(record, 'sheet', language))}
+                    {row('report', 'reader-outline', () => shareDocument(record, 'report', language))}
+                </RowCard>
+            )}
+            <ArchiveNotices />
+            {list.rows.length > 0 && (
+                <RowCard>{row('csv', 'grid-outline', () => shareList(list, language), scope)}</RowCard>
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,119 @@
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActionButton } from '../components/buttons';
+import { MissingCase, SignaturePad, SignerFields } from '../components/cases';
+import { Copy, Notice, Page, RecordNotice, Row } from '../components/common';
+import { useCases } from '../contexts/CasesContext';
+import { useProfile } from '../contexts/ProfileContext';
+import { BLANK_DRAWING, isSignature, signatureOf } from '../domain/cases/signature';
+import { signerProblems } from '../domain/cases/signing';
+import { fieldText } from '../domain/cases/values';
+import { displayCode } from '../domain/catalogue/entries';
+import { useCase } from '../hooks/useCase';
+import { useOpen } from '../hooks/useOpen';
+import { useText } from '../hooks/useText';
+import { space } from '../utils/tokens';
+
+const LOW_SCREEN = 520;
+
+/** Leaves the pad and the editor for the signed case, where one tap shares the sheet. */
+const showSignedCase = (caseId) => (state) => {
+    const isOfThisCase = ({ name, params }) =>
+        name === 'Signature' || name === 'CaseEditor' || (name === 'CaseDetail' && params.caseId === caseId);
+    const routes = [...state.routes];
+    while (routes.length > 1 && isOfThisCase(routes[routes.length - 1])) routes.pop();
+    return CommonActions.reset({
+        ...state,
+        index: routes.length,
+        routes: [...routes, { name: 'CaseDetail', params: { caseId } }],
+    });
+};
+
+const SigningPage = ({ record, navigation }) => {
+    const { t, language } = useText();
+    const open = useOpen();
+    const { sign } = useCases();
+    const { profile, record: profileRecord, saveProfile } = useProfile();
+    const isLow = useWindowDimensions().height < LOW_SCREEN;
+    const [signer, setSigner] = useState({ signerName: profile.signerName, signerRole: profile.signerRole });
+    const [drawing, setDrawing] = useState(BLANK_DRAWING);
+    const [wasRefused, setWasRefused] = useState(false);
+    const [isSaving, setSaving] = useState(false);
+
+    async function save() {
+        if (!isSignature(drawing.strokes) || Object.values(signerProblems(signer)).some(Boolean))
+            return setWasRefused(true);
+        setSaving(true);
+        const isSigned = await sign(record.id, profile, { ...signer, signature: signatureOf(drawing.strokes) });
+        if (!isSigned) return setSaving(false);
+        // Remembering the signer only saves typing, so a failure here must not cloud a signed sheet.
+        saveProfile(signer, { quiet: true });
+        return navigation.dispatch(showSignedCase(record.id));
+    }
+
+    const summary = [
+        record.code && displayCode(record.code),
+        fieldText(record, 'quantity', language),
+        record.client.trim(),
+    ];
+    const footer = (
+        <Row>
+            <ActionButton
+                variant="secondary"
+                label={t('cases.signature.clear')}
+                disabled={isSaving}
+                onPress={() => setDrawing(BLANK_DRAWING)}
+            />
+            <ActionButton grow icon="checkmark" label={t('cases.signature.save')} busy={isSaving} onPress={save} />
+        </Row>
+    );
+    const padError = wasRefused && !isSignature(drawing.strokes) ? t('cases.problems.signatureMissing') : undefined;
+
+    return (
+        <Page
+            title={t('cases.signature.title')}
+            subtitle={summary.filter(Boolean).join(' · ')}
+            scroll={false}
+            footer={footer}
+        >
+            <View style={[styles.body, isLow && styles.bodyLow]}>
+                <ScrollView
+                    style={isLow ? styles.formLow : styles.form}
+                    contentContainerStyle={styles.formContent}
+                    keyboardShouldPersistTaps="handled"
+                >
+                    <SignerFields signer={signer} setSigner={setSigner} showsErrors={wasRefused} stacked={isLow} />
+                    <Copy variant="caption" color="muted">
+                        {t('documents.declaration')}
+                    </Copy>
+                    <RecordNotice record={profileRecord} title={t('cases.profile.title')} />
+                    {!profile.name.trim() && !profile.logoPath && (
+                        <Notice
+                            tone="warning"
+                            actions={[
+                                { label: t('cases.signature.fillProfile'), onPress: () => open('CompanyProfile') },
+                            ]}
+                        >
+                            {t('cases.signature.noCompany')}
+                        </Notice>
+                    )}
+                </ScrollView>
+                <SignaturePad drawing={drawing} setDrawing={setDrawing} error={padError} />
+            </View>
+        </Page>
+    );
+};
+
+export default function SignatureScreen({ route, navigation }) {
+    const { record } = useCase(route.params.caseId);
+    return record ? <SigningPage record={record} navigation={navigation} /> : <MissingCase />;
+}
+
+const styles = StyleSheet.create({
+    body: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+    bodyLow: { flexDirection: 'row' },
+    form: { flexGrow: 0, maxHeight: '60%' },
+    formLow: { flexGrow: 0, width: '32%' },
+    formContent: { gap: space.md },
+});

@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import * as v from 'valibot';
+import versions from '../../data/versions.json' with { type: 'json' };
 import { PHYSICAL_STATES } from '../physicalStates.js';
 import { isBelowLimit, UNIT_SYMBOLS } from './concentration.js';
 import { evaluateHazards } from './engine.js';
@@ -7,7 +8,6 @@ import { storedAmount } from './measure.js';
 import { NOTICE_KINDS, noticesFor } from './notices.js';
 import { HP_CODES, hpsWith, OUTCOMES } from './properties.js';
 import { substanceSchema } from './substance.js';
-import { THRESHOLDS } from './thresholds.js';
 
 const ids = v.array(v.string());
 const optionalNumber = v.nullable(v.number());
@@ -68,7 +68,7 @@ export function buildAssessment(rows, conditions) {
     return {
         id: nanoid(),
         createdAt: new Date().toISOString(),
-        thresholdsVersion: THRESHOLDS.version,
+        thresholdsVersion: versions.thresholds,
         entries: rows.map(({ substance, text, value, unit, asElement, mgKg }) => ({
             substanceId: substance.id,
             substance,

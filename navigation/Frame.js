@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { NavigationContext, StackActions } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OpenDetailContext } from '../contexts/PaneContext';
@@ -51,9 +51,11 @@ export const Frame = ({ state, navigation, children }) => {
             {isWide && !topRoute?.fullScreen && <Sidebar activeTab={activeTab} isRoomy={isRoomy} onSelect={showTab} />}
             {showsList && (
                 <View style={[styles.list, { width: isRoomy ? 400 : 330 }]}>
-                    <OpenDetailContext value={firstDetail}>
-                        <RouteScreen key={activeTab} name={activeTab} pane="list" />
-                    </OpenDetailContext>
+                    <NavigationContext value={navigation}>
+                        <OpenDetailContext value={firstDetail}>
+                            <RouteScreen key={activeTab} name={activeTab} pane="list" />
+                        </OpenDetailContext>
+                    </NavigationContext>
                 </View>
             )}
             <View style={styles.stack}>{children}</View>

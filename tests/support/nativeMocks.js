@@ -12,3 +12,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
     default: require('react-native').View,
     DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { set: jest.fn() } }));
+
+// The stack navigator and gluestack touch these on import; nothing in this project can mend that.
+const LIBRARY_DEPRECATIONS = /^(InteractionManager|SafeAreaView) has been deprecated/;
+const warn = console.warn;
+console.warn = (message, ...rest) => LIBRARY_DEPRECATIONS.test(message) || warn(message, ...rest);

@@ -1,9 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import App from '../../App';
 import { ROUTES, TABS_ROUTE } from '../../navigation/routes';
 import { storedPairs } from './stored';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1180, height: 820 };
+
+export function resize(size) {
+    const metrics = { ...size, scale: 2, fontScale: 1 };
+    act(() => Dimensions.set({ window: metrics, screen: metrics }));
+}
 
 /** Lets storage calls, transitions and overlays finish. */
 export const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -19,8 +28,17 @@ export async function type(label, text) {
 }
 
 /** Starts the whole app on fake timers. With `keepStorage` it is a relaunch. */
-export async function renderApp({ route, params, language = 'en', subscribed = true, records, keepStorage } = {}) {
+export async function renderApp({
+    route,
+    params,
+    language = 'en',
+    subscribed = true,
+    records,
+    keepStorage,
+    size = PHONE,
+} = {}) {
     jest.useFakeTimers();
+    resize(size);
     if (!keepStorage) {
         await AsyncStorage.clear();
         await AsyncStorage.multiSet(storedPairs({ language, subscribed, records }));

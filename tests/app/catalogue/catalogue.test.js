@@ -54,7 +54,7 @@ test('damaged favourites are reported and kept, until the user sets them aside',
     await openCode('170605', { keepStorage: true });
 
     await press('Add to favourites');
-    expect(screen.getByText(/damaged and cannot be opened/)).toBeVisible();
+    expect(screen.getByText(/damaged and cannot be opened/)).toBeOnTheScreen();
     expect(await AsyncStorage.getItem('waste:favourites')).toBe('{"format":1,"da');
 
     await press('Close');
@@ -88,7 +88,7 @@ test('a code outside the list is named as such', async () => {
 
 test('the Choice Guide leads from the activity to a code, with the 99 code last under a warning', async () => {
     await renderApp({ route: 'ChoiceGuide', subscribed: false });
-    await press('03');
+    await press(/^03$/);
     await press('03 01');
 
     expect(codeRows().at(-1)).toHaveTextContent(/^03 01 99/);

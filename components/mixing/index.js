@@ -1,0 +1,2 @@
+export { MixingOutcome } from './MixingOutcome';
+export { MixingRules } from './MixingRules';

@@ -35,8 +35,11 @@ const CodeChooser = ({ current, onPick }) => {
     );
 };
 
-/** A field that holds a six-digit code, or null, chosen from the catalogue. */
-export const CodeField = ({ value, onChange, ...frame }) => {
+/**
+ * A field that holds a six-digit code, or null, chosen from the catalogue. `codeOnly` is for a narrow column.
+ * The mirror partners and successors of the entry `near`, by default the field's own, are offered first.
+ */
+export const CodeField = ({ value, onChange, codeOnly, near, ...frame }) => {
     const { t } = useText();
     const [isChoosing, setChoosing] = useState(false);
     const entry = findEntry(value);
@@ -54,10 +57,12 @@ export const CodeField = ({ value, onChange, ...frame }) => {
                 invalid={Boolean(frame.error)}
                 onPress={() => setChoosing(true)}
             >
-                {entry ? <CodeSummary entry={entry} /> : <Copy color="muted">{t('catalogue.choose')}</Copy>}
+                {!entry && <Copy color="muted">{t('catalogue.choose')}</Copy>}
+                {entry && codeOnly && <Copy variant="strong">{displayCode(entry.code)}</Copy>}
+                {entry && !codeOnly && <CodeSummary entry={entry} />}
             </PickerBox>
             <BottomSheet visible={isChoosing} title={frame.label} onClose={() => setChoosing(false)} scroll={false}>
-                <CodeChooser current={entry} onPick={pick} />
+                <CodeChooser current={near ?? entry} onPick={pick} />
             </BottomSheet>
         </FieldFrame>
     );

@@ -7,7 +7,7 @@ import { inHpOrder, triggeredHps } from './record.js';
 const required = (text, key) => (text.trim() ? null : { key });
 const codeList = (codes) => codes.map(displayCode).join(', ');
 
-function codeProblem(entry) {
+export function codeProblem(entry) {
     if (!entry) return { key: 'codeMissing' };
     return entry.withdrawn ? { key: 'codeWithdrawn', successors: codeList(entry.successors) } : null;
 }

@@ -1,0 +1,89 @@
+import { LANGUAGES, translatorFor } from '../../locales/index.js';
+import { analysesFor, displayCode, findEntry, findHeading, isResidual } from '../catalogue/entries.js';
+import { stateFit } from './stateFit.js';
+
+const MOST_WORDS = 4;
+// A word is cited if it did at least this share of what the strongest word did.
+const CITED_SHARE = 0.25;
+const SMALLEST_SUPPORT = 0.3;
+const CHAPTER_RULES = { 13: 'byKind', 14: 'byKind', 15: 'byKind', 16: 'notElsewhere' };
+
+/** The user's words that `support` rates highest, strongest first. */
+function strongestWords(words, support) {
+    const rated = words.map((word) => ({ typed: word.typed, value: Math.round(support(word) * 1e6) / 1e6 }));
+    const bar = Math.max(SMALLEST_SUPPORT, CITED_SHARE * Math.max(...rated.map(({ value }) => value)));
+    return rated
+        .filter(({ value }) => value >= bar)
+        .sort((first, second) => second.value - first.value)
+        .slice(0, MOST_WORDS)
+        .map(({ typed }) => typed);
+}
+
+const quoted = (t, texts) => texts.map((text) => t('classifier.reason.quoted', { text })).join(', ');
+
+const inBothLanguages = (sentences) =>
+    Object.fromEntries(
+        LANGUAGES.map((language) => {
+            const t = translatorFor(language);
+            const say = (key, values) => t(`classifier.reason.${key}`, values);
+            return [language, sentences({ t, say, language }).filter(Boolean).join('\n')];
+        }),
+    );
+
+function placeSentence({ say, language }, entry) {
+    const rule = entry.subchapter === '1501' ? 'packaging' : (CHAPTER_RULES[entry.chapter] ?? 'bySource');
+    const heading = findHeading(entry.subchapter).description[language];
+    return say(rule, { chapter: entry.chapter, subchapter: displayCode(entry.subchapter), heading });
+}
+
+function sideSentences({ say, language }, entry, { status, counterpart }, hazard) {
+    if (status === 'fixed') return [];
+    const values = { counterpart: displayCode(counterpart), quote: hazard.quote };
+    const side = entry.hazardous ? 'Hazardous' : 'NonHazardous';
+    if (status === 'settled') return [say(`${hazard.answered ? 'answered' : 'settled'}${side}`, values)];
+    const doubt = hazard.stance === 'open' ? 'openByText' : 'open';
+    const analyses = analysesFor(entry.hazardous ? entry : findEntry(counterpart), language).join('; ');
+    return [say(status === 'likely' ? `likely${side}` : doubt, values), say('analyses', { analyses })];
+}
+
+/** Why this code, in each language, one sentence a line. Every sentence reports something that the ranking used. */
+export function explainProposal({ code, side }, words, { hazard, state, origin, typedCodes }) {
+    const entry = findEntry(code);
+    const cited = strongestWords(words, (word) => word.supportFor(code));
+    const unknown = words.filter(({ known }) => !known).slice(0, MOST_WORDS);
+    const fit = state ? stateFit(entry, state) : 0;
+    return inBothLanguages((voice) => {
+        const { t, say } = voice;
+        return [
+            cited.length > 0 && say('words', { words: quoted(t, cited) }),
+            typedCodes.includes(code) && say('typedCode', { code: displayCode(code) }),
+            placeSentence(voice, entry),
+            entry.subchapter === origin && say('chosenOrigin'),
+            isResidual(code) && say('residual'),
+            fit !== 0 &&
+                say(fit > 0 ? 'stateAgrees' : 'stateDisagrees', { state: t(`common.states.${state}`).toLowerCase() }),
+            ...sideSentences(voice, entry, side, hazard),
+            unknown.length > 0 &&
+                say('unknownWords', {
+                    words: quoted(
+                        t,
+                        unknown.map(({ typed }) => typed),
+                    ),
+                }),
+        ];
+    });
+}
+
+/** What would make `other` the right code instead of the proposed one, in each language. */
+export function explainAlternative(other, { code, side }, words) {
+    const entry = findEntry(other);
+    const favouring = strongestWords(words, (word) => word.supportFor(other) - Math.max(0, word.supportFor(code)));
+    return inBothLanguages(({ t, say, language }) => {
+        const difference = () => {
+            if (other === side.counterpart) return say(entry.hazardous ? 'ifHazardous' : 'ifNonHazardous');
+            if (entry.subchapter === code.slice(0, 4)) return say('sameOrigin');
+            return say('otherOrigin', { heading: findHeading(entry.subchapter).description[language] });
+        };
+        return [difference(), favouring.length > 0 && say('favouredBy', { words: quoted(t, favouring) })];
+    });
+}

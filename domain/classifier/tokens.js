@@ -1,0 +1,36 @@
+import { foldText } from '../text.js';
+
+const TOKEN = /[A-Za-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u017f\u0300-\u036f]+|[,;.!?()\n]|[<>]/g;
+const DOTTED_ACRONYM = /\b(?:[A-Za-z][.&]){1,5}[A-Za-z]\b\.?/g;
+const SIGNS = { '<': 'below', '>': 'above' };
+
+/** Stands for any punctuation that ends a clause. */
+export const PAUSE = ',';
+
+const tidy = (text) =>
+    text
+        .replace(DOTTED_ACRONYM, (acronym) => acronym.replace(/[.&]/g, ''))
+        .replace(/n['’]t\b/gi, ' not')
+        .replace(/(\d)[.,](?=\d)/g, '$1');
+
+const fold = (typed) => (/^[,;.!?()\n]/.test(typed) ? PAUSE : (SIGNS[typed] ?? foldText(typed)));
+
+/**
+ * A text as `tokens` ({ typed, word, start }) and as a `line` of their folded words, each with a space on both sides.
+ * Patterns run over the line, and `start` leads from a match back to its tokens.
+ */
+export function tokenise(text) {
+    let line = ' ';
+    const tokens = (tidy(text).match(TOKEN) ?? []).map((typed) => {
+        const token = { typed, word: fold(typed), start: line.length };
+        line += `${token.word} `;
+        return token;
+    });
+    return { tokens, line };
+}
+
+/** Joins inflections of either language. Short words keep their ending: "rame" is copper, "rami" are branches. */
+export function stem(word) {
+    const singular = word.length > 3 ? word.replace(/(..[^aeiou])ies$/, '$1y').replace(/([^su])s$/, '$1') : word;
+    return singular.length > 5 ? singular.replace(/([cg])h([ie])$/, '$1$2').replace(/i?[aeio]$/, '') : singular;
+}

@@ -1,0 +1,46 @@
+import loadWeights from '../data/classifier/loadWeights.cjs';
+import { findEntry } from '../domain/catalogue/entries.js';
+import { classify, LONGEST_DESCRIPTION } from '../domain/classifier/classify.js';
+import { openNetwork } from '../domain/classifier/network.js';
+import { PHYSICAL_STATES } from '../domain/physicalStates.js';
+
+const ATTEMPTS = 2;
+
+export class ModelUnavailableError extends Error {}
+
+let network;
+
+function openedNetwork() {
+    try {
+        network ??= openNetwork(loadWeights());
+        return network;
+    } catch (cause) {
+        throw new ModelUnavailableError('The classifier model is missing or damaged', { cause });
+    }
+}
+
+function checkInput(text, state) {
+    if (typeof text !== 'string') throw new TypeError('The description must be a string');
+    if (text.length > LONGEST_DESCRIPTION)
+        throw new RangeError(`The description is over ${LONGEST_DESCRIPTION} characters`);
+    if (state && !PHYSICAL_STATES.includes(state))
+        throw new RangeError(`The state must be one of: ${PHYSICAL_STATES.join(', ')}`);
+}
+
+const isInForce = ({ code }) => Boolean(findEntry(code)) && !findEntry(code).withdrawn;
+
+export const LocalModel = {
+    /**
+     * Resolves to `{ code, reasoning, confidence, alternatives, followUp }`, or to null for "No reliable proposal".
+     * Whatever model stands behind it, a code that is not in force is discarded and asked for once more.
+     */
+    async classify(text, state, answer) {
+        checkInput(text, state);
+        for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+            const result = classify(openedNetwork(), text, state, answer);
+            if (!result) return null;
+            if (isInForce(result)) return { ...result, alternatives: result.alternatives.filter(isInForce) };
+        }
+        return null;
+    },
+};

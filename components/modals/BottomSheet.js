@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
         flex: 1,
         width: '100%',
         maxWidth: sizes.readingWidth,
+        alignSelf: 'center',
         pointerEvents: 'box-none',
     },
     sheet: {

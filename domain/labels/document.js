@@ -1,0 +1,25 @@
+import { translatorFor } from '../../locales/index.js';
+import { fileNameOf } from '../documents/fileName.js';
+import { htmlDocument, markup } from '../documents/html.js';
+import { drawLabel, LABEL_SIZE } from './drawing.js';
+
+const attributeName = (prop) =>
+    prop === 'preserveAspectRatio' ? prop : prop.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+
+function svgOf({ tag, props, text, children = [] }) {
+    const attributes = Object.entries(props).map(([prop, value]) => markup` ${attributeName(prop)}="${value}"`);
+    return markup`<${tag}${attributes}>${text ?? children.map(svgOf)}</${tag}>`;
+}
+
+/** `{ html, name }` for `sharePdf`. The drawing takes the page's width, whatever size the phone gives a CSS pixel. */
+export function labelDocument(draft, company, language) {
+    const name = fileNameOf(translatorFor(language)('labels.fileName'), draft.code, draft.producer);
+    const drawing = svgOf(drawLabel(draft, company, language));
+    const html = htmlDocument({
+        language,
+        title: name,
+        css: 'svg { display: block; width: 100%; }',
+        body: markup`<svg viewBox="0 0 ${LABEL_SIZE.width} ${LABEL_SIZE.height}">${drawing}</svg>`,
+    });
+    return { html, name };
+}

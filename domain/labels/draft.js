@@ -1,0 +1,90 @@
+import { codeProblem } from '../cases/signing.js';
+import { fieldText } from '../cases/values.js';
+import { findEntry } from '../catalogue/entries.js';
+import { hpsWith } from '../hazard/properties.js';
+
+export const PICTOGRAMS = Array.from({ length: 9 }, (_, index) => `GHS0${index + 1}`);
+export const TEXT_LIMITS = { description: 160, producer: 200 };
+
+// Trade practice, not law: CLP gives pictograms to hazard classes, and one HP can cover several classes.
+const USUAL_PICTOGRAM = {
+    HP1: 'GHS01',
+    HP2: 'GHS03',
+    HP3: 'GHS02',
+    HP4: 'GHS07',
+    HP5: 'GHS08',
+    HP6: 'GHS06',
+    HP7: 'GHS08',
+    HP8: 'GHS05',
+    HP10: 'GHS08',
+    HP11: 'GHS08',
+    HP13: 'GHS07',
+    HP14: 'GHS09',
+};
+
+// This entry names asbestos only as an example of its porous matrices.
+const MAY_HOLD_ASBESTOS = '150111';
+
+const hasBan = (code, ban) => Boolean(findEntry(code)?.mixingBans.includes(ban));
+
+export const isInfectious = (code) => hasBan(code, 'infectious');
+export const alwaysHoldsAsbestos = (code) => hasBan(code, 'asbestos') && code !== MAY_HOLD_ASBESTOS;
+
+export const tidy = (text) => text.trim().replace(/\s+/g, ' ');
+
+export const emptyLabel = (today) => ({
+    code: null,
+    description: '',
+    producer: '',
+    date: today,
+    declaredHps: [],
+    popGround: false,
+    pictograms: [],
+    asbestos: false,
+    sharps: false,
+});
+
+/** Adds and removes only the pictograms of the HPs that changed, so that the user's own choices stay. */
+export function withHps(draft, declaredHps) {
+    const isUsual = (hps, pictogram) => hps.some((hp) => USUAL_PICTOGRAM[hp] === pictogram);
+    const pictograms = PICTOGRAMS.filter((pictogram) => {
+        const isUsualNow = isUsual(declaredHps, pictogram);
+        return isUsualNow === isUsual(draft.declaredHps, pictogram) ? draft.pictograms.includes(pictogram) : isUsualNow;
+    });
+    return { ...draft, declaredHps, pictograms };
+}
+
+/** The asbestos and sharps ticks belonged to the previous waste, so they start again from the code. */
+export const withCode = (draft, code) => ({ ...draft, code, asbestos: hasBan(code, 'asbestos'), sharps: false });
+
+/** The label of a case's waste, dated today. */
+export function labelOfCase(record, today) {
+    const entry = findEntry(record.code);
+    // On a non-hazardous mirror code the calculation comes along too, so that its contradiction stops the label.
+    const assessment = entry?.mirror && !entry.hazardous ? record.assessment : null;
+    const hps = [...new Set([...record.declaredHps, ...hpsWith(assessment?.results ?? [], 'triggered')])];
+    return {
+        ...withHps(withCode(emptyLabel(today), record.code), hps),
+        popGround: record.popGround || Boolean(assessment?.popExceeded),
+        description: tidy(record.description),
+        producer: fieldText(record, 'producerName'),
+    };
+}
+
+export const declaresHazard = ({ declaredHps, popGround, pictograms }) =>
+    declaredHps.length > 0 || popGround || pictograms.length > 0;
+
+/** Why a label cannot be printed, by field in the form's order, as `{ key, ...values }`. Empty when it can. */
+export function labelProblems(draft) {
+    const entry = findEntry(draft.code);
+    const tooLong = (field) =>
+        tidy(draft[field]).length > TEXT_LIMITS[field] && { key: 'tooLong', limit: TEXT_LIMITS[field] };
+    const problems = {
+        code: codeProblem(entry),
+        description: tooLong('description'),
+        producer: tidy(draft.producer) ? tooLong('producer') : { key: 'producerMissing' },
+        date: !draft.date && { key: 'dateMissing' },
+        declaredHps: entry && !entry.hazardous && declaresHazard(draft) && { key: 'notHazardous' },
+    };
+    return Object.fromEntries(Object.entries(problems).filter(([, problem]) => problem));
+}

@@ -3,6 +3,7 @@ import { CatalogueProvider } from './CatalogueContext';
 import { FeedbackProvider } from './FeedbackContext';
 import { LanguageProvider } from './LanguageContext';
 import { ProfileProvider } from './ProfileContext';
+import { StorageAreasProvider } from './StorageAreasContext';
 import { SubscriptionProvider } from './SubscriptionContext';
 
 // Outermost first: each may use those before it.
@@ -13,6 +14,7 @@ const PROVIDERS = [
     CatalogueProvider,
     ProfileProvider,
     CasesProvider,
+    StorageAreasProvider,
 ];
 
 export const AppProviders = ({ children }) =>

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { findEntry } from '../../domain/catalogue/entries';
+import { HP_CODES } from '../../domain/hazard/properties';
+import {
+    alwaysHoldsAsbestos,
+    declaresHazard,
+    isInfectious,
+    PICTOGRAMS,
+    withCode,
+    withHps,
+} from '../../domain/labels/draft';
+import { useText } from '../../hooks/useText';
+import { CodeField } from '../catalogue';
+import { Column, Notice } from '../common';
+import { CheckField, ChoiceField, DateField, TextField } from '../inputs';
+
+const HP_OPTIONS = HP_CODES.map((code) => ({ value: code, label: code }));
+
+const HazardChoices = ({ draft, error, onChange }) => {
+    const { t } = useText();
+    const isHazardous = findEntry(draft.code)?.hazardous;
+    const tick = (field, label = t(`labels.fields.${field}`)) => (
+        <CheckField label={label} value={draft[field]} onChange={(value) => onChange({ ...draft, [field]: value })} />
+    );
+    return (
+        <Column>
+            <ChoiceField
+                multiple
+                label={t('labels.fields.declaredHps')}
+                options={HP_OPTIONS}
+                value={draft.declaredHps}
+                error={error}
+                onChange={(hps) => onChange(withHps(draft, hps))}
+            />
+            {tick('popGround', t('cases.popGround'))}
+            {isHazardous && draft.declaredHps.length === 0 && !draft.popGround ? (
+                <Notice tone="warning">{t('labels.noHps')}</Notice>
+            ) : null}
+            <ChoiceField
+                multiple
+                label={t('labels.fields.pictograms')}
+                hint={t('labels.pictogramHint')}
+                options={PICTOGRAMS.map((code) => ({ value: code, label: t(`labels.pictograms.${code}`) }))}
+                value={draft.pictograms}
+                onChange={(pictograms) => onChange({ ...draft, pictograms })}
+            />
+            {isHazardous && !alwaysHoldsAsbestos(draft.code) ? tick('asbestos') : null}
+            {isInfectious(draft.code) && tick('sharps')}
+        </Column>
+    );
+};
+
+/** `problems` are those of `labelProblems` that should show; `anchor` comes from `useFieldAnchors`. */
+export const LabelForm = ({ draft, problems, anchor, onChange }) => {
+    const { t } = useText();
+    const errorOf = (field) => problems[field] && t(`labels.problems.${problems[field].key}`, problems[field]);
+    const frame = (field) => ({ label: t(`labels.fields.${field}`), value: draft[field], error: errorOf(field) });
+    const setter = (field) => (value) => onChange({ ...draft, [field]: value });
+
+    const fields = {
+        code: <CodeField {...frame('code')} onChange={(code) => onChange(withCode(draft, code))} />,
+        description: <TextField {...frame('description')} multiline onChangeText={setter('description')} />,
+        producer: <TextField {...frame('producer')} onChangeText={setter('producer')} />,
+        date: <DateField {...frame('date')} onChange={setter('date')} />,
+        declaredHps: (findEntry(draft.code)?.hazardous || declaresHazard(draft)) && (
+            <HazardChoices draft={draft} error={errorOf('declaredHps')} onChange={onChange} />
+        ),
+    };
+    return Object.entries(fields)
+        .filter(([, control]) => control)
+        .map(([field, control]) => (
+            <View key={field} ref={anchor(field)} collapsable={false}>
+                {control}
+            </View>
+        ));
+};

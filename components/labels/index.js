@@ -1,0 +1,2 @@
+export { LabelForm } from './LabelForm';
+export { LabelPreview } from './LabelPreview';

@@ -1,0 +1,4 @@
+export { AreaCard } from './AreaCard';
+export { AreaEditor } from './AreaEditor';
+export { ReminderNotice } from './ReminderNotice';
+export { VolumeGauges } from './VolumeGauges';

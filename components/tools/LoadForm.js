@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { editableQuantity } from '../../domain/conversion/quantity';
+import { convertLoad, findMaterial, QUANTITY_SYMBOLS } from '../../domain/conversion/weightVolume';
+import { editableNumber } from '../../domain/numbers';
+import { useText } from '../../hooks/useText';
+import { ActionButton } from '../buttons';
+import { Card } from '../cards';
+import { CheckField, NumberField } from '../inputs';
+import { MaterialField } from './MaterialField';
+import { problemMessage } from './problemMessage';
+
+const EMPTY_FORM = { materialId: null, density: '', unit: 'tonnes', text: '', hazardous: false };
+
+/** Converts one load. `onAdd({ materialId, m3, hazardous })` resolves to whether the tally took it. */
+export const LoadForm = ({ onAdd }) => {
+    const { t, language } = useText();
+    const [form, setForm] = useState(EMPTY_FORM);
+    const [wasRefused, setRefused] = useState(false);
+    const [isAdding, setAdding] = useState(false);
+    const change = (changes) => setForm((current) => ({ ...current, ...changes }));
+
+    const { amounts, problems } = convertLoad(form);
+    const material = findMaterial(form.materialId);
+    const hazardous = form.hazardous || Boolean(material?.hazardous);
+    const listedDensity = (listed) => (listed ? editableNumber(listed.density, language) : '');
+
+    // An empty field is a fault only once something depends on it.
+    const quantityProblem = wasRefused && amounts[form.unit]?.eq(0) ? { refusal: 'quantityZero' } : problems.quantity;
+    const showsQuantityProblem = wasRefused || form.text !== '';
+    const showsDensityProblem = form.density !== '' || Boolean(amounts.tonnes);
+    let densityHint = form.density === '' ? t('tools.weight.densityHint') : undefined;
+    if (material && form.density === listedDensity(material)) densityHint = t('tools.weight.indicative');
+
+    async function add() {
+        const isLoad = Boolean(amounts.m3?.gt(0));
+        setRefused(!isLoad);
+        if (!isLoad) return;
+        Keyboard.dismiss();
+        setAdding(true);
+        if (await onAdd({ materialId: form.materialId, m3: amounts.m3, hazardous })) change({ text: '' });
+        setAdding(false);
+    }
+
+    const quantityField = (unit) => {
+        const isTyped = unit === form.unit;
+        const converted = amounts[unit] ? editableQuantity(amounts[unit], language) : '';
+        return (
+            <NumberField
+                key={unit}
+                label={t(`tools.weight.${unit}`)}
+                suffix={QUANTITY_SYMBOLS[unit]}
+                value={isTyped ? form.text : converted}
+                error={isTyped && showsQuantityProblem ? problemMessage(t, quantityProblem) : undefined}
+                onChangeText={(text) => change({ unit, text })}
+            />
+        );
+    };
+
+    return (
+        <Card>
+            <MaterialField
+                value={form.materialId}
+                onPick={(picked) => change({ materialId: picked?.id ?? null, density: listedDensity(picked) })}
+            />
+            <NumberField
+                label={t('tools.weight.density')}
+                suffix="t/m³"
+                value={form.density}
+                hint={densityHint}
+                error={showsDensityProblem ? problemMessage(t, problems.density) : undefined}
+                onChangeText={(density) => change({ density })}
+            />
+            {Object.keys(QUANTITY_SYMBOLS).map(quantityField)}
+            <CheckField
+                label={t('tools.weight.hazardous')}
+                hint={material?.hazardous ? t('tools.weight.alwaysHazardous') : undefined}
+                value={hazardous}
+                onChange={(ticked) => change({ hazardous: ticked })}
+            />
+            <ActionButton icon="add" label={t('tools.weight.add')} busy={isAdding} onPress={add} />
+        </Card>
+    );
+};

@@ -1,0 +1,3 @@
+export { LoadForm } from './LoadForm';
+export { problemMessage } from './problemMessage';
+export { TallyLoads } from './TallyLoads';

@@ -1,0 +1,55 @@
+import { createContext, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { dayOf } from '../domain/dates';
+import { areasSchema, withArea, withoutArea } from '../domain/storage/area';
+import { plannedReminders } from '../domain/storage/reminders';
+import { useForeground } from '../hooks/useForeground';
+import { useStoredRecord } from '../hooks/useStoredRecord';
+import { useText } from '../hooks/useText';
+import { askToNotify, syncReminders } from '../services/reminders';
+import { useFeedback } from './FeedbackContext';
+
+const NONE = [];
+
+const StorageAreasContext = createContext(null);
+
+export const StorageAreasProvider = ({ children }) => {
+    const { t, language } = useText();
+    const { showFault } = useFeedback();
+    const record = useStoredRecord('storageAreas', areasSchema, NONE);
+    const [today, setToday] = useState(() => dayOf(Date.now()));
+    const [reminderState, setReminderState] = useState(null);
+
+    const channelName = t('storage.title');
+    // An unreadable record is not an empty one: its reminders stay as they are.
+    const areas = record.loaded && !record.fault ? record.value : null;
+    const topUp = useCallback(() => {
+        setToday(dayOf(Date.now()));
+        if (!areas) return;
+        syncReminders(plannedReminders(areas, Date.now(), language), channelName).then(setReminderState, () =>
+            setReminderState('failed'),
+        );
+    }, [areas, language, channelName]);
+    useForeground(topUp);
+
+    // The user may answer the system's question long after the save that raised it.
+    const latestTopUp = useRef(topUp);
+    useEffect(() => {
+        latestTopUp.current = topUp;
+    }, [topUp]);
+
+    const value = useMemo(() => {
+        // The area is stored before the system asks, so that no answer can lose it.
+        async function saveArea(area) {
+            const isSaved = await record.update((stored) => withArea(stored, area));
+            if (isSaved) askToNotify().then(() => latestTopUp.current(), showFault);
+            return isSaved;
+        }
+        const removeArea = (id) => record.update((stored) => withoutArea(stored, id));
+        return { record, today, reminderState, topUp, saveArea, removeArea };
+    }, [record, today, reminderState, topUp, showFault]);
+
+    return <StorageAreasContext value={value}>{children}</StorageAreasContext>;
+};
+
+/** `record` holds the areas. `reminderState` is the last answer of `syncReminders`, or `failed`. */
+export const useStorageAreas = () => useContext(StorageAreasContext);

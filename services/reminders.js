@@ -1,0 +1,60 @@
+import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { escapeHtml } from '../domain/documents/html.js';
+
+const CHANNEL_ID = 'storage-deadlines';
+// Notifee throws for a time that has passed, even by the moment that the call takes.
+const LEAD_MS = 1000;
+
+// Android reads a notification's text as HTML.
+const asShown = (text) => (Platform.OS === 'android' ? escapeHtml(text) : text);
+
+const notificationOf = ({ id, title, body }) => ({
+    id,
+    title: asShown(title),
+    body: asShown(body),
+    android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+    ios: { sound: 'default' },
+});
+
+async function mayNotify() {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED && !(await notifee.isChannelBlocked(CHANNEL_ID));
+}
+
+async function reconcile(reminders, channelName) {
+    const pending = (await notifee.getTriggerNotifications()).map(({ notification }) => notification);
+    const stale = pending.map(({ id }) => id).filter((id) => !reminders.some((reminder) => reminder.id === id));
+    if (stale.length > 0) await notifee.cancelTriggerNotifications(stale);
+
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+    if (!(await mayNotify())) return 'denied';
+    for (const reminder of reminders) {
+        const { timestamp } = reminder;
+        const notification = notificationOf(reminder);
+        // The body differs after a change of language; the same id then replaces the pending one.
+        const isPending = pending.some(({ id, body }) => id === notification.id && body === notification.body);
+        if (isPending || timestamp <= Date.now() + LEAD_MS) continue;
+        // No `alarmManager`: Android drops an exact alarm silently when it lacks that permission.
+        await notifee.createTriggerNotification(notification, { type: TriggerType.TIMESTAMP, timestamp });
+    }
+    return 'allowed';
+}
+
+let lastSync = Promise.resolve();
+
+/**
+ * Makes the device's pending reminders match `reminders`, one call at a time, touching only those that differ.
+ * Resolves to `allowed` or `denied`. The web twin gives `unsupported`.
+ */
+export function syncReminders(reminders, channelName) {
+    const run = () => reconcile(reminders, channelName);
+    lastSync = lastSync.then(run, run);
+    return lastSync;
+}
+
+/** Shows the system's question, if the user has not answered it yet. */
+export const askToNotify = () => notifee.requestPermission();
+
+/** Notifee expects a handler for events that arrive with the app closed. A tap only has to open the app. */
+export const acceptBackgroundEvents = () => notifee.onBackgroundEvent(async () => undefined);

@@ -14,8 +14,11 @@ import { ResultRow } from './ResultRow';
 
 const TONES = { hazardous: 'danger', open: 'warning', nonHazardous: 'success' };
 
+const unbrokenCode = (code) => displayCode(code).replace(/ /g, '\u00a0');
+
 function verdictTitle(t, assessment) {
     const grounds = [...hpsWith(assessment.results, 'triggered'), ...(assessment.popExceeded ? ['POP'] : [])];
+    // With no test open, only the hydrocarbon markers hold a verdict back.
     const open = openTests(assessment);
     return t(`hazard.verdicts.${verdictOf(assessment)}`, {
         grounds: grounds.join(', '),
@@ -48,8 +51,8 @@ const CaseNotices = ({ assessment, record }) => {
             {bearing && (
                 <Notice tone={bearing.kind === 'agrees' ? 'info' : 'warning'} icon="swap-horizontal">
                     {t(`hazard.bearing.${bearing.kind}`, {
-                        code: displayCode(record.code),
-                        codes: bearing.codes.map(displayCode).join(', '),
+                        code: unbrokenCode(record.code),
+                        codes: bearing.codes.map(unbrokenCode).join(', '),
                     })}
                 </Notice>
             )}
@@ -76,11 +79,12 @@ export const AssessmentOutcome = ({ reading: { assessment, problem, rows }, reco
         );
     }
 
+    const open = hpsWith(assessment.results, 'testNeeded');
     const { results, warnings, facts } = describeAssessment(assessment, language);
     return (
         <>
             <Notice tone={TONES[verdictOf(assessment)]} title={verdictTitle(t, assessment)}>
-                {t('hazard.verdicts.scope')}
+                {t(open.length ? 'hazard.verdicts.scopeWithOpen' : 'hazard.verdicts.scope', { open: open.join(', ') })}
             </Notice>
             {record && <CaseNotices assessment={assessment} record={record} />}
             {warnings.map((warning) => (

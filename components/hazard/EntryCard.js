@@ -41,7 +41,7 @@ const ElementChoice = ({ row, mgKg, onChange }) => {
 };
 
 /** One laboratory result. Memoised, so that typing in a long report redraws one card. */
-export const EntryCard = memo(function EntryCard({ row, insist, onChange, onRemove, onEdit, onInput, onNext }) {
+export const EntryCard = memo(function EntryCard({ row, nextId, insist, onChange, onRemove, onEdit, onInput, onNext }) {
     const { t, language } = useText();
     const [wasLeft, setLeft] = useState(false);
     const { substance, text, unit } = row;
@@ -102,12 +102,12 @@ export const EntryCard = memo(function EntryCard({ row, insist, onChange, onRemo
                 placeholder={t('hazard.entry.concentration')}
                 inputMode="decimal"
                 autoCorrect={false}
-                enterKeyHint="next"
+                enterKeyHint={nextId ? 'next' : 'done'}
                 invalid={Boolean(error)}
                 value={text}
                 onChangeText={(typed) => change(splitUnit(typed, unit))}
                 onBlur={() => setLeft(true)}
-                onSubmitEditing={() => onNext(substance.id)}
+                onSubmitEditing={() => onNext(nextId)}
                 leading={belowKey}
                 trailing={unitKey}
             />

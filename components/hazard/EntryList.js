@@ -14,18 +14,11 @@ export const EntryList = ({ rows, edit, substances, insist }) => {
     const [isPicking, setPicking] = useState(false);
     const [editing, setEditing] = useState(null);
 
-    // In the order of the rows, so that Enter walks down a report.
-    const inputs = useRef(new Map());
     const ids = rows.map(({ substance }) => substance.id);
-    const order = ids.join(' ');
+    // Enter walks down a report, from one concentration to the next.
+    const inputs = useRef(new Map());
     const keepInput = useCallback((id, input) => void inputs.current.set(id, input), []);
-    const focusAfter = useCallback(
-        (id) => {
-            const ordered = order.split(' ');
-            inputs.current.get(ordered[ordered.indexOf(id) + 1])?.focus();
-        },
-        [order],
-    );
+    const focus = useCallback((id) => inputs.current.get(id)?.focus(), []);
 
     const openEditor = useCallback((source) => {
         setPicking(false);
@@ -57,7 +50,7 @@ export const EntryList = ({ rows, edit, substances, insist }) => {
                 {t('hazard.entry.hint')}
             </Copy>
             <RecordNotice record={substances.record} title={t('hazard.custom.unreadable')} />
-            {rows.map((row) => (
+            {rows.map((row, index) => (
                 <EntryCard
                     key={row.substance.id}
                     row={row}
@@ -66,7 +59,8 @@ export const EntryList = ({ rows, edit, substances, insist }) => {
                     onRemove={edit.remove}
                     onEdit={openEditor}
                     onInput={keepInput}
-                    onNext={focusAfter}
+                    nextId={ids[index + 1]}
+                    onNext={focus}
                 />
             ))}
             <ActionButton

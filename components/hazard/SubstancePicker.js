@@ -27,6 +27,13 @@ const Choices = ({ known, chosenIds, onAdd, onRemove, onEdit }) => {
         setGroup(tapped === group ? null : tapped);
     };
 
+    // Enter takes an only match. Among several, the choice of compound is the technician's.
+    const takeOnlyMatch = () => {
+        if (found.length !== 1) return;
+        onAdd(found);
+        setQuery('');
+    };
+
     const renderSubstance = ({ item: substance }) => {
         const name = substance.name[language];
         const facts = [
@@ -60,6 +67,7 @@ const Choices = ({ known, chosenIds, onAdd, onRemove, onEdit }) => {
             label={t('hazard.picker.search')}
             query={query}
             onQuery={search}
+            onSubmit={takeOnlyMatch}
             filters={
                 <Column>
                     <ChipStrip>

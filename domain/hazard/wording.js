@@ -45,5 +45,6 @@ export function criterionText({ method, limitPercent, maxViscosity, terms }, lan
         maxViscosity && t('hazard.rules.viscosity', { limit: exactNumber(maxViscosity, language) }),
     ]
         .filter(Boolean)
-        .join(', ');
+        .join(', ')
+        .replace(/ %/g, '\u00a0%');
 }

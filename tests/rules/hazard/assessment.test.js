@@ -17,7 +17,7 @@ test('acceptance check 6: a lead compound reaches HP10 at 0.3 % as a single subs
     expect(triggered(row('lead-compounds', '0.2', 'percent'))).toEqual([]);
     expect(resultOf(worded(row('lead-compounds', '0.3', 'percent')), 'HP10')).toMatchObject({
         outcome: 'triggered',
-        rule: 'single substance H360 ≥ 0.3 %',
+        rule: 'single substance H360 ≥ 0.3\u00a0%',
         figure: '3,000 mg/kg (limit 3,000 mg/kg)',
         contributors: 'Lead compounds (generic entry)',
     });

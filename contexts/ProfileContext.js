@@ -2,6 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { createContext, useContext, useMemo } from 'react';
 import { EMPTY_PROFILE, profileSchema } from '../domain/cases/profile';
 import { useStoredRecord } from '../hooks/useStoredRecord';
+import { pickForCase } from '../services/casePhotos';
 import { removeFile } from '../services/files';
 import { choosePictures, discardPickedPictures, keepPicture, LOGO } from '../services/images';
 
@@ -20,7 +21,7 @@ export const ProfileProvider = ({ children }) => {
         }
 
         async function chooseLogo() {
-            const [uri] = await choosePictures(1);
+            const [uri] = await pickForCase(null, () => choosePictures(1));
             if (!uri) return;
             const logoPath = `profile/logo-${nanoid()}.png`;
             await keepPicture(uri, logoPath, LOGO).finally(discardPickedPictures);

@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useArchive } from '../contexts/ArchiveContext';
 import { useCaseFilter } from '../contexts/CaseFilterContext';
-import { filterListing } from '../domain/cases/listing';
+import { filterListing, namesIn } from '../domain/cases/listing';
 
 /** The listing rows of all cases, newest first. */
 export function useCaseRows() {
@@ -18,6 +18,7 @@ export function useCaseList() {
     const { filter } = useCaseFilter();
     const latest = useCaseRows();
     const rows = useDeferredValue(latest);
-    const list = useMemo(() => filterListing(rows, filter), [rows, filter]);
+    const clients = useMemo(() => namesIn(rows, 'client'), [rows]);
+    const list = useMemo(() => filterListing(rows, clients, filter), [rows, clients, filter]);
     return { ...list, isEmpty: status === 'ready' && latest.length === 0 };
 }

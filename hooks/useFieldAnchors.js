@@ -1,6 +1,8 @@
 import { useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
-import { space } from '../utils/tokens';
+
+// Leaves room for the heading of the field's section.
+const HEADROOM = 60;
 
 /** Give `scrollRef` to the `Page` and `anchor(field)` as the ref of a field's view; `reveal(field)` scrolls to it. */
 export function useFieldAnchors() {
@@ -14,7 +16,9 @@ export function useFieldAnchors() {
             reveal(field) {
                 const page = scrollRef.current;
                 Keyboard.dismiss();
-                views.get(field).measureLayout(page.getInnerViewRef(), (_x, y) => page.scrollTo({ y: y - space.xxxl }));
+                views
+                    .get(field)
+                    .measureLayout(page.getInnerViewRef(), (_x, y) => page.scrollTo({ y: Math.max(0, y - HEADROOM) }));
             },
         };
     }, []);

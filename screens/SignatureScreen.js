@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../components/buttons';
 import { MissingCase, SignaturePad, SignerFields } from '../components/cases';
@@ -13,6 +13,7 @@ import { displayCode } from '../domain/catalogue/entries';
 import { useCase } from '../hooks/useCase';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
+import { useWideLayout } from '../hooks/useWideLayout';
 import { space } from '../utils/tokens';
 
 const LOW_SCREEN = 520;
@@ -36,20 +37,27 @@ const SigningPage = ({ record, navigation }) => {
     const { sign } = useCases();
     const { profile, record: profileRecord, saveProfile } = useProfile();
     const isLow = useWindowDimensions().height < LOW_SCREEN;
+    const isWide = useWideLayout();
     const [signer, setSigner] = useState({ signerName: profile.signerName, signerRole: profile.signerRole });
     const [drawing, setDrawing] = useState(BLANK_DRAWING);
     const [wasRefused, setWasRefused] = useState(false);
     const [isSaving, setSaving] = useState(false);
+
+    // Remembering the signer only saves typing next time, so a failure needs no dialog.
+    const changeSigner = useCallback(
+        (changes) => {
+            setSigner((current) => ({ ...current, ...changes }));
+            saveProfile(changes, { quiet: true });
+        },
+        [saveProfile],
+    );
 
     async function save() {
         if (!isSignature(drawing.strokes) || Object.values(signerProblems(signer)).some(Boolean))
             return setWasRefused(true);
         setSaving(true);
         const isSigned = await sign(record.id, profile, { ...signer, signature: signatureOf(drawing.strokes) });
-        if (!isSigned) return setSaving(false);
-        // Remembering the signer only saves typing, so a failure here must not cloud a signed sheet.
-        saveProfile(signer, { quiet: true });
-        return navigation.dispatch(showSignedCase(record.id));
+        return isSigned ? navigation.dispatch(showSignedCase(record.id)) : setSaving(false);
     }
 
     const summary = [
@@ -83,7 +91,7 @@ const SigningPage = ({ record, navigation }) => {
                     contentContainerStyle={styles.formContent}
                     keyboardShouldPersistTaps="handled"
                 >
-                    <SignerFields signer={signer} setSigner={setSigner} showsErrors={wasRefused} stacked={isLow} />
+                    <SignerFields signer={signer} onChange={changeSigner} showsErrors={wasRefused} stacked={!isWide} />
                     <Copy variant="caption" color="muted">
                         {t('documents.declaration')}
                     </Copy>

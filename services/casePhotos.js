@@ -1,4 +1,4 @@
-import { string } from 'valibot';
+import { nullable, string } from 'valibot';
 import { isDraft, isOnIssuedSheet, MAX_PHOTOS, newPhoto } from '../domain/cases/record.js';
 import { removeFile } from './files';
 import { discardPickedPictures, interruptedPictures, keepPicture, PHOTO } from './images';
@@ -9,7 +9,7 @@ const WAITING_KEY = 'awaitingPictures';
 
 const hasRoom = (record) => record !== null && isDraft(record) && record.photos.length < MAX_PHOTOS;
 
-/** Runs `pick`, having noted the case: Android may kill the app while the camera is in front. */
+/** Runs `pick`, having noted its case, or null for none: Android may kill the app while the camera is in front. */
 export async function pickForCase(caseId, pick) {
     await writeRecord(WAITING_KEY, caseId);
     try {
@@ -22,7 +22,7 @@ export async function pickForCase(caseId, pick) {
 /** `{ caseId, uris }` if the app was killed while a case waited for pictures, else null. */
 export async function interruptedPick() {
     const uris = await interruptedPictures();
-    const caseId = uris.length > 0 ? await readRecord(WAITING_KEY, string()) : null;
+    const caseId = uris.length > 0 ? await readRecord(WAITING_KEY, nullable(string())) : null;
     if (caseId === null) return null;
     await removeRecord(WAITING_KEY);
     return { caseId, uris };

@@ -25,14 +25,14 @@ export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
 
     const entry = findEntry(record.code);
     const text = (field) => fieldText(record, field, language);
-    const about = text('description') || entry?.description[language];
+    const about = [text('job'), text('description') || entry?.description[language]].filter(Boolean).join(' · ');
     return (
         <Card selected={selected} onPress={() => onPress(caseId)}>
             <Row gap="md">
                 <GlyphCircle name={LOOKS[record.status].icon} tone={LOOKS[record.status].tone} />
                 <Column gap="xs" grow>
                     <Copy variant="strong" numberOfLines={2}>
-                        {[text('client') || t('cases.list.noClient'), text('job')].filter(Boolean).join(' · ')}
+                        {text('client') || t('cases.list.noClient')}
                     </Copy>
                     {about ? (
                         <Copy variant="caption" color="muted" numberOfLines={2}>

@@ -3,9 +3,10 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_CAPTION_LENGTH, MAX_PHOTOS } from '../../domain/cases/record';
 import { useText } from '../../hooks/useText';
+import { colors, space } from '../../utils/tokens';
 import { ActionButton, IconAction } from '../buttons';
 import { Card } from '../cards';
-import { Notice, ProgressBar, Row, Section } from '../common';
+import { Column, Notice, ProgressBar, Row, Section } from '../common';
 import { LimitedField } from './LimitedField';
 import { StoredImage } from './StoredImage';
 
@@ -16,23 +17,28 @@ const PhotoRow = memo(function PhotoRow({ photo, number, change, onRemove }) {
             photos: photos.map((other) => (other.id === photo.id ? { ...other, ...changes } : other)),
         }));
     return (
-        <Row style={styles.row}>
-            <StoredImage path={photo.path} label={t('cases.photos.numbered', { number })} style={styles.thumbnail} />
+        <Column gap="sm" style={styles.photo}>
+            <Row style={styles.top}>
+                <StoredImage
+                    path={photo.path}
+                    label={t('cases.photos.numbered', { number })}
+                    style={styles.thumbnail}
+                />
+                <IconAction
+                    icon="trash-outline"
+                    color="danger"
+                    label={t('cases.photos.remove', { number })}
+                    onPress={() => onRemove(photo)}
+                />
+            </Row>
             <LimitedField
-                grow
                 field="caption"
                 label={t('cases.photos.caption', { number })}
                 value={photo.caption}
                 maxLength={MAX_CAPTION_LENGTH}
                 onChange={edit}
             />
-            <IconAction
-                icon="trash-outline"
-                color="danger"
-                label={t('cases.photos.remove', { number })}
-                onPress={() => onRemove(photo)}
-            />
-        </Row>
+        </Column>
     );
 });
 
@@ -87,6 +93,7 @@ export const PhotoEditor = ({ draft: { record, change }, controls }) => {
 };
 
 const styles = StyleSheet.create({
-    row: { alignItems: 'flex-end' },
-    thumbnail: { width: 72, height: 72 },
+    photo: { paddingBottom: space.lg, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+    top: { alignItems: 'flex-start', justifyContent: 'space-between' },
+    thumbnail: { width: 160, height: 120 },
 });

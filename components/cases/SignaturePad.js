@@ -40,32 +40,40 @@ export const SignaturePad = ({ drawing, setDrawing, error }) => {
     );
 
     return (
-        <GestureDetector gesture={gesture}>
-            <View
-                accessible
-                role="img"
-                aria-label={t('cases.signature.pad')}
-                collapsable={false}
-                onLayout={({ nativeEvent: { layout } }) => setPad({ width: layout.width, height: layout.height })}
-                style={[styles.pad, error && styles.invalid]}
-            >
-                <View style={styles.guide}>
-                    <Copy variant="caption" color={error ? 'danger' : 'muted'} selectable={false}>
-                        {error ?? t('cases.signature.prompt')}
-                    </Copy>
-                </View>
-                <Svg width={pad.width} height={pad.height} style={styles.ink}>
-                    {strokesOn(drawing, pad).map((points, index) => (
-                        <Stroke key={index} points={points} />
-                    ))}
-                </Svg>
+        <View style={[styles.frame, error && styles.invalid]}>
+            <View style={styles.guide}>
+                <Copy
+                    key={error}
+                    variant="caption"
+                    color={error ? 'danger' : 'muted'}
+                    role={error ? 'alert' : undefined}
+                >
+                    {error ?? t('cases.signature.prompt')}
+                </Copy>
             </View>
-        </GestureDetector>
+            <GestureDetector gesture={gesture}>
+                <View
+                    accessible
+                    role="img"
+                    aria-label={t('cases.signature.pad')}
+                    collapsable={false}
+                    onLayout={({ nativeEvent: { layout } }) => setPad({ width: layout.width, height: layout.height })}
+                    style={styles.pad}
+                >
+                    <Svg width={pad.width} height={pad.height} style={styles.ink}>
+                        {strokesOn(drawing, pad).map((points, index) => (
+                            <Stroke key={index} points={points} />
+                        ))}
+                    </Svg>
+                </View>
+            </GestureDetector>
+        </View>
     );
 };
 
 const styles = StyleSheet.create({
-    pad: {
+    pad: { flex: 1 },
+    frame: {
         flex: 1,
         overflow: 'hidden',
         borderWidth: 1,

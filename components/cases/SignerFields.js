@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { PROFILE_LIMITS } from '../../domain/cases/profile';
 import { signerProblems } from '../../domain/cases/signing';
@@ -7,10 +6,9 @@ import { Column, Row } from '../common';
 import { LimitedField } from './LimitedField';
 import { problemText } from './problemText';
 
-export const SignerFields = ({ signer, setSigner, showsErrors, stacked }) => {
+export const SignerFields = ({ signer, onChange, showsErrors, stacked }) => {
     const { t } = useText();
     const problems = showsErrors ? signerProblems(signer) : {};
-    const change = useCallback((changes) => setSigner((current) => ({ ...current, ...changes })), [setSigner]);
     const input = (field, props) => (
         <LimitedField
             grow={!stacked}
@@ -19,7 +17,7 @@ export const SignerFields = ({ signer, setSigner, showsErrors, stacked }) => {
             value={signer[field]}
             maxLength={PROFILE_LIMITS[field]}
             error={problemText(t, problems[field])}
-            onChange={change}
+            onChange={onChange}
             {...props}
         />
     );

@@ -22,7 +22,8 @@ export const StoredImage = ({ path, label, fit = 'cover', style }) => {
         <View style={[styles.frame, style]}>
             {isSettled && found.uri ? (
                 <Image
-                    alt={label}
+                    accessible
+                    aria-label={label}
                     source={{ uri: found.uri }}
                     resizeMode={fit}
                     resizeMethod="resize"

@@ -24,30 +24,35 @@ const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
 export const newestFirst = (rows) => [...rows].sort((a, b) => compareText(b.order, a.order));
 
-/** Each name once, in alphabetical order, spelt as in its oldest case. */
-function optionsOf(rows, field) {
-    const names = new Map();
-    rows.forEach((row) => row[field] && names.set(row[field], row.names[field]));
-    return [...names.keys()].sort().map((key) => ({ key, name: names.get(key) }));
+function groupedBy(items, keyOf) {
+    const groups = new Map();
+    for (const item of items) {
+        const key = keyOf(item);
+        if (!groups.has(key)) groups.set(key, []);
+        groups.get(key).push(item);
+    }
+    return groups;
 }
 
-function narrow(rows, field, key) {
-    const options = optionsOf(rows, field);
-    const chosen = options.find((option) => option.key === key) ?? null;
-    return { options, chosen, rows: chosen ? rows.filter((row) => row[field] === key) : rows };
+/** `{ key, name, rows }` for each client or job, in alphabetical order, spelt as in its oldest case. */
+export function namesIn(rows, field) {
+    const groups = groupedBy(rows, (row) => row[field]);
+    groups.delete('');
+    return [...groups.keys()].sort().map((key) => {
+        const own = groups.get(key);
+        return { key, name: own[own.length - 1].names[field], rows: own };
+    });
 }
 
-/** The rows that pass a client and then a job, with the choices for each. A name that no case bears is ignored. */
-export function filterListing(rows, filter) {
-    const byClient = narrow(rows, 'client', filter.client);
-    const byJob = byClient.chosen ? narrow(byClient.rows, 'job', filter.job) : { options: [], chosen: null, rows };
-    return {
-        rows: byJob.rows,
-        clients: byClient.options,
-        client: byClient.chosen,
-        jobs: byJob.options,
-        job: byJob.chosen,
-    };
+/**
+ * The rows that pass a client and then a job, with the choices for each. `clients` is `namesIn(rows, 'client')`.
+ * A name that no case bears any longer is ignored.
+ */
+export function filterListing(rows, clients, filter) {
+    const client = clients.find(({ key }) => key === filter.client);
+    const jobs = client ? namesIn(client.rows, 'job') : [];
+    const job = jobs.find(({ key }) => key === filter.job);
+    return { rows: (job ?? client)?.rows ?? rows, clients, client, jobs, job };
 }
 
 /**
@@ -55,12 +60,7 @@ export function filterListing(rows, filter) {
  * `valuesFor` stops offering once the field holds one of its values.
  */
 export function createSuggester(records) {
-    const byClient = new Map();
-    records.forEach((record) => {
-        const key = nameKey(record.client);
-        if (!byClient.has(key)) byClient.set(key, []);
-        byClient.get(key).push(record);
-    });
+    const byClient = groupedBy(records, (record) => nameKey(record.client));
     const ofClient = (draft) => (draft.client.trim() && byClient.get(nameKey(draft.client))) || [];
 
     const valueLists = new WeakMap();

@@ -86,13 +86,14 @@ const signingMarkup = (signing, signature) => markup`
         <div><div class="label">${signing.producerLabel}</div></div>
     </div>`;
 
-const photoRows = (photos, images) =>
+const photoRows = ({ photos, draftMark }, images) =>
     chunks(photos, 2).map(
         (row) =>
             markup`<div class="photos">${row.map(
                 ({ path, label, caption }) => markup`<figure>
                     <div><img alt="${label}" src="${images[path]}"></div>
-                    <figcaption class="value"><b>${label}</b> ${caption}</figcaption></figure>`,
+                    <figcaption class="value"><b>${label}</b> ${caption}</figcaption>
+                    ${draftMark && markup`<small>${draftMark}</small>`}</figure>`,
             )}</div>`,
     );
 
@@ -103,7 +104,8 @@ export const imagePathsOf = ({ company, photos }) =>
 /** Lays out a sheet or a report. It adds no words. `images` maps each path to a `data:` address. */
 export function renderDocument(content, images, signature = null) {
     const { signing, photos, draftMark } = content;
-    const notice = markup`<footer>${draftMark && markup`<b>${draftMark}.</b> `}${content.notice} ${content.dataVersions}</footer>`;
+    // It names the document, as the signature may fall on a page of its own.
+    const notice = markup`<footer><b>${content.identity}.</b> ${content.notice} ${content.dataVersions}</footer>`;
     const sections = content.sections.map(({ title, blocks }) => [
         title,
         blocks.flatMap((block) => BLOCKS[block.type](block)),
@@ -114,7 +116,7 @@ export function renderDocument(content, images, signature = null) {
         const [, pieces] = sections[sections.length - 1];
         pieces.push(markup`<div class="whole">${pieces.pop()}${notice}</div>`);
     }
-    if (photos.length > 0) sections.push([content.photosTitle, photoRows(photos, images)]);
+    if (photos.length > 0) sections.push([content.photosTitle, photoRows(content, images)]);
 
     // iOS repeats neither fixed boxes nor page margins on each page, so a draft also has marks all down its length.
     const marks = draftMark && Array(DRAFT_MARKS).fill(markup`<div><span>${draftMark}</span></div>`);

@@ -14,7 +14,7 @@ export const documentCss = (runningTitle) => `
     @bottom-left { content: ${cssString(runningTitle)}; ${MARGIN_TEXT} }
     @bottom-right { content: counter(page) " / " counter(pages); ${MARGIN_TEXT} }
 }
-main { position: relative; color: ${INK}; font-size: 9.5pt; line-height: 1.3; overflow-wrap: anywhere; }
+main { position: relative; padding: 0 1px; color: ${INK}; font-size: 9.5pt; line-height: 1.3; overflow-wrap: anywhere; }
 p, figure { margin: 0; }
 small { display: block; font-size: 7.5pt; color: ${MUTED}; }
 .whole, .row, .remark, .hazards, .photos, table { break-inside: avoid; page-break-inside: avoid; }
@@ -72,7 +72,7 @@ th { padding-top: 2.5mm; }
 footer { padding-top: 2mm; font-size: 7pt; color: ${MUTED}; }
 
 .photos { display: grid; grid-template-columns: 1fr 1fr; column-gap: 5mm; padding-top: 3mm; }
-figure div { display: flex; align-items: center; justify-content: center; height: 66mm; border: 0.5pt solid ${RULE}; }
+figure div { display: flex; align-items: center; justify-content: center; height: 66.5mm; background: #f3f4f8; }
 figure img { width: 100%; height: 100%; object-fit: contain; }
 figcaption { padding-top: 1mm; font-size: 8.5pt; }
 

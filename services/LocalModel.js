@@ -1,6 +1,7 @@
 import loadWeights from '../data/classifier/loadWeights.cjs';
 import { findEntry } from '../domain/catalogue/entries.js';
-import { classify, LONGEST_DESCRIPTION } from '../domain/classifier/classify.js';
+import { classify } from '../domain/classifier/classify.js';
+import { LONGEST_DESCRIPTION } from '../domain/classifier/limits.js';
 import { openNetwork } from '../domain/classifier/network.js';
 import { PHYSICAL_STATES } from '../domain/physicalStates.js';
 

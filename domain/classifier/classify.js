@@ -5,9 +5,6 @@ import { rankCodes } from './ranking.js';
 import { explainAlternative, explainProposal } from './reasoning.js';
 import { readDescription } from './terms.js';
 
-export const SHORTEST_DESCRIPTION = 10;
-export const LONGEST_DESCRIPTION = 1000;
-
 const codesIn = (text) =>
     (text.match(/\b\d\d([ .]?)\d\d\1\d\d\b/g) ?? []).map((code) => code.replace(/\D/g, '')).filter(findEntry);
 

@@ -6,6 +6,16 @@ const MOST_WORDS = 4;
 // A word is cited if it did at least this share of what the strongest word did.
 const CITED_SHARE = 0.25;
 const SMALLEST_SUPPORT = 0.3;
+const DISPOSAL_ANALYSES = [
+    'basic',
+    'leaching',
+    'sulphates',
+    'toc',
+    'calorific',
+    'wastewater',
+    'nutrients',
+    'stability',
+];
 const CHAPTER_RULES = { 13: 'byKind', 14: 'byKind', 15: 'byKind', 16: 'notElsewhere' };
 
 /** The user's words that `support` rates highest, strongest first. */
@@ -30,10 +40,22 @@ const inBothLanguages = (sentences) =>
         }),
     );
 
-function placeSentence({ say, language }, entry) {
+const placeOf = ({ t, language }, { chapter, subchapter }) => ({
+    chapter,
+    chapterName: t(`classifier.chapters.c${chapter}`).toLowerCase(),
+    subchapter: displayCode(subchapter),
+    heading: findHeading(subchapter).description[language],
+});
+
+/** The entry's analyses by name alone, less those that serve disposal and say nothing of hazard. */
+const decidingAnalyses = ({ analyses }, language) =>
+    analysesFor({ analyses: analyses.filter((id) => !DISPOSAL_ANALYSES.includes(id)) }, language).map(
+        (analysis) => analysis.split(/: |, (?:with|starting|con|a partire) /)[0],
+    );
+
+function placeSentence(voice, entry) {
     const rule = entry.subchapter === '1501' ? 'packaging' : (CHAPTER_RULES[entry.chapter] ?? 'bySource');
-    const heading = findHeading(entry.subchapter).description[language];
-    return say(rule, { chapter: entry.chapter, subchapter: displayCode(entry.subchapter), heading });
+    return voice.say(rule, placeOf(voice, entry));
 }
 
 function sideSentences({ say, language }, entry, { status, counterpart }, hazard) {
@@ -42,8 +64,8 @@ function sideSentences({ say, language }, entry, { status, counterpart }, hazard
     const side = entry.hazardous ? 'Hazardous' : 'NonHazardous';
     if (status === 'settled') return [say(`${hazard.answered ? 'answered' : 'settled'}${side}`, values)];
     const doubt = hazard.stance === 'open' ? 'openByText' : 'open';
-    const analyses = analysesFor(entry.hazardous ? entry : findEntry(counterpart), language).join('; ');
-    return [say(status === 'likely' ? `likely${side}` : doubt, values), say('analyses', { analyses })];
+    const analyses = decidingAnalyses(entry.hazardous ? entry : findEntry(counterpart), language).join('; ');
+    return [say(status === 'likely' ? `likely${side}` : doubt, values), analyses && say('analyses', { analyses })];
 }
 
 /** Why this code, in each language, one sentence a line. Every sentence reports something that the ranking used. */
@@ -82,7 +104,7 @@ export function explainAlternative(other, { code, side }, words) {
         const difference = () => {
             if (other === side.counterpart) return say(entry.hazardous ? 'ifHazardous' : 'ifNonHazardous');
             if (entry.subchapter === code.slice(0, 4)) return say('sameOrigin');
-            return say('otherOrigin', { heading: findHeading(entry.subchapter).description[language] });
+            return say('otherOrigin', placeOf({ t, language }, entry));
         };
         return [difference(), favouring.length > 0 && say('favouredBy', { words: quoted(t, favouring) })];
     });

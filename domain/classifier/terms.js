@@ -5,9 +5,22 @@ import { PAUSE, stem, tokenise } from './tokens.js';
 const FUNCTION_WORDS = new Set(
     `di del della dello dei degli delle dell il lo la gli le un una uno ed ad al alla allo ai agli alle all in nel nella
     nello nei negli nelle nell su sul sulla sui sulle sull per con da dal dalla dallo dai dagli dalle dall che si ci tra
-    the of and or an to for from with on at by is are was were be been it its as that this these`.split(/\s+/),
+    the of and or an to for from with on at by is are was were be been it its as that this these including`.split(
+        /\s+/,
+    ),
 );
-const NEGATORS = new Set(['senza', 'non', 'not', 'no', 'without', 'excluding', 'except', 'tranne']);
+const NEGATORS = new Set([
+    'senza',
+    'non',
+    'not',
+    'no',
+    'without',
+    'excluding',
+    'except',
+    'tranne',
+    'eccetto',
+    ...['o', 'a', 'i', 'e'].map((end) => `esclus${end}`),
+]);
 const FRAGMENT_LENGTHS = [3, 4, 5];
 
 // A word's key is its stem. The other kinds of term are told apart by a sign.
@@ -27,9 +40,9 @@ export function readDescription(description) {
     for (const token of text.tokens) {
         const { typed, word } = token;
         const kind = hazard.kindOf.get(token);
-        if (kind === 'open' || isDenial(kind)) {
+        if (kind === 'open' || kind === 'condemned' || isDenial(kind)) {
             // "Analisi in corso" says nothing of what the waste is: only the substances in such a phrase count.
-            if (isHazardWord(word)) words.push({ typed, key: (kind === 'open' ? '' : NEGATED) + stem(word) });
+            if (isHazardWord(word)) words.push({ typed, key: (isDenial(kind) ? NEGATED : '') + stem(word) });
             negator = null;
         } else if (NEGATORS.has(word)) {
             negator = typed;

@@ -1,0 +1,1 @@
+export { ClassifierOutcome } from './ClassifierOutcome';

@@ -27,7 +27,7 @@ export async function type(label, text) {
     await settle();
 }
 
-/** Starts the whole app on fake timers. With `keepStorage` it is a relaunch. */
+/** Starts the whole app on fake timers, set to `now` if given. With `keepStorage` it is a relaunch. */
 export async function renderApp({
     route,
     params,
@@ -35,9 +35,10 @@ export async function renderApp({
     subscribed = true,
     records,
     keepStorage,
+    now,
     size = PHONE,
 } = {}) {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ now });
     resize(size);
     if (!keepStorage) {
         await AsyncStorage.clear();

@@ -4,4 +4,4 @@ export { DateField } from './DateField';
 export { FieldFrame, PickerBox } from './FieldFrame';
 export { numberProblem } from './numberProblem';
 export { SearchField } from './SearchField';
-export { NumberField, TextField } from './TextField';
+export { NumberField, TextBox, TextField } from './TextField';

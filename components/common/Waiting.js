@@ -1,5 +1,5 @@
 import { useText } from '../../hooks/useText';
-import { space } from '../../utils/tokens';
+import { colors, space } from '../../utils/tokens';
 import { Progress, ProgressFilledTrack, Spinner } from '../gluestack';
 
 export const Waiting = () => {
@@ -7,9 +7,12 @@ export const Waiting = () => {
     return <Spinner size="large" aria-label={t('common.loading')} style={{ padding: space.xxl }} />;
 };
 
+// gluestack gives the bar a tab stop, an orientation that its role forbids, and a track so dark that it looks full.
+const TRACK = { tabIndex: undefined, 'aria-orientation': undefined, bg: colors.hairline };
+
 /** `share` runs from 0 to 1. */
 export const ProgressBar = ({ share, label }) => (
-    <Progress value={Math.round(share * 100)} aria-label={label}>
+    <Progress value={Math.round(share * 100)} aria-label={label} {...TRACK}>
         <ProgressFilledTrack />
     </Progress>
 );

@@ -3,7 +3,7 @@ import { Page, Section } from '../components/common';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
 
-// Keyed by route.
+// Keyed by route. Each title is the one that the tool's own screen shows.
 const GROUPS = {
     classification: {
         Classifier: { icon: 'sparkles-outline', title: 'catalogue.classifier' },
@@ -12,8 +12,8 @@ const GROUPS = {
         HLookup: { icon: 'search-outline', title: 'hazard.lookup.title' },
         Compare: { icon: 'git-compare-outline', title: 'tools.compare.title' },
         Converter: { icon: 'swap-horizontal-outline', title: 'tools.converter.title' },
-        GuidedPaths: { icon: 'git-branch-outline', title: 'tools.names.GuidedPaths' },
-        LawAssistant: { icon: 'chatbubbles-outline', title: 'tools.names.LawAssistant' },
+        GuidedPaths: { icon: 'git-branch-outline', title: 'laws.paths.title' },
+        LawAssistant: { icon: 'chatbubbles-outline', title: 'laws.assistant.title' },
     },
     management: {
         Mixing: { icon: 'git-merge-outline', title: 'mixing.title' },

@@ -2,12 +2,13 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../components/buttons';
 import { Card } from '../components/cards';
-import { Copy, Page, RecordNotice, Section } from '../components/common';
+import { Copy, Notice, Page, RecordNotice, Section } from '../components/common';
 import { ChoiceField } from '../components/inputs';
 import { VolumeGauges } from '../components/storage';
 import { LoadForm, TallyLoads } from '../components/tools';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { quantityText } from '../domain/conversion/quantity';
+import { isOtherThanSoil } from '../domain/conversion/weightVolume';
 import { breachedLimits, VOLUME_LIMITS } from '../domain/storage/limits';
 import { EMPTY_TALLY, MAX_LOADS, tallySchema, tallyVolumes, withLoad, withoutLoad } from '../domain/storage/tally';
 import { useFieldAnchors } from '../hooks/useFieldAnchors';
@@ -40,6 +41,9 @@ const Tally = ({ record: { value: tally, update } }) => {
                     value={tally.kind}
                     onChange={(kind) => update((stored) => ({ ...stored, kind }))}
                 />
+                {tally.kind === 'soil' && tally.loads.some((load) => isOtherThanSoil(load.materialId)) && (
+                    <Notice tone="warning">{t('tools.tally.notSoil')}</Notice>
+                )}
             </Card>
             {tally.loads.length === 0 ? (
                 <Copy color="muted">{t('tools.tally.empty')}</Copy>

@@ -103,7 +103,7 @@ export const AreaEditor = ({ area, onClose }) => {
         const isAgreed = await confirm({
             title: t('storage.form.deleteTitle', { name: area.name }),
             message: t('storage.form.deleteMessage'),
-            confirmLabel: t('common.delete'),
+            confirmLabel: t('storage.form.deleteConfirm'),
             destructive: true,
         });
         if (isAgreed && (await removeArea(area.id))) onClose();

@@ -1,4 +1,5 @@
 import { translatorFor } from '../../locales/index.js';
+import { findAct } from '../laws/library.js';
 import { headingLine, isUnofficial } from './codeSheet.js';
 import { analysesFor, displayCode } from './entries.js';
 
@@ -16,6 +17,7 @@ export function compareEntries(entries, language) {
         'catalogue.subchapter': (entry) => [headingLine(entry.subchapter, language)],
         'tools.compare.rows.bans': (entry) => entry.mixingBans.map((ban) => t(`mixing.bans.${ban}.name`)),
         'catalogue.analyses': (entry) => analysesFor(entry, language),
+        'catalogue.laws': (entry) => entry.lawIds.map((lawId) => findAct(lawId).name[language]),
     };
     return Object.entries(rows)
         .map(([key, linesOf]) => ({ label: t(key), cells: entries.map(linesOf) }))

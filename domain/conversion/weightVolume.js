@@ -13,6 +13,9 @@ const isOutside = (value, { least, most }) => value.lt(least) || value.gt(most);
 
 export const findMaterial = (id) => MATERIALS.find((material) => material.id === id);
 
+/** False for a custom material, of which nothing is known. */
+export const isOtherThanSoil = (id) => MATERIALS.some((material) => material.id === id && !material.soil);
+
 function readDensity(text) {
     const parsed = parseNumber(text);
     if (parsed.error) return parsed;

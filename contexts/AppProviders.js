@@ -2,6 +2,7 @@ import { CasesProvider } from './CasesContext';
 import { CatalogueProvider } from './CatalogueContext';
 import { FeedbackProvider } from './FeedbackContext';
 import { LanguageProvider } from './LanguageContext';
+import { LawsProvider } from './LawsContext';
 import { ProfileProvider } from './ProfileContext';
 import { StorageAreasProvider } from './StorageAreasContext';
 import { SubscriptionProvider } from './SubscriptionContext';
@@ -14,6 +15,7 @@ const PROVIDERS = [
     CatalogueProvider,
     ProfileProvider,
     CasesProvider,
+    LawsProvider,
     StorageAreasProvider,
 ];
 

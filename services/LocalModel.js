@@ -3,6 +3,7 @@ import { findEntry } from '../domain/catalogue/entries.js';
 import { classify } from '../domain/classifier/classify.js';
 import { LONGEST_DESCRIPTION } from '../domain/classifier/limits.js';
 import { openNetwork } from '../domain/classifier/network.js';
+import { answerQuestion, LONGEST_QUESTION } from '../domain/laws/assistant.js';
 import { PHYSICAL_STATES } from '../domain/physicalStates.js';
 
 const ATTEMPTS = 2;
@@ -43,5 +44,17 @@ export const LocalModel = {
             if (isInForce(result)) return { ...result, alternatives: result.alternatives.filter(isInForce) };
         }
         return null;
+    },
+
+    /**
+     * Resolves to `{ text, citations }`, or to null when the library has no answer. Whatever model stands behind it,
+     * an answer without a citation is discarded. Without a `language`, it answers in that of the question.
+     */
+    async answer(question, language) {
+        if (typeof question !== 'string') throw new TypeError('The question must be a string');
+        if (question.length > LONGEST_QUESTION)
+            throw new RangeError(`The question is over ${LONGEST_QUESTION} characters`);
+        const answer = answerQuestion(question, language);
+        return answer?.citations.length > 0 ? answer : null;
     },
 };

@@ -1,0 +1,30 @@
+import { displayDay } from '../../domain/dates';
+import { articleLabel } from '../../domain/laws/citations';
+import { useText } from '../../hooks/useText';
+import { Card } from '../cards';
+import { Column, Copy, Row, Tag } from '../common';
+
+export const KeyPointCard = ({ lawId, point, cited, onLayout }) => {
+    const { t, language } = useText();
+    return (
+        <Card selected={cited} onLayout={onLayout}>
+            <Column gap="xs">
+                <Row wrap>
+                    <Copy variant="label" color="primary">
+                        {articleLabel({ lawId, ...point }, language)}
+                    </Copy>
+                    {cited ? <Tag label={t('laws.cited')} /> : null}
+                </Row>
+                <Copy variant="strong" role="heading" aria-level={3}>
+                    {point.title[language]}
+                </Copy>
+                <Copy selectable>{point.text[language]}</Copy>
+                {point.asOf ? (
+                    <Copy variant="caption" color="muted">
+                        {t('laws.asOf', { month: displayDay(point.asOf) })}
+                    </Copy>
+                ) : null}
+            </Column>
+        </Card>
+    );
+};

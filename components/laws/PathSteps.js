@@ -1,0 +1,82 @@
+import { citationLabel } from '../../domain/laws/citations';
+import { useText } from '../../hooks/useText';
+import { tones } from '../../utils/tokens';
+import { ActionButton } from '../buttons';
+import { Card, LinkRow, RowCard } from '../cards';
+import { Column, Copy, GlyphCircle, Row, Section, Tag } from '../common';
+import { CitationLink } from './CitationLink';
+
+const LegalBasis = ({ citations }) => {
+    const { t, language } = useText();
+    return (
+        <Column gap="sm">
+            <Copy variant="label" color="muted">
+                {t('laws.paths.basis')}
+            </Copy>
+            {citations.map((citation) => (
+                <CitationLink key={citationLabel(citation, language)} citation={citation} />
+            ))}
+        </Column>
+    );
+};
+
+export const PathQuestion = ({ question, number, onAnswer }) => {
+    const { t, language } = useText();
+    return (
+        <Card aria-live="polite">
+            <Copy variant="label" color="primary">
+                {t('laws.paths.question', { number })}
+            </Copy>
+            <Copy variant="heading" role="heading" aria-level={2}>
+                {question.text[language]}
+            </Copy>
+            <Copy color="muted">{question.help[language]}</Copy>
+            <Row gap="md">
+                {['yes', 'no'].map((answer) => (
+                    <Column key={answer} grow>
+                        <ActionButton label={t(`common.${answer}`)} onPress={() => onAnswer(answer)} />
+                    </Column>
+                ))}
+            </Row>
+            <LegalBasis citations={question.citations} />
+        </Card>
+    );
+};
+
+export const PathOutcome = ({ outcome }) => {
+    const { t, language } = useText();
+    return (
+        <Card aria-live="polite">
+            <Row gap="md">
+                <GlyphCircle name={tones[outcome.tone].icon} tone={outcome.tone} />
+                <Column grow>
+                    <Copy variant="heading" role="heading" aria-level={2}>
+                        {t('laws.paths.outcome', { title: outcome.title[language] })}
+                    </Copy>
+                </Column>
+            </Row>
+            <Copy selectable>{outcome.reasoning[language]}</Copy>
+            <LegalBasis citations={outcome.citations} />
+        </Card>
+    );
+};
+
+/** The answers so far. A tap returns to that question. */
+export const PathTrail = ({ answered, onReturnTo }) => {
+    const { t, language } = useText();
+    return (
+        <Section title={t('laws.paths.answers')}>
+            <RowCard>
+                {answered.map(({ question, answer }, index) => (
+                    <LinkRow
+                        key={question.text.en}
+                        title={t('laws.paths.question', { number: index + 1 })}
+                        subtitle={question.text[language]}
+                        trailing={<Tag label={t(`common.${answer}`)} />}
+                        onPress={() => onReturnTo(index)}
+                    />
+                ))}
+            </RowCard>
+        </Section>
+    );
+};

@@ -1,0 +1,27 @@
+import { placeOf } from './citations.js';
+import { allTerms } from './glossary.js';
+import { allActs, keyPointsOf } from './library.js';
+
+const keyPointPassage = (act, point) => ({
+    place: placeOf({ lawId: act.id, ...point }),
+    title: point.title,
+    text: point.text,
+    phrasings: [point.title.it, point.title.en, ...point.asked.it.split('; '), ...point.asked.en.split('; ')],
+    context: `${act.name.it} ${act.title.it} ${act.title.en}`,
+    isSecondary: act.status === 'repealed' || !act.textConsulted || act.id === 'dir-2008-98',
+});
+
+const definitionPassage = ({ term, definition, source, aliases }) => ({
+    place: placeOf(source),
+    title: term,
+    text: definition,
+    phrasings: [term.it, term.en, ...(aliases ? [aliases] : [])].map((name) => `definizione ${name}`),
+    context: '',
+    isDefinition: true,
+});
+
+/** All that the assistant may quote. `phrasings` are the ways in which people ask for a passage. */
+export const allPassages = () => [
+    ...allActs().flatMap((act) => keyPointsOf(act.id).map((point) => keyPointPassage(act, point))),
+    ...allTerms().map(definitionPassage),
+];

@@ -1,0 +1,106 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import load from '../../data/laws/load.cjs';
+import { foldedWords, foldText } from '../text.js';
+
+const STEM_LENGTH = 6;
+const SHORTEST_PREFIX = 3;
+const SHORTEST_CORRECTED = 6;
+const NONE = [];
+// An article, a hazard property, a hazard statement, or a recovery or disposal operation.
+const REFERENCE = /^(?:art|hp|h|euh|r|d)\d/;
+
+// One rough stem serves both languages, because questions mix them: "who signs the formulario?".
+const stemOf = (word) =>
+    /\d/.test(word) ? word : word.replace(/(?<=.{3})(?:ing|ed|[aeio]*s?)$/, '').slice(0, STEM_LENGTH);
+
+/** Folded words, with "art. 185-bis" and "HP 7" each made one word. */
+const wordsOf = (text) =>
+    foldedWords(
+        foldText(text)
+            .replace(/\b(?:art\w*\W*)?(\d+)\W?(bis|ter|quater|quinquies|septies|undecies)\b/g, 'art$1$2')
+            .replace(/\bart(?:t|s|icol[oi]|icles?)?\W*(?=\d)/g, 'art')
+            .replace(/\bhp\W?0?(?=\d)/g, 'hp')
+            .replace(/m³/g, ' m3'),
+    );
+
+const fits = (pattern, word = '') => (pattern.endsWith('*') ? word.startsWith(pattern.slice(0, -1)) : pattern === word);
+
+const append = (map, key, value) => map.set(key, [...(map.get(key) ?? NONE), value]);
+
+/**
+ * Reads text as units of meaning. A unit is `{ stem?, concepts }`: "eternit", "amianto" and "asbestos" have different
+ * stems and one concept. In the vocabulary, a final * stands for any ending.
+ */
+export function openVocabulary() {
+    const { ignored, narrow, ...kinds } = load.vocabulary();
+    const ignoredIn = { it: new Set(ignored.it.split(' ')), en: new Set(ignored.en.split(' ')) };
+    const narrowConcepts = new Set(narrow.split(' ').map((name) => `#${name}`));
+    const kindOf = new Map();
+    const entriesByFirstWord = new Map();
+    for (const [kind, concepts] of Object.entries(kinds)) {
+        for (const [name, entries] of Object.entries(concepts)) {
+            const concept = `#${name}`;
+            kindOf.set(concept, kind);
+            for (const entry of entries.split(', ')) {
+                const [first, ...rest] = entry.split(' ');
+                append(entriesByFirstWord, first, { concept, rest });
+            }
+        }
+    }
+
+    function describe(word) {
+        const entries = [...(entriesByFirstWord.get(word) ?? NONE)];
+        for (let length = word.length; length >= SHORTEST_PREFIX; length--) {
+            entries.push(...(entriesByFirstWord.get(`${word.slice(0, length)}*`) ?? NONE));
+        }
+        const isIgnored = ignoredIn.it.has(word) || ignoredIn.en.has(word);
+        return {
+            phrases: entries.filter(({ rest }) => rest.length > 0).sort((a, b) => b.rest.length - a.rest.length),
+            stem: isIgnored ? undefined : stemOf(word),
+            concepts: [...new Set(entries.filter(({ rest }) => rest.length === 0).map(({ concept }) => concept))],
+        };
+    }
+
+    const libraryWords = new Map();
+    function remember(word) {
+        if (!libraryWords.has(word)) libraryWords.set(word, describe(word));
+        return libraryWords.get(word);
+    }
+
+    function unitsOf(words, lookUp) {
+        const units = [];
+        for (let at = 0; at < words.length; at++) {
+            const unit = lookUp(words[at]);
+            const phrase = unit.phrases.find(({ rest }) => rest.every((part, i) => fits(part, words[at + 1 + i])));
+            if (phrase) {
+                units.push({ concepts: [phrase.concept] });
+                at += phrase.rest.length;
+            } else if (unit.stem || unit.concepts.length > 0) units.push(unit);
+        }
+        return units;
+    }
+
+    let spellings;
+    /** Only towards a word with a concept, so that an unrelated word is not bent into the library's. */
+    function corrected(word) {
+        const { stem, concepts } = describe(word);
+        if (word.length < SHORTEST_CORRECTED || !stem || concepts.length > 0 || libraryWords.has(word)) return word;
+        spellings ??= SearchableMap.from([...libraryWords].filter(([, unit]) => unit.concepts.length > 0));
+        const matches = [...spellings.fuzzyGet(word, word.length > 7 ? 2 : 1)].filter(([near]) => near[0] === word[0]);
+        return matches.sort(([, [, a]], [, [, b]]) => a - b)[0]?.[0] ?? word;
+    }
+
+    return {
+        /** `wasteLaw`, `subjects`, `aspects`, `uncovered`, or `plain` for a word that the vocabulary does not list. */
+        kindOf: (meaning) => kindOf.get(meaning) ?? (REFERENCE.test(meaning) ? 'wasteLaw' : 'plain'),
+        isNarrow: (meaning) => narrowConcepts.has(meaning),
+        readLibrary: (text) => unitsOf(wordsOf(text), remember),
+        readQuestion: (text) => unitsOf(wordsOf(text).map(corrected), describe),
+
+        /** The language whose small words the text uses more; Italian when nothing tells. */
+        languageOf(text) {
+            const count = (language) => foldedWords(text).filter((word) => ignoredIn[language].has(word)).length;
+            return count('en') > count('it') ? 'en' : 'it';
+        },
+    };
+}

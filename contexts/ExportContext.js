@@ -52,10 +52,10 @@ export const ExportProvider = ({ children }) => {
                     await shareIssued(revision, kind, language, onProgress);
                     return kind === 'sheet' && markExported(record.id, revision);
                 }),
-            shareList: ({ rows, client, job }, language) =>
+            shareList: ({ rows, names }, language) =>
                 run((onProgress) => {
                     const records = rows.map(({ id }) => archive.get(id));
-                    return shareArchive(records, [client?.name ?? '', job?.name ?? ''], language, onProgress);
+                    return shareArchive(records, names, language, onProgress);
                 }),
         };
     }, [archive, profile, progress, reportAs]);

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { ActionButton } from '../components/buttons';
 import { Card, LinkRow, RowCard } from '../components/cards';
 import { CaseFacts, ExportProgress, MissingCase, RevisionList, StatusTag, UnsavedNotice } from '../components/cases';
@@ -41,7 +42,7 @@ function useCaseActions(record, navigation) {
     return (name) => (active ? actions[name] : () => open('Paywall'));
 }
 
-const CasePage = ({ record, navigation }) => {
+const CasePage = memo(function CasePage({ record, navigation }) {
     const { t, language } = useText();
     const { active } = useSubscription();
     const { progress, shareDocument } = useExports();
@@ -99,9 +100,11 @@ const CasePage = ({ record, navigation }) => {
             <RowCard>{row('delete', 'trash-outline', 'danger')}</RowCard>
         </Page>
     );
-};
+});
 
 export default function CaseDetailScreen({ route, navigation }) {
     const { record } = useCase(route.params.caseId);
-    return record ? <CasePage record={record} navigation={navigation} /> : <MissingCase />;
+    // The editor lies on top of this screen, and its typing comes first.
+    const settled = useDeferredValue(record) ?? record;
+    return record ? <CasePage record={settled} navigation={navigation} /> : <MissingCase />;
 }

@@ -44,7 +44,7 @@ export default function CasesScreen() {
         <Page
             icon="folder-open"
             title={t('cases.list.title')}
-            subtitle={hasRows ? t('cases.list.count', { count: list.rows.length }) : undefined}
+            subtitle={hasRows && [t('cases.list.count', { count: list.rows.length }), ...list.names].join(' · ')}
             actions={
                 hasRows && (
                     <IconAction

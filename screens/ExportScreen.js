@@ -30,7 +30,7 @@ export default function ExportScreen({ route }) {
     );
     const scope = {
         cases: t('cases.list.count', { count: list.rows.length }),
-        filter: [list.client?.name ?? t('cases.list.allClients'), list.job?.name].filter(Boolean).join(' · '),
+        filter: list.names.join(' · ') || t('cases.list.allClients'),
     };
 
     return (

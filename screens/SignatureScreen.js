@@ -91,10 +91,6 @@ const SigningPage = ({ record, navigation }) => {
                     contentContainerStyle={styles.formContent}
                     keyboardShouldPersistTaps="handled"
                 >
-                    <SignerFields signer={signer} onChange={changeSigner} showsErrors={wasRefused} stacked={!isWide} />
-                    <Copy variant="caption" color="muted">
-                        {t('documents.declaration')}
-                    </Copy>
                     <RecordNotice record={profileRecord} title={t('cases.profile.title')} />
                     {!profile.name.trim() && !profile.logoPath && (
                         <Notice
@@ -106,6 +102,10 @@ const SigningPage = ({ record, navigation }) => {
                             {t('cases.signature.noCompany')}
                         </Notice>
                     )}
+                    <SignerFields signer={signer} onChange={changeSigner} showsErrors={wasRefused} stacked={!isWide} />
+                    <Copy variant="caption" color="muted">
+                        {t('documents.declaration')}
+                    </Copy>
                 </ScrollView>
                 <SignaturePad drawing={drawing} setDrawing={setDrawing} error={padError} />
             </View>

@@ -1,11 +1,9 @@
-import { OPTIONAL_GROUPS, UNITS } from '../../domain/cases/fields';
-import { PHYSICAL_STATES } from '../../domain/physicalStates';
+import { OPTIONAL_GROUPS } from '../../domain/cases/fields';
 import { useText } from '../../hooks/useText';
 import { Card, Fold } from '../cards';
-import { CodeField } from '../catalogue';
 import { Column, Section } from '../common';
-import { ChoiceField } from '../inputs';
 import { CaseField } from './CaseField';
+import { CaseChoice, CaseCode } from './ChosenFields';
 import { HazardFields } from './HazardFields';
 import { problemText } from './problemText';
 
@@ -49,29 +47,16 @@ export const CaseForm = ({ draft, problems, anchor, children }) => {
     const required = (field) => (
         <CaseField required field={field} draft={draft} error={errorOf(field)} ref={anchor(field)} />
     );
-    const choice = (field, values, labels, props) => (
-        <ChoiceField
-            label={t(`cases.fields.${field}`)}
-            options={values.map((value) => ({ value, label: t(`${labels}.${value}`) }))}
-            value={record[field]}
-            onChange={(value) => change({ [field]: value })}
-            {...props}
-        />
-    );
+    const choice = (field) => <CaseChoice field={field} value={record[field]} onChange={change} />;
 
     return (
         <>
             <Group name="identity">
                 <Column ref={anchor('code')} collapsable={false}>
-                    <CodeField
-                        label={`${t('cases.fields.code')} *`}
-                        value={record.code}
-                        error={errorOf('code')}
-                        onChange={(code) => change({ code })}
-                    />
+                    <CaseCode value={record.code} error={errorOf('code')} onChange={change} />
                 </Column>
                 {optional('description')}
-                {choice('physicalState', PHYSICAL_STATES, 'common.states', { clearable: true })}
+                {choice('physicalState')}
             </Group>
             <Group name="client">
                 {required('client')}
@@ -81,7 +66,7 @@ export const CaseForm = ({ draft, problems, anchor, children }) => {
             </Group>
             <Group name="delivery">
                 {required('quantity')}
-                {choice('unit', UNITS, 'cases.units')}
+                {choice('unit')}
                 {required('destinationFacility')}
             </Group>
             <Group name="hazards">

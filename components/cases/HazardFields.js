@@ -1,16 +1,14 @@
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { hazardWarning } from '../../domain/cases/signing';
 import { calculationSummary } from '../../domain/cases/values';
-import { HP_CODES } from '../../domain/hazard/properties';
 import { useOpen } from '../../hooks/useOpen';
 import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons';
 import { Column, Notice } from '../common';
-import { CheckField, ChoiceField } from '../inputs';
+import { CheckField } from '../inputs';
 import { CaseField } from './CaseField';
+import { CaseChoice } from './ChosenFields';
 import { problemText } from './problemText';
-
-const HP_OPTIONS = HP_CODES.map((code) => ({ value: code, label: code }));
 
 const Calculation = ({ draft: { record, change } }) => {
     const { t, language } = useText();
@@ -60,14 +58,12 @@ export const HazardFields = ({ draft, error, ref }) => {
     const warning = problemText(t, hazardWarning(record));
     return (
         <Column ref={ref} collapsable={false}>
-            <ChoiceField
-                multiple
-                label={t('cases.fields.declaredHps')}
-                options={HP_OPTIONS}
+            <CaseChoice
+                field="declaredHps"
                 value={record.declaredHps}
                 hint={record.declaredHps.map((hp) => `${hp} ${t(`hazard.names.${hp}`)}`).join('\n')}
                 error={error}
-                onChange={(declaredHps) => change({ declaredHps })}
+                onChange={change}
             />
             <CheckField
                 label={t('cases.popGround')}

@@ -52,7 +52,8 @@ export function filterListing(rows, clients, filter) {
     const client = clients.find(({ key }) => key === filter.client);
     const jobs = client ? namesIn(client.rows, 'job') : [];
     const job = jobs.find(({ key }) => key === filter.job);
-    return { rows: (job ?? client)?.rows ?? rows, clients, client, jobs, job };
+    const names = [client, job].filter(Boolean).map(({ name }) => name);
+    return { rows: (job ?? client)?.rows ?? rows, clients, client, jobs, job, names };
 }
 
 /**

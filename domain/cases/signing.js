@@ -12,8 +12,8 @@ export function codeProblem(entry) {
     return entry.withdrawn ? { key: 'codeWithdrawn', successors: codeList(entry.successors) } : null;
 }
 
-/** `{ key: 'number', parsed }` when the text is no number; the number parser's own message then applies. */
-export function quantityProblem(text) {
+// A text that is no number takes the number parser's own message.
+function quantityProblem(text) {
     const parsed = parseNumber(text);
     if (parsed.error === 'empty' || parsed.value === 0) return { key: 'quantityMissing' };
     return parsed.error ? { key: 'number', parsed } : null;
@@ -49,8 +49,7 @@ export function signingProblems(record) {
 
 export const canSign = (record) => Object.keys(signingProblems(record)).length === 0;
 
-/** A doubt about the declared HPs that is the technician's to settle, or null. It does not stop signing. */
-export function hazardWarning(record) {
+function declarationDoubt(record) {
     const entry = findEntry(record.code);
     if (entry?.hazardous) {
         const omitted = triggeredHps(record.assessment).filter((hp) => !record.declaredHps.includes(hp));
@@ -62,6 +61,15 @@ export function hazardWarning(record) {
     const grounds = hazardGrounds(record);
     return entry && grounds ? { key: 'absoluteWithHps', grounds } : null;
 }
+
+// The physical state decides whether aspiration hazard counts towards HP5.
+function stateDoubt({ assessment, physicalState }) {
+    const assumed = assessment?.conditions.physicalState;
+    return assumed && physicalState && assumed !== physicalState ? { key: 'calculationOtherState' } : null;
+}
+
+/** A doubt about hazard that is the technician's to settle, or null. It does not stop signing. */
+export const hazardWarning = (record) => stateDoubt(record) ?? declarationDoubt(record);
 
 export const signerProblems = ({ signerName, signerRole }) => ({
     signerName: required(signerName, 'signerNameMissing'),

@@ -28,8 +28,8 @@ header { display: flex; align-items: center; gap: 5mm; padding-bottom: 3mm; bord
 .company strong { font-size: 12pt; color: ${INK}; }
 .identity { flex: none; text-align: right; font-size: 8pt; color: ${MUTED}; }
 .identity strong { font-size: 9.5pt; color: ${INK}; }
-h1 { margin: 4mm 0 3mm; font-size: 16pt; color: ${ACCENT}; }
-h2 { margin: 0; padding: 3.6mm 0 1mm; border-bottom: 0.75pt solid ${ACCENT}; color: ${ACCENT};
+h1 { margin: 3mm 0 2.5mm; font-size: 16pt; color: ${ACCENT}; }
+h2 { margin: 0; padding: 3mm 0 0.8mm; border-bottom: 0.75pt solid ${ACCENT}; color: ${ACCENT};
     font-size: 8.5pt; letter-spacing: 0.05em; text-transform: uppercase; }
 h2 span { display: inline-block; width: 5mm; }
 
@@ -43,7 +43,7 @@ h2 span { display: inline-block; width: 5mm; }
 .hazardous { border-color: ${HAZARD}; }
 .hazardous .verdict { color: ${HAZARD}; }
 
-.row { display: grid; grid-template-columns: repeat(3, 1fr); column-gap: 4mm; padding: 1.2mm 0; }
+.row { display: grid; grid-template-columns: repeat(3, 1fr); column-gap: 4mm; padding: 0.9mm 0; }
 .row, .hazards, .remark, td, th { border-bottom: 0.5pt solid ${RULE}; }
 .cell:last-child { grid-column-end: -1; }
 .cell:nth-child(1) { grid-column-start: 1; }

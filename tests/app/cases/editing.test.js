@@ -110,7 +110,7 @@ describe('the archive', () => {
         await press(/^client a$/i, 'radio');
         await goTo('Catalogue');
         await goTo('Cases');
-        expect(screen.getByText('2 cases')).toBeOnTheScreen();
+        expect(screen.getByText(/^2 cases · client a$/i)).toBeOnTheScreen();
         await press('Export CSV');
         await press(/CSV archive/);
         const rows = sharedFiles[0].text.trim().split('\r\n').slice(1);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { TEXT_FIELDS } from '../../../domain/cases/fields.js';
 import { newCase, withAssessment } from '../../../domain/cases/record.js';

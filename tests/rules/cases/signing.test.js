@@ -66,6 +66,7 @@ describe('signing rules', () => {
         [completeCase({ assessment: LEAD }), { key: 'calculatedNotDeclared', grounds: 'HP10, HP14' }],
         [completeCase({ code: '010101' }), { key: 'absoluteWithHps', grounds: 'HP7' }],
         [cleanSoil({ assessment: assessmentOf({ benzene: '1' }) }), { key: 'calculationOpen' }],
+        [cleanSoil({ assessment: CLEAN, physicalState: 'liquid' }), { key: 'calculationOtherState' }],
         [cleanSoil({ assessment: CLEAN }), null],
     ])('doubt %# is a warning, not a refusal', (record, warning) => {
         expect(signingProblems(record)).toEqual({});

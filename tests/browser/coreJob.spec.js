@@ -1,0 +1,91 @@
+import { caseRecords, completeCase, PROFILE } from '../support/cases.js';
+import { drawSignature, logoFile, photoFiles, pickFiles, printShared } from './caseSteps.js';
+import { button, expect, field, openApp, openTab, shown, test } from './fixtures.js';
+
+const DESCRIPTION = 'lastre di eternit dal tetto del capannone';
+const choice = (page, role, name) => page.getByRole(role, { name, exact: true });
+
+async function fillIn(page, textsByLabel) {
+    for (const [label, text] of Object.entries(textsByLabel)) await field(page, new RegExp(`^${label}`)).fill(text);
+}
+
+test('acceptance check 9: from a description to a signed sheet with logo and photos', async ({ page }) => {
+    await openApp(page);
+    await openTab(page, 'Impostazioni');
+    await button(page, /Profilo aziendale/).click();
+    await fillIn(page, { 'Ragione sociale': PROFILE.name, 'Indirizzo e recapiti': PROFILE.details });
+    await pickFiles(page, 'Scegli il logo', await logoFile(page));
+    await expect(button(page, 'Cambia')).toBeVisible();
+    await button(page, 'Indietro').click();
+
+    await openTab(page, 'Catalogo');
+    await button(page, /Classificatore/).click();
+    await field(page, 'Descrivi il rifiuto').fill(DESCRIPTION);
+    await choice(page, 'radio', 'Solido').click();
+    await button(page, 'Proponi un codice').click();
+    await button(page, 'Usa in una pratica').click();
+
+    await expect(button(page, /^Codice EER.*17 06 05\*/)).toBeVisible();
+    await expect(field(page, 'Descrizione del rifiuto')).toHaveValue(DESCRIPTION);
+    await choice(page, 'checkbox', 'HP7').click();
+    await pickFiles(page, 'Galleria', await photoFiles(page, 2));
+    await button(page, /^Aspetto e confezionamento/).click();
+    const { client, job, site, destinationFacility } = completeCase();
+    await fillIn(page, {
+        Cliente: client,
+        Commessa: job,
+        'Luogo di produzione': site,
+        'Processo di origine': 'Rimozione della copertura in cemento-amianto, previo incapsulamento delle lastre.',
+        Quantità: '2400',
+        'Impianto di destinazione': destinationFacility,
+        'Base della classificazione': 'Origine nota del manufatto',
+        Aspetto: 'Lastre ondulate grigie, inodori',
+        Confezionamento: 'Bancali avvolti in doppio telo',
+        'Didascalia della foto 1': 'Lastre rimosse, lato nord',
+        'Didascalia della foto 2': 'Bancale pronto per il carico',
+    });
+    await button(page, /^Firma$/).click();
+
+    await fillIn(page, { 'Nome e cognome': PROFILE.signerName, Qualifica: PROFILE.signerRole });
+    await button(page, 'Salva la firma').click();
+    await expect(shown(page, 'Firma nel riquadro prima di salvare.')).toBeVisible();
+    await drawSignature(page);
+    await button(page, 'Salva la firma').click();
+
+    const sheet = await printShared(page, () => button(page, 'Condividi la scheda').click(), 'test-results/sheet.pdf');
+    for (const text of [PROFILE.name, '17 06 05*', DESCRIPTION, 'Solido', 'HP7 Cancerogeno', PROFILE.signerName]) {
+        expect(sheet.text).toContain(text);
+    }
+    expect(sheet.html).toMatch(/<header>\s*<img class="logo" alt="" src="data:image\/png/);
+    expect(sheet.html).toContain('<svg class="signature"');
+    expect(sheet.html.match(/src="data:image\/jpeg/g)).toHaveLength(2);
+    expect(sheet.pages).toBe(2);
+    await expect(shown(page, 'Esportata')).toBeVisible();
+});
+
+test('a returning client goes from description to shared sheet in 12 taps, offline', async ({ page, context }) => {
+    const earlier = completeCase();
+    await openApp(page, { records: { profile: PROFILE, ...caseRecords(earlier) } });
+    await context.setOffline(true);
+    let taps = 0;
+    const tap = (control) => control.click().then(() => taps++);
+
+    await tap(button(page, /Classificatore/));
+    await field(page, 'Descrivi il rifiuto').fill(DESCRIPTION);
+    await tap(button(page, 'Proponi un codice'));
+    await tap(button(page, 'Usa in una pratica'));
+    await tap(choice(page, 'radio', 'Solido'));
+    for (const known of [earlier.client, earlier.job, earlier.destinationFacility]) await tap(button(page, known));
+    await tap(field(page, 'Quantità'));
+    await page.keyboard.type('850');
+    await tap(choice(page, 'checkbox', 'HP7'));
+    await expect(button(page, /^Firma$/)).toBeInViewport();
+    await tap(button(page, /^Firma$/));
+    await drawSignature(page);
+    await tap(button(page, 'Salva la firma'));
+    const sheet = await printShared(page, () => tap(button(page, 'Condividi la scheda')));
+
+    for (const text of [earlier.site, '850 kg', PROFILE.signerRole]) expect(sheet.text).toContain(text);
+    expect(sheet.pages).toBe(1);
+    expect(taps).toBeLessThanOrEqual(12);
+});

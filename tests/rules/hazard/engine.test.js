@@ -159,9 +159,13 @@ describe('the assess command', () => {
         });
     const carcinogen = (mgKg) => ({ substances: [{ classification: [{ class: 'Carc. 1B', h: 'H350' }], mgKg }] });
 
-    test('answers each line, and stops at a bad one with its cause', () => {
-        const { stdout, stderr, status } = run(carcinogen(1000), carcinogen(-1));
-        expect(stdout).toBe('{"triggered":["HP7"],"testNeeded":["HP9"]}\n');
+    test('answers each line, and gives a bad one its cause', () => {
+        const { stdout, stderr, status } = run(carcinogen(1000), carcinogen(-1), carcinogen(999));
+        expect(stdout.trim().split('\n').map(JSON.parse)).toEqual([
+            { triggered: ['HP7'], testNeeded: ['HP9'] },
+            { error: expect.stringContaining('mgKg') },
+            { triggered: [], testNeeded: ['HP9'] },
+        ]);
         expect(stderr).toContain('Line 2: substances.0.mgKg');
         expect(status).toBe(1);
     });

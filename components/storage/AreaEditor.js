@@ -31,6 +31,9 @@ function termsText({ kind, mode }, { t, language }) {
     });
 }
 
+const labelKey = (field, { kind }) =>
+    `storage.form.${field === 'startDate' && kind === 'infectious' ? 'closingDate' : field}`;
+
 const AreaFields = ({ form, problems, isNew, onChange }) => {
     const { t, language } = useText();
     const isInfectious = form.kind === 'infectious';
@@ -61,7 +64,7 @@ const AreaFields = ({ form, problems, isNew, onChange }) => {
             )}
             <Notice>{`${termsText(form, { t, language })} ${t(`storage.sources.${form.kind}`)}`}</Notice>
             <DateField
-                label={t(isInfectious ? 'storage.form.closingDate' : 'storage.form.startDate')}
+                label={t(labelKey('startDate', form))}
                 hint={isNew ? undefined : t('storage.form.restartHint')}
                 error={problemMessage(t, problems.startDate)}
                 value={form.startDate}
@@ -120,11 +123,15 @@ export const AreaEditor = ({ area, onClose }) => {
     }
 
     const problems = (wasRefused && read.problems) || {};
+    // On a small screen the fields at fault may be scrolled out of sight.
+    const faultyLabels = Object.keys(problems)
+        .filter((field) => problems[field])
+        .map((field) => t(labelKey(field, form)));
     const footer = (
         <>
-            {wasRefused && read.problems ? (
+            {faultyLabels.length > 0 ? (
                 <Copy variant="caption" color="danger">
-                    {t('storage.form.notSaved')}
+                    {t('storage.form.notSaved', { fields: faultyLabels.join(', ') })}
                 </Copy>
             ) : null}
             <Row wrap>

@@ -104,6 +104,7 @@ test('an edit replaces the reminders, and a deletion cancels them', async () => 
     await type('Total volume', '30');
     await press('Save');
     expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
+    expect(screen.getByText('Not saved. Check: Of which hazardous.')).toBeOnTheScreen();
     await type('Of which hazardous', '0');
     await press('Save');
     expect(screen.getByText('The 30 m³ total limit is reached')).toBeOnTheScreen();

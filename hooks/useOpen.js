@@ -8,7 +8,7 @@ export function useOpen() {
     const isListPane = usePane() === 'list';
 
     return useCallback(
-        (name, params) => {
+        (name, params = {}) => {
             const besideList = (state) =>
                 CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] });
             navigation.dispatch(isListPane ? besideList : StackActions.push(name, params));

@@ -48,7 +48,7 @@ function createActions({ archive, load, confirm, reportAs }) {
                 destructive: true,
             });
             if (!isAgreed || !(await succeeds(archive.bury(caseId)))) return false;
-            await clearRemains(caseId).catch(reportAs('leftovers'));
+            clearRemains(caseId).catch(reportAs('leftovers'));
             return true;
         },
     };

@@ -1,3 +1,4 @@
+import { assert } from 'valibot';
 import { CaseFault } from '../domain/cases/fault.js';
 import { caseFolder, storedCaseSchema } from '../domain/cases/record.js';
 import { issueRevision } from '../domain/documents/issue.js';
@@ -12,7 +13,11 @@ const KEY_START = 'case:';
 /** Reads keys only. */
 export const hasStoredCases = async () => (await recordKeys(KEY_START)).length > 0;
 
-export const writeCase = (record) => writeRecord(KEY_START + record.id, record);
+/** Refuses a case that could not be read back, rather than let it replace a good one. */
+export async function writeCase(record) {
+    assert(storedCaseSchema, record);
+    await writeRecord(KEY_START + record.id, record);
+}
 
 /** Every readable case, the ids of deletions left unfinished, and how many records could not be read. */
 export async function readCases() {

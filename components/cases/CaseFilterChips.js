@@ -9,6 +9,8 @@ import { SearchField } from '../inputs';
 import { BottomSheet, SheetList } from '../modals';
 
 const MAX_CHIPS = 8;
+const ICONS = { client: 'business-outline', job: 'construct-outline' };
+const ALL_LABELS = { client: 'cases.list.allClients', job: 'cases.list.allJobs' };
 
 const NameSearch = ({ options, onPick }) => {
     const { t } = useText();
@@ -31,9 +33,11 @@ const NameSearch = ({ options, onPick }) => {
 };
 
 /** A few names are chips. Many are searched in a sheet, and only the chosen one is a chip. */
-const NameChips = ({ title, allLabel, icon, options, chosen, onChoose }) => {
+const NameChips = ({ field, options, chosen, onChoose }) => {
     const { t } = useText();
     const [isSearching, setSearching] = useState(false);
+    if (options.length === 0) return null;
+
     const isMany = options.length > MAX_CHIPS;
     const pick = (key) => {
         setSearching(false);
@@ -42,7 +46,12 @@ const NameChips = ({ title, allLabel, icon, options, chosen, onChoose }) => {
     return (
         <>
             <ChipStrip>
-                <Chip icon={icon} label={allLabel} selected={!chosen} onPress={() => onChoose(null)} />
+                <Chip
+                    icon={ICONS[field]}
+                    label={t(ALL_LABELS[field])}
+                    selected={!chosen}
+                    onPress={() => onChoose(null)}
+                />
                 {(isMany ? [chosen].filter(Boolean) : options).map(({ key, name }) => (
                     <Chip key={key} label={name} selected={key === chosen?.key} onPress={() => onChoose(key)} />
                 ))}
@@ -50,7 +59,12 @@ const NameChips = ({ title, allLabel, icon, options, chosen, onChoose }) => {
                     <Chip icon="search-outline" label={t('cases.list.findName')} onPress={() => setSearching(true)} />
                 )}
             </ChipStrip>
-            <BottomSheet visible={isSearching} title={title} onClose={() => setSearching(false)} scroll={false}>
+            <BottomSheet
+                visible={isSearching}
+                title={t(`cases.fields.${field}`)}
+                onClose={() => setSearching(false)}
+                scroll={false}
+            >
                 <NameSearch options={options} onPick={pick} />
             </BottomSheet>
         </>
@@ -59,30 +73,11 @@ const NameChips = ({ title, allLabel, icon, options, chosen, onChoose }) => {
 
 /** The client, and then that client's jobs. `list` comes from `useCaseList`. */
 export const CaseFilterChips = ({ list }) => {
-    const { t } = useText();
     const { chooseClient, chooseJob } = useCaseFilter();
     return (
         <>
-            {list.clients.length > 0 && (
-                <NameChips
-                    title={t('cases.fields.client')}
-                    allLabel={t('cases.list.allClients')}
-                    icon="business-outline"
-                    options={list.clients}
-                    chosen={list.client}
-                    onChoose={chooseClient}
-                />
-            )}
-            {list.jobs.length > 0 && (
-                <NameChips
-                    title={t('cases.fields.job')}
-                    allLabel={t('cases.list.allJobs')}
-                    icon="construct-outline"
-                    options={list.jobs}
-                    chosen={list.job}
-                    onChoose={chooseJob}
-                />
-            )}
+            <NameChips field="client" options={list.clients} chosen={list.client} onChoose={chooseClient} />
+            <NameChips field="job" options={list.jobs} chosen={list.job} onChoose={chooseJob} />
         </>
     );
 };

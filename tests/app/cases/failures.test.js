@@ -144,3 +144,10 @@ test('a damaged revision is refused, never rebuilt from the case', async () => {
     await expect(shareIssued(revision, 'sheet', 'it', jest.fn())).rejects.toMatchObject({ reason: 'issuedFiles' });
     expect(sharedFiles).toEqual([]);
 });
+
+test('a case that could not be read back never replaces the stored one', async () => {
+    const archive = await prepareDevice();
+    const before = archive.get('B');
+    expect(await archive.saveDraft({ ...before, testReportDate: '20277-01-04' })).toBe(false);
+    expect((await relaunch()).get('B')).toEqual(before);
+});

@@ -6,7 +6,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
     default: require('react-native').View,

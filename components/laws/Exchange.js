@@ -5,6 +5,7 @@ import { colors, radii, space } from '../../utils/tokens';
 import { Card } from '../cards';
 import { Column, Copy, Notice, Row, Tag } from '../common';
 import { CitationLink } from './CitationLink';
+import { TextDate } from './KeyPointCard';
 
 const Quotation = ({ citation }) => {
     const { t } = useText();
@@ -15,6 +16,7 @@ const Quotation = ({ citation }) => {
             <Column gap="xs">
                 <Copy variant="strong">{citation.title}</Copy>
                 <Copy selectable>{citation.text}</Copy>
+                {citation.asOf ? <TextDate month={citation.asOf} /> : null}
             </Column>
             {cautions.length > 0 && (
                 <Row wrap>

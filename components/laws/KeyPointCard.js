@@ -4,6 +4,16 @@ import { useText } from '../../hooks/useText';
 import { Card } from '../cards';
 import { Column, Copy, Row, Tag } from '../common';
 
+/** For an act whose articles were read at different dates. */
+export const TextDate = ({ month }) => {
+    const { t } = useText();
+    return (
+        <Copy variant="caption" color="muted">
+            {t('laws.asOf', { month: displayDay(month) })}
+        </Copy>
+    );
+};
+
 export const KeyPointCard = ({ lawId, point, cited, onLayout }) => {
     const { t, language } = useText();
     return (
@@ -19,11 +29,7 @@ export const KeyPointCard = ({ lawId, point, cited, onLayout }) => {
                     {point.title[language]}
                 </Copy>
                 <Copy selectable>{point.text[language]}</Copy>
-                {point.asOf ? (
-                    <Copy variant="caption" color="muted">
-                        {t('laws.asOf', { month: displayDay(point.asOf) })}
-                    </Copy>
-                ) : null}
+                {point.asOf ? <TextDate month={point.asOf} /> : null}
             </Column>
         </Card>
     );

@@ -1,9 +1,9 @@
 import { citationLabel } from '../../domain/laws/citations';
 import { useText } from '../../hooks/useText';
-import { tones } from '../../utils/tokens';
+import { colors, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons';
 import { Card, LinkRow, RowCard } from '../cards';
-import { Column, Copy, GlyphCircle, Row, Section, Tag } from '../common';
+import { Column, Copy, Glyph, GlyphCircle, Row, Section } from '../common';
 import { CitationLink } from './CitationLink';
 
 const LegalBasis = ({ citations }) => {
@@ -49,9 +49,12 @@ export const PathOutcome = ({ outcome }) => {
         <Card aria-live="polite">
             <Row gap="md">
                 <GlyphCircle name={tones[outcome.tone].icon} tone={outcome.tone} />
-                <Column grow>
+                <Column gap="xs" grow>
+                    <Copy variant="label" color="muted">
+                        {t('laws.paths.outcome')}
+                    </Copy>
                     <Copy variant="heading" role="heading" aria-level={2}>
-                        {t('laws.paths.outcome', { title: outcome.title[language] })}
+                        {outcome.title[language]}
                     </Copy>
                 </Column>
             </Row>
@@ -70,9 +73,9 @@ export const PathTrail = ({ answered, onReturnTo }) => {
                 {answered.map(({ question, answer }, index) => (
                     <LinkRow
                         key={question.text.en}
-                        title={t('laws.paths.question', { number: index + 1 })}
+                        title={`${t('laws.paths.question', { number: index + 1 })}: ${t(`common.${answer}`)}`}
                         subtitle={question.text[language]}
-                        trailing={<Tag label={t(`common.${answer}`)} />}
+                        trailing={<Glyph name="arrow-undo-outline" color={colors.muted} />}
                         onPress={() => onReturnTo(index)}
                     />
                 ))}

@@ -5,8 +5,8 @@ export const LONGEST_QUESTION = 500;
 
 const MOST_CITATIONS = 3;
 // The less a question sounds like waste law, the better a passage must match it.
-const LEAST_CONFIDENCE = { wasteLaw: 2.8, subjects: 4.5, other: 5 };
-const LEAST_SHARE_OF_BEST = 0.5;
+const LEAST_CONFIDENCE = { reference: 3, wasteLaw: 3, subjects: 4.5, other: 5 };
+const LEAST_SHARE_OF_BEST = 0.45;
 
 let ranker;
 
@@ -14,7 +14,7 @@ let ranker;
 export const prepareAssistant = () => (ranker ??= openRanker());
 
 function isAnswerable({ matches, kinds }) {
-    const least = LEAST_CONFIDENCE[['wasteLaw', 'subjects'].find((kind) => kinds.has(kind)) ?? 'other'];
+    const least = Math.min(...[...kinds].map((kind) => LEAST_CONFIDENCE[kind] ?? LEAST_CONFIDENCE.other));
     return !kinds.has('uncovered') && matches.some(({ score, coverage }) => score * Math.sqrt(coverage) >= least);
 }
 
@@ -39,7 +39,7 @@ export function answerQuestion(question, language) {
     const spoken = language ?? languageOf(question);
     const citations = bestOfEachArticle(ranking.matches)
         .slice(0, MOST_CITATIONS)
-        .map(({ place, title, text }) => ({ ...place, title: title[spoken], text: text[spoken] }));
+        .map(({ place, asOf, title, text }) => ({ ...place, asOf, title: title[spoken], text: text[spoken] }));
     const paragraphs = citations.map((citation) => `${citationLabel(citation, spoken)}: ${citation.text}`);
     return { text: paragraphs.join('\n\n'), citations };
 }

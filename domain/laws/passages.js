@@ -6,9 +6,11 @@ const keyPointPassage = (act, point) => ({
     place: placeOf({ lawId: act.id, ...point }),
     title: point.title,
     text: point.text,
+    asOf: point.asOf,
     phrasings: [point.title.it, point.title.en, ...point.asked.it.split('; '), ...point.asked.en.split('; ')],
     context: `${act.name.it} ${act.title.it} ${act.title.en}`,
-    isSecondary: act.status === 'repealed' || !act.textConsulted || act.id === 'dir-2008-98',
+    // A directive is quoted after the Italian act that transposes it.
+    isSecondary: act.status === 'repealed' || !act.textConsulted || act.id.startsWith('dir-'),
 });
 
 const definitionPassage = ({ term, definition, source, aliases }) => ({

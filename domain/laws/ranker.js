@@ -10,17 +10,18 @@ const SATURATION = 0.9;
 
 // A word that has a concept counts mostly through it. Its own stem only tells close passages apart.
 const STEM_SHARE = 0.25;
-const KIND_WEIGHTS = { wasteLaw: 1.3, subjects: 1.3, aspects: 1, uncovered: 1, plain: 0.7 };
+const KIND_WEIGHTS = { reference: 2, wasteLaw: 1.3, subjects: 1.3, aspects: 1, uncovered: 1, plain: 0.7 };
 const PHRASING_BONUS = 0.5;
 const UNASKED_DEFINITION = 0.65;
 const UNASKED_PENALTY = 0.8;
 const UNASKED_SUBJECT = 0.7;
 const SECONDARY = 0.9;
+const STRANGE_WORD_WEIGHT = 4;
 const SHORTLIST = 25;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-const meaningsOf = ({ stem, concepts }) => (concepts.length > 0 ? concepts : [stem]);
+const meaningsOf = ({ stem, concepts, inPhrase }) => (concepts.length > 0 || inPhrase ? concepts : [stem]);
 
 function indexPassage(passage, vocabulary, postings) {
     const counts = new Map();
@@ -54,7 +55,12 @@ export function openRanker() {
     const postings = new Map();
     for (const passage of passages) indexPassage(passage, vocabulary, postings);
 
-    const rarity = (term) => Math.log(1 + passages.length / (1 + (postings.get(term)?.size ?? 0)));
+    // A passing mention makes a term less common than a passage about it does.
+    const spread = (term) => sum([...(postings.get(term)?.values() ?? [])]);
+    const rarities = new Map(
+        [...postings.keys()].map((term) => [term, Math.log(passages.length / (1 + spread(term)))]),
+    );
+    const rarity = (term) => rarities.get(term) ?? 0;
     const weightOf = (meaning) => rarity(meaning) * KIND_WEIGHTS[vocabulary.kindOf(meaning)];
 
     function phrasingEcho({ phrasings }, meanings) {
@@ -93,12 +99,14 @@ export function openRanker() {
             if (!meanings.has(stem)) credit(stem, STEM_SHARE * rarity(stem));
         }
 
-        const wholeWeight = sum([...meanings].map(weightOf));
+        const known = [...meanings].filter((meaning) => postings.has(meaning));
+        // The first strange word may be what the question is about. Further ones are mostly the story around it.
+        const wholeWeight = sum(known.map(weightOf)) + STRANGE_WORD_WEIGHT * Math.sqrt(meanings.size - known.length);
         const matches = [...scores]
             .sort(([, a], [, b]) => b - a)
             .slice(0, SHORTLIST)
             .map(([indexed, score]) => {
-                const shared = [...meanings].filter((meaning) => postings.get(meaning)?.has(indexed));
+                const shared = known.filter((meaning) => postings.get(meaning).has(indexed));
                 return {
                     passage: indexed.passage,
                     score: (score + PHRASING_BONUS * phrasingEcho(indexed, meanings)) * fitness(indexed, meanings),

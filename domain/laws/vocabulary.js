@@ -73,6 +73,8 @@ export function openVocabulary() {
             const unit = lookUp(words[at]);
             const phrase = unit.phrases.find(({ rest }) => rest.every((part, i) => fits(part, words[at + 1 + i])));
             if (phrase) {
+                const inPhrase = words.slice(at, at + 1 + phrase.rest.length);
+                units.push(...inPhrase.map((word) => ({ stem: lookUp(word).stem, concepts: NONE, inPhrase: true })));
                 units.push({ concepts: [phrase.concept] });
                 at += phrase.rest.length;
             } else if (unit.stem || unit.concepts.length > 0) units.push(unit);
@@ -91,8 +93,8 @@ export function openVocabulary() {
     }
 
     return {
-        /** `wasteLaw`, `subjects`, `aspects`, `uncovered`, or `plain` for a word that the vocabulary does not list. */
-        kindOf: (meaning) => kindOf.get(meaning) ?? (REFERENCE.test(meaning) ? 'wasteLaw' : 'plain'),
+        /** The vocabulary's section for a concept; `reference` or `plain` for any other word. */
+        kindOf: (meaning) => kindOf.get(meaning) ?? (REFERENCE.test(meaning) ? 'reference' : 'plain'),
         isNarrow: (meaning) => narrowConcepts.has(meaning),
         readLibrary: (text) => unitsOf(wordsOf(text), remember),
         readQuestion: (text) => unitsOf(wordsOf(text).map(corrected), describe),

@@ -9,11 +9,13 @@ const transformIgnorePatterns = [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gluestack|@legendapp|@notifee|@orama|nanoid|valibot))',
 ];
 
+const SHARED_SETUP = ['./tests/support/seed.js', './tests/support/strictStrings.js'];
+
 const phone = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/app/**/*.test.js'],
-    setupFiles: ['./tests/support/nativeMocks.js', './tests/support/seed.js'],
+    setupFiles: ['./tests/support/nativeMocks.js', ...SHARED_SETUP],
     transform: transformFor(platform),
     transformIgnorePatterns,
 });
@@ -22,7 +24,7 @@ const phone = (platform) => ({
 const rules = {
     displayName: 'rules',
     testMatch: ['<rootDir>/tests/rules/**/*.test.js'],
-    setupFiles: ['./tests/support/seed.js'],
+    setupFiles: SHARED_SETUP,
     transform: transformFor('ios'),
     transformIgnorePatterns,
 };

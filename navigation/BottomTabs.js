@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/common';
 import { useText } from '../hooks/useText';
@@ -30,10 +31,17 @@ const TabBar = ({ state, navigation, insets }) => (
 const TabContent = ({ route }) => {
     const { t } = useText();
     const { name } = route;
-    if (!useHasListPane(name)) return <RouteScreen name={name} pane="tab" />;
+    const hasListPane = useHasListPane(name);
+    const isActive = useNavigationState(({ routes, index }) => routes[index].name === name);
+
+    // A browser keeps the other tabs in the page, where the keyboard could otherwise reach them.
     return (
-        <View style={styles.waiting}>
-            <EmptyState icon={`${ROUTES[name].icon}-outline`} title={t(`common.pickFromList.${name}`)} />
+        <View inert={!isActive} style={styles.scene}>
+            {hasListPane ? (
+                <EmptyState icon={`${ROUTES[name].icon}-outline`} title={t(`common.pickFromList.${name}`)} />
+            ) : (
+                <RouteScreen name={name} pane="tab" />
+            )}
         </View>
     );
 };
@@ -52,5 +60,5 @@ export const BottomTabs = () => {
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.hairline },
     tab: { flexGrow: 1, minWidth: 56, minHeight: 54, alignItems: 'center', justifyContent: 'flex-end', gap: 3 },
-    waiting: { flex: 1, justifyContent: 'center' },
+    scene: { flex: 1, justifyContent: 'center' },
 });

@@ -38,7 +38,7 @@ export const Frame = ({ state, navigation, children }) => {
     useSystemSearch(navigation);
     const isWide = useWideLayout();
     const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
-    const { left, right } = useSafeAreaInsets();
+    const { top, left, right } = useSafeAreaInsets();
 
     const [tabs, firstDetail] = state.routes;
     const activeTab = tabs.state?.routes[tabs.state.index ?? 0].name ?? TAB_NAMES[0];
@@ -59,6 +59,7 @@ export const Frame = ({ state, navigation, children }) => {
                 </View>
             )}
             <View style={styles.stack}>{children}</View>
+            {isWide && <View style={[styles.statusBar, { height: top }]} />}
         </View>
     );
 };
@@ -78,5 +79,7 @@ const styles = StyleSheet.create({
     },
     activeEntry: { backgroundColor: colors.tint },
     list: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.hairline },
+    // The status bar's white text would vanish over the sidebar.
+    statusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.primary },
     stack: { flex: 1, overflow: 'hidden' },
 });

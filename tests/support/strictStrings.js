@@ -1,0 +1,7 @@
+import { i18n } from '../../locales/index.js';
+
+// Any string that a test reaches must exist in the language asked for.
+i18n.options.saveMissing = true;
+i18n.options.missingKeyHandler = (_languages, _namespace, key) => {
+    throw new Error(`No string "${key}"`);
+};

@@ -1,6 +1,7 @@
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { hazardWarning } from '../../domain/cases/signing';
+import { codesCalledFor, hazardWarning } from '../../domain/cases/signing';
 import { calculationSummary } from '../../domain/cases/values';
+import { displayCode } from '../../domain/catalogue/entries';
 import { useOpen } from '../../hooks/useOpen';
 import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons';
@@ -65,6 +66,15 @@ export const HazardFields = ({ draft, error, ref }) => {
                 error={error}
                 onChange={change}
             />
+            {codesCalledFor(record).map((code) => (
+                <ActionButton
+                    key={code}
+                    variant="secondary"
+                    icon="swap-horizontal"
+                    label={t('cases.editor.switchTo', { code: displayCode(code) })}
+                    onPress={() => change({ code })}
+                />
+            ))}
             <CheckField
                 label={t('cases.popGround')}
                 value={record.popGround}

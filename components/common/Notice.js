@@ -4,7 +4,7 @@ import { radii, space, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons/ActionButton';
 import { Copy } from './Copy';
 import { Glyph } from './Glyph';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 
 /** A tinted banner. `actions` is a list of `{ label, onPress }`. */
 export const Notice = ({ tone = 'info', icon, title, actions = [], children }) => {
@@ -19,9 +19,13 @@ export const Notice = ({ tone = 'info', icon, title, actions = [], children }) =
                     </Copy>
                 ) : null}
                 {children ? <Copy variant="caption">{children}</Copy> : null}
-                {actions.map((action) => (
-                    <ActionButton key={action.label} variant="secondary" compact {...action} />
-                ))}
+                {actions.length > 0 && (
+                    <Row wrap>
+                        {actions.map((action) => (
+                            <ActionButton key={action.label} variant="secondary" compact {...action} />
+                        ))}
+                    </Row>
+                )}
             </Column>
         </View>
     );

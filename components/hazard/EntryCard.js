@@ -61,7 +61,7 @@ export const EntryCard = memo(function EntryCard({ row, nextId, insist, onChange
             style={[styles.key, isBelow && styles.keyDown]}
         >
             <Copy variant="heading" color={isBelow ? 'onPrimary' : 'primary'}>
-                {'<'}
+                {isBelow ? '<' : '='}
             </Copy>
         </Touchable>
     );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { searchSubstances } from '../../domain/hazard/library';
+import { searchSubstances, settledMatch } from '../../domain/hazard/library';
 import { SUBSTANCE_GROUPS } from '../../domain/hazard/substance';
 import { useText } from '../../hooks/useText';
 import { ActionButton, Chip, ChipStrip, IconAction } from '../buttons';
@@ -27,10 +27,11 @@ const Choices = ({ known, chosenIds, onAdd, onRemove, onEdit }) => {
         setGroup(tapped === group ? null : tapped);
     };
 
-    // Enter takes an only match. Among several, the choice of compound is the technician's.
-    const takeOnlyMatch = () => {
-        if (found.length !== 1) return;
-        onAdd(found);
+    // Among several compounds of an element, the choice is the technician's.
+    const takeSettledMatch = () => {
+        const match = settledMatch(found, query);
+        if (!match) return;
+        onAdd([match]);
         setQuery('');
     };
 
@@ -67,7 +68,7 @@ const Choices = ({ known, chosenIds, onAdd, onRemove, onEdit }) => {
             label={t('hazard.picker.search')}
             query={query}
             onQuery={search}
-            onSubmit={takeOnlyMatch}
+            onSubmit={takeSettledMatch}
             filters={
                 <Column>
                     <ChipStrip>

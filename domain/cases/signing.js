@@ -26,12 +26,17 @@ const hazardGrounds = ({ declaredHps, popGround, assessment }) =>
         ...(popGround || assessment?.popExceeded ? ['POP'] : []),
     ].join(', ');
 
+/** The hazardous mirror entries that the case's own HPs call for, when it has the non-hazardous one. */
+export function codesCalledFor(record) {
+    const entry = findEntry(record.code);
+    return entry && !entry.hazardous && hazardGrounds(record) ? entry.mirrorPartners : [];
+}
+
 function hazardProblem(record, entry) {
     if (entry?.hazardous) return record.declaredHps.length > 0 || record.popGround ? null : { key: 'hpMissing' };
-    const grounds = hazardGrounds(record);
-    if (!entry?.mirror || !grounds) return null;
-    const partners = entry.mirrorPartners.filter((code) => findEntry(code).hazardous && !findEntry(code).withdrawn);
-    return { key: 'mirrorHazardous', grounds, partners: codeList(partners) };
+    const partners = codesCalledFor(record);
+    if (partners.length === 0) return null;
+    return { key: 'mirrorHazardous', grounds: hazardGrounds(record), partners: codeList(partners) };
 }
 
 /** Why a case cannot be signed, by field, in the editor's order. Empty when it can. */

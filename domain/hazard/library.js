@@ -38,3 +38,10 @@ export function searchSubstances(known, query, language) {
     const ranks = new Map(known.map((substance) => [substance, rankOf(substance)]));
     return known.filter((substance) => ranks.get(substance) > 0).sort((a, b) => ranks.get(b) - ranks.get(a));
 }
+
+/** The one search result that the query settles on: the only one, or the one that it names in full. Else null. */
+export function settledMatch(found, query) {
+    const isNamed = ({ name }) => [name.it, name.en].map(runTogether).includes(runTogether(query));
+    const matches = found.length === 1 ? found : found.filter(isNamed);
+    return matches.length === 1 ? matches[0] : null;
+}

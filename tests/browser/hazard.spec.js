@@ -17,10 +17,11 @@ test('acceptance check 6: a report typed from the keyboard triggers HP10 at 0,3 
     await openTool(page, /^Valutazione HP/);
     await button(page, 'Aggiungi sostanze').click();
     await field(page, 'Nome, simbolo o CAS').click();
-    await page.keyboard.type('toluene\npiombo\n', { delay: 20 });
-    await button(page, 'Fatto (2)').click();
+    await page.keyboard.type('toluene\npiombo\nbenzo(a)pirene\n', { delay: 20 });
+    await button(page, 'Fatto (3)').click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
 
+    await field(page, 'Concentrazione: Benzo[a]pirene').fill('0,1');
     const lead = field(page, 'Concentrazione: Composti del piombo');
     await field(page, 'Concentrazione: Toluene').fill('<0,5');
     await field(page, 'Concentrazione: Toluene').press('Enter');

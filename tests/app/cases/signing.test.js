@@ -39,6 +39,13 @@ test('acceptance check 8: a case without a destination is blocked with an error 
     expect(screen.getByLabelText('Signature pad')).toBeOnTheScreen();
 });
 
+test('soil with a hazard property moves to its hazardous mirror entry in one tap', async () => {
+    await renderApp({ route: 'CaseEditor', params: { seed: { code: '170504' } } });
+    await press('HP14', 'checkbox');
+    await press('Switch to code 17 05 03*');
+    expect(await storedCases()).toMatchObject([{ code: '170503', declaredHps: ['HP14'] }]);
+});
+
 test('acceptance check 9: the signed sheet has logo, signature and photos, and the case is exported', async () => {
     await signedWithLogoAndPhoto();
     expect((await storedCases())[0].status).toBe('signed');

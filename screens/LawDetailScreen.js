@@ -1,11 +1,10 @@
 import { Card } from '../components/cards';
-import { Copy, EmptyState, Fact, Notice, Page } from '../components/common';
+import { Column, Copy, EmptyState, Fact, Notice, Page, PageList } from '../components/common';
 import { ActTags, KeyPointCard, LawDisclaimer, OfficialLink } from '../components/laws';
 import versions from '../data/versions.json';
 import { displayDay } from '../domain/dates';
 import { findAct } from '../domain/laws/library';
 import { readingFor } from '../domain/laws/reading';
-import { useScrollTarget } from '../hooks/useScrollTarget';
 import { useText } from '../hooks/useText';
 
 const Overview = ({ act }) => {
@@ -28,7 +27,6 @@ const Overview = ({ act }) => {
 
 export default function LawDetailScreen({ route }) {
     const { t, language } = useText();
-    const { scrollRef, bringIntoView } = useScrollTarget();
     const act = findAct(route.params.lawId);
     if (!act) {
         return (
@@ -40,32 +38,36 @@ export default function LawDetailScreen({ route }) {
 
     const { points, cited } = readingFor(route.params);
 
-    return (
-        <Page
-            title={act.name[language]}
-            subtitle={act.title[language]}
-            scrollRef={scrollRef}
-            footer={<OfficialLink url={act.url} />}
-        >
+    // The cited point leads, so the long list below never has to be drawn just to scroll to it.
+    const header = (
+        <Column gap="lg">
             {!act.textConsulted && (
                 <Notice tone="warning" title={t('laws.notConsulted')}>
                     {t('laws.notConsultedHint')}
                 </Notice>
             )}
+            {cited && <KeyPointCard lawId={act.id} point={cited} cited />}
             <Overview act={act} />
             <Copy variant="heading" role="heading" aria-level={2}>
                 {t('laws.keyPoints')}
             </Copy>
-            {points.map((point) => (
-                <KeyPointCard
-                    key={`${point.article} ${point.paragraph} ${point.title.en}`}
-                    lawId={act.id}
-                    point={point}
-                    cited={point === cited}
-                    onLayout={point === cited ? bringIntoView : undefined}
-                />
-            ))}
-            <LawDisclaimer />
+        </Column>
+    );
+
+    return (
+        <Page
+            title={act.name[language]}
+            subtitle={act.title[language]}
+            scroll={false}
+            footer={<OfficialLink url={act.url} />}
+        >
+            <PageList
+                data={points.filter((point) => point !== cited)}
+                keyExtractor={(point) => `${point.article} ${point.paragraph} ${point.title.en}`}
+                renderItem={({ item }) => <KeyPointCard lawId={act.id} point={item} />}
+                ListHeaderComponent={header}
+                ListFooterComponent={LawDisclaimer}
+            />
         </Page>
     );
 }

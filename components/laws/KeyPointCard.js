@@ -14,10 +14,10 @@ export const TextDate = ({ month }) => {
     );
 };
 
-export const KeyPointCard = ({ lawId, point, cited, onLayout }) => {
+export const KeyPointCard = ({ lawId, point, cited }) => {
     const { t, language } = useText();
     return (
-        <Card selected={cited} onLayout={onLayout}>
+        <Card selected={cited}>
             <Column gap="xs">
                 <Row wrap>
                     <Copy variant="label" color="primary">

@@ -5,7 +5,7 @@ export const LONGEST_QUESTION = 500;
 
 const MOST_CITATIONS = 3;
 // The less a question sounds like waste law, the better a passage must match it.
-const LEAST_CONFIDENCE = { reference: 3, wasteLaw: 3, subjects: 4.5, other: 5 };
+const LEAST_CONFIDENCE = { reference: 2.5, wasteLaw: 2.5, subjects: 4.5, other: 5 };
 const LEAST_SHARE_OF_BEST = 0.45;
 
 let ranker;

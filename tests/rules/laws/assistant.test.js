@@ -17,6 +17,10 @@ test.each([
     ['who signs the formulario?', 'dm-59-2023 5'],
     ['ART.184 TER', 'dlgs-152-2006 184-ter'],
     ['hp 14', 'reg-2017-997 Allegato'],
+    ["cos'è il DPR 120 del 2017?", 'dpr-120-2017 2'],
+    ['d.lgs. 36/03', 'dlgs-36-2003 2'],
+    ['chi deve iscriversi al renrti', 'dlgs-152-2006 188-bis'],
+    ['bastano i registri IVA per i rottami?', 'dlgs-152-2006 190'],
     ['requisiti del sottoprodoto', 'dlgs-152-2006 184-bis'],
 ])('"%s" cites %s first', async (question, place) => {
     expect(await firstCited(question)).toBe(place);

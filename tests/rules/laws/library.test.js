@@ -83,6 +83,12 @@ test.each([
     expect(withPlainSpaces(articleLabel(citation, language))).toBe(label);
 });
 
+test('asbestos codes are quoted with the asterisk that the catalogue gives them', () => {
+    const quoted = keyPointsOf('dm-248-2004').flatMap(({ text }) => text.it.match(/\d\d \d\d \d\d\*?/g) ?? []);
+    expect(quoted).toHaveLength(5);
+    for (const code of quoted) expect(code.endsWith('*')).toBe(findEntry(code.replace(/\D/g, '')).hazardous);
+});
+
 test('every text is in both languages', () => {
     const texts = bilingualTextsIn([allActs(), POINTS, allTerms(), allPaths()]);
     expect(texts.length).toBeGreaterThan(900);

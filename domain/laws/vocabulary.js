@@ -92,7 +92,7 @@ export function openVocabulary() {
         const { stem, concepts } = describe(word);
         if (word.length < SHORTEST_CORRECTED || !stem || concepts.length > 0 || libraryWords.has(word)) return word;
         // Edit distance counts two swapped letters as two mistakes, which is too many for a short word.
-        const swapped = withNeighboursSwapped(word).find((near) => describe(near).concepts.length > 0);
+        const swapped = withNeighboursSwapped(word).find((near) => libraryWords.get(near)?.concepts.length > 0);
         if (swapped) return swapped;
         spellings ??= SearchableMap.from([...libraryWords].filter(([, unit]) => unit.concepts.length > 0));
         const matches = [...spellings.fuzzyGet(word, word.length > 7 ? 2 : 1)].filter(([near]) => near[0] === word[0]);

@@ -112,6 +112,7 @@ test('a question is kept after a failed answer, and after leaving the chat', asy
     jest.spyOn(LocalModel, 'answer').mockRejectedValueOnce(new Error('Out of memory'));
     await ask('who keeps the register');
     expect(screen.getByText('Out of memory')).toBeOnTheScreen();
+    await press('Close');
 
     await goTo('Laws');
     await goTo('LawAssistant');

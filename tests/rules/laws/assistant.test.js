@@ -69,6 +69,7 @@ test('any answer quotes one to three distinct articles, each of which opens in L
 test.each([
     ['development', 0.94],
     ['heldOut', 0.85],
+    ['sealed', 0.85],
 ])('the %s questions score at least %d', async (name, least) => {
     expect(await shareRight(questionSet(name))).toBeGreaterThanOrEqual(least);
 });

@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FaultBoundary, LookProvider } from './components/common';
-import { FeedbackHost } from './components/modals';
+import { BehindOverlays, FeedbackHost } from './components/modals';
 import { AppProviders } from './contexts/AppProviders';
 import { i18n } from './locales';
 import { linking } from './navigation/linking';
@@ -35,7 +35,7 @@ export default function App({ navigationRef }) {
                         >
                             <LookProvider>
                                 <StatusBar style="light" />
-                                {(fontsLoaded || fontFault) && <RootStack />}
+                                <BehindOverlays>{(fontsLoaded || fontFault) && <RootStack />}</BehindOverlays>
                                 <FeedbackHost />
                             </LookProvider>
                         </NavigationContainer>

@@ -4,12 +4,14 @@ import { FeedbackProvider } from './FeedbackContext';
 import { LanguageProvider } from './LanguageContext';
 import { LawsProvider } from './LawsContext';
 import { ProfileProvider } from './ProfileContext';
+import { SheetsProvider } from './SheetsContext';
 import { StorageAreasProvider } from './StorageAreasContext';
 import { SubscriptionProvider } from './SubscriptionContext';
 
 // Outermost first: each may use those before it.
 const PROVIDERS = [
     FeedbackProvider,
+    SheetsProvider,
     LanguageProvider,
     SubscriptionProvider,
     CatalogueProvider,

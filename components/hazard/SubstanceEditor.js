@@ -23,6 +23,7 @@ const Fields = ({ form, errors, onChange, onPickStatements }) => {
         onChangeText: (text) => onChange(name, text),
     });
     const statements = propsFor('classification');
+    const chosen = form.classification.map(statementText).join('; ') || t('hazard.statements.choose');
 
     return (
         <>
@@ -30,14 +31,12 @@ const Fields = ({ form, errors, onChange, onPickStatements }) => {
             <TextField {...textProps('cas')} autoCorrect={false} keyboardType="numbers-and-punctuation" />
             <FieldFrame {...statements}>
                 <PickerBox
-                    label={statements.label}
+                    label={`${statements.label}: ${chosen}`}
                     icon="list-outline"
                     invalid={Boolean(statements.error)}
                     onPress={onPickStatements}
                 >
-                    <Copy color={form.classification.length ? 'text' : 'muted'}>
-                        {form.classification.map(statementText).join('; ') || t('hazard.statements.choose')}
-                    </Copy>
+                    <Copy color={form.classification.length ? 'text' : 'muted'}>{chosen}</Copy>
                 </PickerBox>
             </FieldFrame>
             <NumberField {...textProps('mFactorAcute')} inputMode="numeric" />

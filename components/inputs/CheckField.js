@@ -8,6 +8,7 @@ export const CheckField = ({ label, hint, value, onChange }) => (
     <Touchable
         role="checkbox"
         aria-label={label}
+        accessibilityHint={hint}
         aria-checked={value}
         onPress={() => onChange(!value)}
         style={styles.row}

@@ -1,30 +1,59 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useText } from '../../hooks/useText';
 import { colors, fonts, radii, sizes, space } from '../../utils/tokens';
 import { Copy } from '../common/Copy';
 import { Input, InputField } from '../gluestack';
 import { FieldFrame } from './FieldFrame';
 
+/**
+ * A sheet's portal hands `value` down one render late. A TextInput that sees the old text writes it back, which moves
+ * the caret and drops letters. So what was typed stands in for `value` during that render.
+ */
+function useTypedText(value, onChangeText) {
+    const [typed, setTyped] = useState(null);
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the portal catches up in an effect too
+    useEffect(() => setTyped(null), [typed]);
+    return {
+        value: typed ?? value,
+        onChangeText(text) {
+            setTyped(text);
+            onChangeText(text);
+        },
+    };
+}
+
 /** The bordered box of a text field, with `leading` and `trailing` slots. */
-export const TextBox = ({ label, invalid, leading, trailing, multiline, ...inputProps }) => (
-    <Input isInvalid={invalid} h="auto" borderRadius={radii.md} bg={colors.surface} alignItems="center">
-        {leading}
-        <InputField
-            aria-label={label}
-            autoComplete="off"
-            multiline={multiline}
-            placeholderTextColor={colors.muted}
-            style={[styles.input, multiline && styles.multiline]}
-            {...inputProps}
-        />
-        {trailing}
-    </Input>
-);
+export const TextBox = ({ label, invalid, leading, trailing, multiline, value, onChangeText, ...inputProps }) => {
+    const { t } = useText();
+    const text = useTypedText(value, onChangeText);
+    return (
+        <Input isInvalid={invalid} h="auto" borderRadius={radii.md} bg={colors.surface} alignItems="center">
+            {leading}
+            <InputField
+                aria-label={label}
+                autoComplete="off"
+                multiline={multiline}
+                // iOS leaves a field that scrolls by itself under the keyboard, so a long text makes it grow.
+                scrollEnabled={multiline ? false : undefined}
+                // iOS's number pads have no return key. This puts one above them.
+                inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === 'next' ? 'common.next' : 'common.done')}
+                placeholderTextColor={colors.muted}
+                style={[styles.input, multiline && styles.multiline]}
+                {...text}
+                {...inputProps}
+            />
+            {trailing}
+        </Input>
+    );
+};
 
 /** Other props go to the TextInput. */
 export const TextField = ({ label, hint, error, suffix, grow, ...inputProps }) => (
     <FieldFrame label={label} hint={hint} error={error} grow={grow}>
         <TextBox
             label={label}
+            accessibilityHint={error || hint}
             invalid={Boolean(error)}
             trailing={
                 suffix ? (
@@ -43,6 +72,6 @@ export const NumberField = (props) => <TextField inputMode="decimal" autoCorrect
 
 const styles = StyleSheet.create({
     input: { minWidth: 0, minHeight: sizes.control - 2, fontFamily: fonts.regular, fontSize: 16 },
-    multiline: { minHeight: 104, maxHeight: 220, paddingVertical: space.md, textAlignVertical: 'top' },
+    multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
     suffix: { paddingRight: space.md, flexShrink: 0 },
 });

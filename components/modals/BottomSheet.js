@@ -1,43 +1,49 @@
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCountedSheet } from '../../contexts/SheetsContext';
 import { useText } from '../../hooks/useText';
 import { colors, radii, sizes, space } from '../../utils/tokens';
 import { IconAction } from '../buttons/IconAction';
 import { Copy } from '../common/Copy';
 import { Row } from '../common/Layout';
 import { Actionsheet, ActionsheetBackdrop, ActionsheetContent } from '../gluestack';
+import { BehindOverlays } from './BehindOverlays';
 
 /** Its children scroll. With `scroll={false}` it is tall instead, for a search field over a `SheetList`. */
 export const BottomSheet = ({ visible, title, onClose, scroll = true, footer, children }) => {
     const { t } = useText();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
+    useCountedSheet(visible);
 
     return (
         <Actionsheet isOpen={visible} onClose={onClose}>
             <ActionsheetBackdrop />
-            <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + space.xxxl }]}>
-                <ActionsheetContent
-                    aria-label={title}
-                    h="auto"
-                    style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}
-                >
-                    <Row style={styles.titleRow}>
-                        <Copy variant="heading" role="heading" aria-level={2} style={styles.title}>
-                            {title}
-                        </Copy>
-                        <IconAction icon="close" color="muted" label={t('common.close')} onPress={onClose} />
-                    </Row>
-                    {scroll ? (
-                        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                            {children}
-                        </ScrollView>
-                    ) : (
-                        <View style={[styles.content, styles.shrink, { height }]}>{children}</View>
-                    )}
-                    {footer ? <View style={styles.content}>{footer}</View> : null}
-                </ActionsheetContent>
-            </KeyboardAvoidingView>
+            <BehindOverlays isSheet>
+                <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + space.xxxl }]}>
+                    <ActionsheetContent
+                        aria-label={title}
+                        onAccessibilityEscape={onClose}
+                        h="auto"
+                        style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}
+                    >
+                        <Row style={styles.titleRow}>
+                            <Copy variant="heading" role="heading" aria-level={2} style={styles.title}>
+                                {title}
+                            </Copy>
+                            <IconAction icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+                        </Row>
+                        {scroll ? (
+                            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                                {children}
+                            </ScrollView>
+                        ) : (
+                            <View style={[styles.content, styles.shrink, { height }]}>{children}</View>
+                        )}
+                        {footer ? <View style={styles.content}>{footer}</View> : null}
+                    </ActionsheetContent>
+                </KeyboardAvoidingView>
+            </BehindOverlays>
         </Actionsheet>
     );
 };

@@ -116,7 +116,7 @@ describe('a custom substance', () => {
         expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 
         await type('Name', 'Sodium azide');
-        await press('Hazard statements');
+        await press('Hazard statements: Choose H statements');
         await type('H code or word', 'h300');
         await press('H300 Acute Tox. 2', 'checkbox');
         await press('Done (1)');

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useShownFeedback } from '../../contexts/FeedbackContext';
+import { useHasOpenSheet } from '../../contexts/SheetsContext';
+
+/**
+ * Hides the screens, or a sheet, from VoiceOver and TalkBack while something covers them.
+ * gluestack keeps the focus inside an overlay only on the web.
+ */
+export const BehindOverlays = ({ isSheet, children }) => {
+    const { dialog } = useShownFeedback();
+    const hasOpenSheet = useHasOpenSheet();
+    const isCovered = Boolean(dialog) || (hasOpenSheet && !isSheet);
+    return (
+        <View
+            collapsable={false}
+            accessibilityElementsHidden={isCovered}
+            importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+            style={styles.layer}
+        >
+            {children}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    layer: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,12 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { CaseFault } from '../domain/cases/fault.js';
 import { PAGE_MARGIN_MM } from '../domain/documents/html.js';
 import { emptyCache } from './files';
 
 const OUTBOX = 'exports';
 const A4_POINTS = { width: 595, height: 842 };
 const MARGIN = (PAGE_MARGIN_MM * 72) / 25.4;
+// Android's web view takes the page in base64, and drops it without an error past 20 MiB.
+const LONGEST_ANDROID_PAGE = 15_000_000;
 
 /**
  * Removes shared files from the cache. It runs at launch, before each export and after a deletion, but not when the
@@ -23,6 +27,7 @@ async function outgoingFile(name) {
 
 /** Prints an `htmlDocument` to A4 and opens the share sheet. `name` comes from `fileNameOf`. */
 export async function sharePdf(html, name) {
+    if (Platform.OS === 'android' && html.length > LONGEST_ANDROID_PAGE) throw new CaseFault('tooLarge');
     const file = await outgoingFile(`${name}.pdf`);
     const { uri } = await printToFileAsync({
         html,

@@ -2,12 +2,14 @@ import { archivedFiles, pickerResult, sharedFiles, wipeDevice } from '../../supp
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { createArchive } from '../../../domain/cases/archive';
 import { reopened } from '../../../domain/cases/record';
 import { shareIssued } from '../../../services/caseExports';
 import { addPhotos, removePhoto } from '../../../services/casePhotos';
 import { clearRemains, readCases, signCase, writeCase } from '../../../services/caseStore';
 import { writeText } from '../../../services/files';
+import { sharePdf } from '../../../services/share';
 import { completeCase, PROFILE, SIGNING } from '../../support/cases';
 
 const DEVICE_CALLS = [
@@ -150,4 +152,10 @@ test('a case that could not be read back never replaces the stored one', async (
     const before = archive.get('B');
     expect(await archive.saveDraft({ ...before, testReportDate: '20277-01-04' })).toBe(false);
     expect((await relaunch()).get('B')).toEqual(before);
+});
+
+test('a page too long for its web view is refused on Android, not shared blank', async () => {
+    wipeDevice();
+    const outcome = await sharePdf('x'.repeat(15_000_001), 'long').catch(({ reason }) => reason);
+    expect([outcome, sharedFiles.length]).toEqual(Platform.OS === 'android' ? ['tooLarge', 0] : [undefined, 1]);
 });

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { decodeRecord, encodeRecord, StorageFault } from '../domain/records.js';
 
 const PREFIX = 'waste:';
+// On a phone, multiGet's time grows with the square of its keys.
+const KEYS_A_READ = 250;
 
 async function attempt(reason, call) {
     try {
@@ -19,8 +21,11 @@ export async function readRecord(key, schema) {
 
 /** `{ key, data }` or `{ key, fault }` for each stored key, so that one bad record hides no other. */
 export async function readRecords(keys, schema) {
-    if (keys.length === 0) return [];
-    const pairs = await attempt('read', () => AsyncStorage.multiGet(keys.map((key) => PREFIX + key)));
+    const pairs = [];
+    for (let start = 0; start < keys.length; start += KEYS_A_READ) {
+        const batch = keys.slice(start, start + KEYS_A_READ).map((key) => PREFIX + key);
+        pairs.push(...(await attempt('read', () => AsyncStorage.multiGet(batch))));
+    }
     return pairs
         .filter(([, text]) => text !== null)
         .map(([storedKey, text]) => {

@@ -3,8 +3,10 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen } from '@testing-library/react-native';
 import { addSpotlightItemTappedListener, indexItems } from 'expo-spotlight';
 import { Linking, Platform, Settings, Text } from 'react-native';
+import { number } from 'valibot';
 import { FaultBoundary } from '../../../components/common';
 import '../../../services/connection';
+import { readRecords, writeRecord } from '../../../services/records';
 import { press, renderApp, settle } from '../../support/renderApp';
 
 jest.mock('expo-spotlight', () => ({
@@ -94,4 +96,13 @@ test('a screen that crashes offers to try again', async () => {
     isBroken = false;
     await press('Try again');
     expect(screen.getByText('Mended')).toBeVisible();
+});
+
+test('many records are read whole and in order, a few hundred at a time', async () => {
+    const keys = Array.from({ length: 601 }, (_, index) => `many:${index}`);
+    await Promise.all(keys.map((key, index) => writeRecord(key, index)));
+    AsyncStorage.multiGet.mockClear();
+
+    expect(await readRecords(keys, number())).toEqual(keys.map((key, data) => ({ key, data })));
+    expect(AsyncStorage.multiGet.mock.calls.map(([batch]) => batch.length)).toEqual([250, 250, 101]);
 });

@@ -13,7 +13,7 @@ const notificationOf = ({ id, title, body }) => ({
     id,
     title: asShown(title),
     body: asShown(body),
-    android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+    android: { channelId: CHANNEL_ID, smallIcon: 'reminder_icon', pressAction: { id: 'default' } },
     ios: { sound: 'default' },
 });
 

@@ -37,6 +37,18 @@ test('Android has room for the archive, and opens links to codes', () => {
     expect(generated('android/app/src/main/AndroidManifest.xml')).toContain('android:scheme="wastecode"');
 });
 
+test("Android has the reminders' icon, and its web view reports nothing", () => {
+    const [, icon] = /smallIcon: '(\w+)'/.exec(readFileSync('services/reminders.js', 'utf8'));
+    expect(generated(`android/app/src/main/res/drawable/${icon}.xml`)).toContain('<vector');
+    expect(generated('android/app/src/main/AndroidManifest.xml')).toContain('MetricsOptOut" android:value="true"');
+});
+
+test("Android's own manifest keeps only the permissions in use", () => {
+    const manifest = generated('android/app/src/main/AndroidManifest.xml');
+    const kept = [...manifest.matchAll(/permission\.(\w+)"(?![^>]*tools:node="remove")/g)].map(([, name]) => name);
+    expect(kept).toEqual(['INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+});
+
 test('iOS links the backup exclusion and Spotlight at launch', () => {
     const { modules } = JSON.parse(npx('expo-modules-autolinking', 'resolve', '--platform', 'apple', '--json'));
     const subscribers = modules.flatMap((module) => module.appDelegateSubscribers);

@@ -1,6 +1,6 @@
 import { is } from 'valibot';
 
-export const STORED_FORMAT = 1;
+const STORED_FORMAT = 1;
 
 /** `reason` is `read`, `damaged`, `newer` or `write`, and picks the message under `common.storage`. */
 export class StorageFault extends Error {

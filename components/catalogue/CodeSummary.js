@@ -3,7 +3,7 @@ import { displayCode } from '../../domain/catalogue/entries';
 import { useText } from '../../hooks/useText';
 import { Column, Copy, Row, Tag } from '../common';
 
-export const CodeBadges = ({ entry }) => {
+const CodeBadges = ({ entry }) => {
     const { t } = useText();
     return (
         <>

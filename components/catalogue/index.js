@@ -1,4 +1,4 @@
 export { CodeField } from './CodeField';
 export { CodeRow } from './CodeRow';
-export { CodeBadges, CodeSummary } from './CodeSummary';
+export { CodeSummary } from './CodeSummary';
 export { HeadingRow } from './HeadingRow';

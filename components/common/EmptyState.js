@@ -5,10 +5,10 @@ import { Copy } from './Copy';
 import { Glyph } from './Glyph';
 import { Column } from './Layout';
 
-/** `action` holds the props of the one button. */
-export const EmptyState = ({ icon, title, message, action }) => (
-    <Column style={styles.empty}>
-        <Glyph name={icon} size={56} color={colors.border} />
+/** A large icon over a centred title and message. */
+export const Headline = ({ icon, color = colors.border, title, message }) => (
+    <Column gap="sm" style={styles.headline}>
+        <Glyph name={icon} size={56} color={color} />
         <Copy variant="heading" style={styles.centred}>
             {title}
         </Copy>
@@ -17,11 +17,19 @@ export const EmptyState = ({ icon, title, message, action }) => (
                 {message}
             </Copy>
         ) : null}
+    </Column>
+);
+
+/** `action` holds the props of the one button. */
+export const EmptyState = ({ action, ...headline }) => (
+    <Column gap="lg" style={styles.empty}>
+        <Headline {...headline} />
         {action ? <ActionButton {...action} /> : null}
     </Column>
 );
 
 const styles = StyleSheet.create({
     empty: { alignItems: 'center', paddingVertical: space.xxxl, paddingHorizontal: space.lg },
+    headline: { alignItems: 'center', alignSelf: 'stretch' },
     centred: { textAlign: 'center' },
 });

@@ -5,7 +5,7 @@ import { useText } from '../../hooks/useText';
 import { colors, radii, space, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons/ActionButton';
 import { Copy } from '../common/Copy';
-import { Glyph } from '../common/Glyph';
+import { Headline } from '../common/EmptyState';
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '../gluestack';
 
 const ABOVE_FOOTERS = 96;
@@ -17,17 +17,7 @@ const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, an
         <AlertDialog isOpen onClose={() => answer(false)}>
             <AlertDialogBackdrop />
             <AlertDialogContent aria-label={title} style={styles.dialog}>
-                <View style={styles.texts}>
-                    <Glyph name={tone.icon} size={48} color={tone.ink} />
-                    <Copy variant="heading" style={styles.centred}>
-                        {title}
-                    </Copy>
-                    {message ? (
-                        <Copy color="muted" style={styles.centred}>
-                            {message}
-                        </Copy>
-                    ) : null}
-                </View>
+                <Headline icon={tone.icon} color={tone.ink} title={title} message={message} />
                 <ActionButton
                     label={confirmLabel}
                     variant={destructive ? 'danger' : 'primary'}
@@ -61,13 +51,11 @@ const styles = StyleSheet.create({
     dialog: {
         width: '88%',
         maxWidth: 420,
-        gap: space.sm,
+        gap: space.md,
         padding: space.xl,
         borderRadius: radii.sheet,
         backgroundColor: colors.surface,
     },
-    texts: { alignItems: 'center', gap: space.sm, marginBottom: space.md },
-    centred: { textAlign: 'center' },
     toast: {
         position: 'absolute',
         alignSelf: 'center',

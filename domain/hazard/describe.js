@@ -5,7 +5,7 @@ import { MG_KG_PER_PERCENT } from './thresholds.js';
 import { classificationText, criterionText, exactNumber, mgKgText } from './wording.js';
 
 /** "2,100 mg/kg as Zn × 1.245 = 2,614.5 mg/kg". A result under a quantification limit stays as it was typed. */
-export function concentrationText(entry, language) {
+function concentrationText(entry, language) {
     const { substance, text, value, unit, asElement, concentrationMgKg } = entry;
     const t = translatorFor(language);
     const reported = `${isBelowLimit(text) ? text : exactNumber(value, language)} ${UNIT_SYMBOLS[unit]}`;

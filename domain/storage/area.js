@@ -8,7 +8,7 @@ import { scheduleOf } from './deadlines.js';
 export const AREA_KINDS = ['ordinary', 'soil', 'infectious'];
 export const AREA_MODES = ['time', 'volume'];
 export const MAX_NAME_LENGTH = 80;
-export const LITRES_PER_M3 = 1000;
+const LITRES_PER_M3 = 1000;
 
 const FIRST_START = '2000-01-01';
 const MAX_QUANTITY = 1000000;

@@ -1,8 +1,9 @@
 import loadWeights from '../data/classifier/loadWeights.cjs';
-import { findEntry } from '../domain/catalogue/entries.js';
+
 import { classify } from '../domain/classifier/classify.js';
 import { LONGEST_DESCRIPTION } from '../domain/classifier/limits.js';
 import { openNetwork } from '../domain/classifier/network.js';
+import { isInForce } from '../domain/classifier/ranking.js';
 import { answerQuestion, LONGEST_QUESTION } from '../domain/laws/assistant.js';
 import { PHYSICAL_STATES } from '../domain/physicalStates.js';
 
@@ -29,8 +30,6 @@ function checkInput(text, state) {
         throw new RangeError(`The state must be one of: ${PHYSICAL_STATES.join(', ')}`);
 }
 
-const isInForce = ({ code }) => Boolean(findEntry(code)) && !findEntry(code).withdrawn;
-
 export const LocalModel = {
     /**
      * Resolves to `{ code, reasoning, confidence, alternatives, followUp }`, or to null for "No reliable proposal".
@@ -41,7 +40,8 @@ export const LocalModel = {
         for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
             const result = classify(openedNetwork(), text, state, answer);
             if (!result) return null;
-            if (isInForce(result)) return { ...result, alternatives: result.alternatives.filter(isInForce) };
+            if (isInForce(result.code))
+                return { ...result, alternatives: result.alternatives.filter(({ code }) => isInForce(code)) };
         }
         return null;
     },

@@ -5,9 +5,18 @@ import { CORPUS, designationPhrases, filesUnder } from './corpus.js';
 import { LEXICON } from './lexicon.js';
 
 const SOURCES = [
-    ...['counterparts', 'hazardPhrases', 'hazardStance', 'packing', 'spelling', 'terms', 'tokens', 'wording'].map(
-        (name) => `domain/classifier/${name}.js`,
-    ),
+    ...[
+        'counterparts',
+        'hazardPhrases',
+        'hazardStance',
+        'hazardWords',
+        'labelScores',
+        'packing',
+        'spelling',
+        'terms',
+        'tokens',
+        'wording',
+    ].map((name) => `domain/classifier/${name}.js`),
     ...['buildModel', 'fit', 'labelTable', 'lexicon', 'random', 'settings', 'vectors', 'vocabulary'].map(
         (name) => `training/${name}.js`,
     ),

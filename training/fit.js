@@ -8,12 +8,11 @@ import { pairsOf } from './vocabulary.js';
 
 const NEGLIGIBLE_ERROR = 0.001;
 
-/** A fresh variant of an example for each pass: words lost, and idle words of a text that describes no waste added. */
-function vary(example, chatter, random, byLabel) {
+/** A fresh variant of an example for each pass: words lost, and the words of a text that describes no waste added. */
+function vary(example, chatter, random) {
     const kept = example.keys.filter(() => random.next() >= SETTINGS.wordDropout);
-    let keys = kept.length > 0 ? kept : example.keys;
-    if (random.next() < SETTINGS.joinShare) keys = [...keys, ...random.pick(byLabel.get(example.label)).keys];
-    const noise = chatter.length > 0 && random.next() < SETTINGS.noiseShare ? random.pick(chatter).keys : [];
+    const keys = kept.length > 0 ? kept : example.keys;
+    const noise = random.next() < SETTINGS.noiseShare ? random.pick(chatter).keys : [];
     return new Set([STANCE + example.stance, ...keys, ...pairsOf(keys), ...noise]);
 }
 
@@ -59,14 +58,12 @@ export function fit(examples, labels, { terms, partCount }) {
     const labelTable = new LabelTable(labels, random);
     const labelNumbers = new Map(labels.map((label, at) => [label, at]));
     const chatter = examples.filter(({ label }) => label === NO_WASTE);
-    const byLabel = new Map(labels.map((label) => [label, []]));
-    examples.forEach((example) => byLabel.get(example.label).push(example));
     const errors = new Float64Array(labels.length);
     const sum = new Float32Array(SETTINGS.dimensions);
 
     for (let epoch = 0; epoch < SETTINGS.epochs; epoch++) {
         random.shuffle([...examples]).forEach((example, step) => {
-            const { rows, weights } = sampleParts(vary(example, chatter, random, byLabel), terms, random);
+            const { rows, weights } = sampleParts(vary(example, chatter, random), terms, random);
             sum.fill(0);
             rows.forEach((row, at) => addScaled(sum, 0, parts.values, row, weights[at]));
             parts.step(rows, weights, backpropagate(sum, labelNumbers.get(example.label), labelTable, errors));

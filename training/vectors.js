@@ -1,11 +1,14 @@
 import { SETTINGS } from './settings.js';
 
+// Keeps the first steps of a rare term small.
+const STARTING_HISTORY = 0.1;
+
 // Matrices are flat Float32Arrays with one vector a row. A lone vector is row 0 of itself.
 
 export function dot(vector, matrix, row) {
     const size = vector.length;
     let [a, b, c, d] = [0, 0, 0, 0];
-    // Four sums run side by side, which more than doubles the trainer's speed.
+    // Four sums, so that the processor need not wait for one addition before the next.
     for (let index = 0, at = row * size; index < size; index += 4, at += 4) {
         a += vector[index] * matrix[at];
         b += vector[index + 1] * matrix[at + 1];
@@ -28,7 +31,7 @@ export class AdagradTable {
         this.count = count;
         this.rate = rate;
         this.values = new Float32Array(count * SETTINGS.dimensions).map(() => (random.next() - 0.5) * spread);
-        this.history = new Float32Array(count).fill(SETTINGS.history ?? 0.001);
+        this.history = new Float32Array(count).fill(STARTING_HISTORY);
     }
 
     /** Descends the gradient of a sum that holds each of `rows` with the matching weight. */

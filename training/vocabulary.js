@@ -1,7 +1,7 @@
-import { FRAGMENT, fragmentKeys, NEGATED, pairKey, STANCE } from '../domain/classifier/terms.js';
+import { fragmentKeys, NEGATED, pairKey, STANCE } from '../domain/classifier/terms.js';
 import { SETTINGS } from './settings.js';
 
-export const isWord = (key) => /^[a-z0-9]+$/.test(key);
+export const isWord = (key) => /^[a-z0-9&]+$/.test(key);
 
 export const pairsOf = (keys) => keys.slice(1).map((key, at) => pairKey(keys[at], key));
 
@@ -22,7 +22,7 @@ export function buildVocabulary(examples, lexicon) {
     const words = [...new Set([...wordCounts.keys(), ...lexicon.keys()])];
     const pairs = atLeast(SETTINGS.minimumPairCount, tally(examples.flatMap(({ keys }) => pairsOf(keys))));
     const fragments = new Set(
-        atLeast(SETTINGS.minimumFragmentWords, tally(words.filter(isWord).flatMap(fragmentKeys))),
+        atLeast(SETTINGS.minimumWordsPerFragment, tally(words.filter(isWord).flatMap(fragmentKeys))),
     );
     const { own, root, fragment, concept, pair } = SETTINGS.partWeights;
 
@@ -48,21 +48,10 @@ export function buildVocabulary(examples, lexicon) {
     ];
     const partNumbers = new Map();
     const numberOf = (name) => partNumbers.get(name) ?? partNumbers.set(name, partNumbers.size).get(name);
-    const df = new Map();
-    for (const [key, parts] of recipes)
-        for (const [name] of parts)
-            df.set(
-                name,
-                (df.get(name) ?? 0) + (wordCounts.get(key) ?? (key[0] === FRAGMENT ? 0 : key[0] === STANCE ? 2000 : 4)),
-            );
-    const idf = (name) => (Math.max(1, Math.log(examples.length / (1 + df.get(name)))) / 7) ** SETTINGS.idf;
     const terms = new Map(
         recipes.map(([key, parts]) => [
             key,
-            {
-                parts: parts.map(([name]) => numberOf(name)),
-                weights: parts.map(([name, weight]) => weight * idf(name)),
-            },
+            { parts: parts.map(([name]) => numberOf(name)), weights: parts.map(([, weight]) => weight) },
         ]),
     );
     return { terms, partCount: partNumbers.size, wordCounts };

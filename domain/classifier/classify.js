@@ -1,18 +1,22 @@
-import { findEntry } from '../catalogue/entries.js';
 import { followUpFor } from './followUp.js';
 import { propose } from './proposal.js';
-import { rankCodes } from './ranking.js';
+import { isInForce, rankCodes } from './ranking.js';
 import { explainAlternative, explainProposal } from './reasoning.js';
 import { readDescription } from './terms.js';
 
-const codesIn = (text) =>
-    (text.match(/\b\d\d([ .]?)\d\d\1\d\d\b/g) ?? []).map((code) => code.replace(/\D/g, '')).filter(findEntry);
+// Six digits may be a date or a weight, so they count only when named as a code, starred, or spaced as the list does.
+const CITED_CODE =
+    /\b(?:cer|eer|ewc|low|cod(?:e|ice)?)\W{0,3}(?:\d\d[ .]?){3}(?!\d)|\b(?:\d\d[ .]?){3}\*|\b\d\d \d\d \d\d\b/gi;
+
+const codesCitedIn = (text) =>
+    (text.match(CITED_CODE) ?? []).map((cited) => cited.replace(/\D/g, '')).filter(isInForce);
 
 /** An answer to the hazard question counts as a verdict on the whole waste, whatever the text says. */
 const answeredHazard = (hazard, stance) => ({
     ...hazard,
     stance,
-    kind: stance === 'stated' ? 'condemned' : 'cleared',
+    kind: stance === 'stated' ? 'declared' : 'cleared',
+    contested: false,
     answered: true,
 });
 
@@ -22,14 +26,11 @@ const answeredHazard = (hazard, stance) => ({
  */
 export function classify(network, text, state, answer) {
     const description = readDescription(text);
-    const typedCodes = codesIn(text);
-    const { scores, words } = network.weigh(description);
-    if (typedCodes.length === 0 && !words.some(({ known }) => known) && words.length === 0) return null;
-
     const hazard = answer?.hazard ? answeredHazard(description.hazard, answer.hazard) : description.hazard;
-    const clues = { hazard, typedCodes, state, origin: answer?.origin };
+    const clues = { hazard, citedCodes: codesCitedIn(text), state, origin: answer?.origin };
+    const { scores, words } = network.weigh(description);
     const ranking = rankCodes(network, scores, clues);
-    const proposal = propose(ranking, hazard);
+    const proposal = propose(ranking, clues);
     if (!proposal) return null;
 
     return {

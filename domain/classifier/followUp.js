@@ -12,7 +12,7 @@ const subjectWords = (code) =>
         .filter((key) => !EMPTY_WORDS.includes(key));
 
 /** True if two entries of different subchapters name the same thing, such as glass or effluent sludge. */
-export function differOnlyByOrigin(code, other) {
+function differOnlyByOrigin(code, other) {
     if (code.slice(0, 4) === other.slice(0, 4)) return false;
     const words = subjectWords(code);
     return subjectWords(other).some((word) => words.includes(word));

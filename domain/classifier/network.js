@@ -1,89 +1,75 @@
-import { addRow, rowLength } from './packing.js';
-import { correctSpelling } from './spelling.js';
-import { fragmentKeys, NEGATED, pairKey, STANCE } from './terms.js';
+import { LABEL_LENGTH, labelScorer } from './labelScores.js';
+import { STANCE } from './terms.js';
+import { dot, openTermTable } from './wordVectors.js';
 
 /** The label of texts that describe no waste, or too little of one. */
 export const NO_WASTE = 'none';
 
-export const KNOBS = { fragments: 0.7, correction: 0.8, both: 0.3 };
+// Words whose cosine with NO_WASTE reaches this are about something else, such as the haulier or the weather.
+const ASIDE = 0.42;
+// A chatty clause is still kept if its other words add up to a vector this long.
+const TELLING_LENGTH = 4.6;
+const FEWEST_WORDS_IN_NOTE = 7;
 
-function positionIn(sorted, key) {
-    let [low, high] = [0, sorted.length];
-    while (low < high) {
-        const middle = (low + high) >> 1;
-        if (sorted[middle] < key) low = middle + 1;
-        else high = middle;
-    }
-    return sorted[low] === key ? low : -1;
-}
-
-function dot(vector, matrix, row) {
-    let sum = 0;
-    for (let index = 0, at = row * vector.length; index < vector.length;) sum += vector[index++] * matrix[at++];
-    return sum;
-}
+const lengthOf = (vector) => Math.sqrt(dot(vector, vector));
+const unlessEmpty = (kept, all) => (kept.length > 0 ? kept : all);
 
 /**
  * Opens the trained weights, or throws if they are damaged. A description's vector is the sum of its terms' vectors,
- * and a label's score is the cosine between that sum and the label's vector, times `sharpness`.
+ * and a label's score is `sharpness` times the cosine between that sum and the label's vector.
  */
 export function openNetwork(weights) {
-    const { dimensions, sharpness, damping, labels, labelVectors, rows, spellings, common } = weights;
-    const keys = weights.keys.split(' ');
-    if (rows.length !== keys.length * rowLength(dimensions) || labelVectors.length !== labels.length * dimensions) {
-        throw new Error('The classifier model is damaged');
-    }
+    const { dimensions, sharpness, damping, labels, labelVectors, common } = weights;
+    const isWhole =
+        labelVectors.length === labels.length * dimensions &&
+        common.length === labels.length &&
+        labels.includes(NO_WASTE) &&
+        sharpness > 0 &&
+        damping > 0;
+    if (!isWhole) throw new Error('The labels are damaged');
+    const { addTerm, vectorsOf } = openTermTable(weights);
+    const scoreLabels = labelScorer(labelVectors, dimensions);
+    const labelNumbers = new Map(labels.map((label, at) => [label, at]));
 
-    function add(vector, key, weight) {
-        const row = positionIn(keys, key);
-        if (row >= 0) addRow(vector, rows, row, weight);
-        return row >= 0;
-    }
+    const along = (vector, label) => dot(vector, labelVectors, labelNumbers.get(label)) / LABEL_LENGTH;
+    const isAside = (vector) => along(vector, NO_WASTE) > ASIDE * lengthOf(vector);
+    const telling = (words) => words.filter(({ vector }) => !isAside(vector));
 
-    /** Adds a word to the vector, by the best means at hand, and says which key it was read as. */
-    function addWord(vector, key) {
-        if (add(vector, key, 1) || key.startsWith(NEGATED)) return { key, known: true };
-        const corrected = correctSpelling(key, spellings);
-        if (corrected) add(vector, corrected, KNOBS.correction);
-        for (const fragment of fragmentKeys(key)) add(vector, fragment, corrected ? KNOBS.both : KNOBS.fragments);
-        return { key: corrected ?? key, known: Boolean(corrected) };
-    }
-
-    function embed({ words, hazard }) {
-        const byKey = new Map();
-        let previous;
-        for (const { typed, key } of words) {
-            if (byKey.has(key)) {
-                previous = byKey.get(key);
-                continue;
-            }
-            const vector = new Array(dimensions).fill(0);
-            const word = { typed, vector, ...addWord(vector, key) };
-            if (previous) for (const half of [previous, word]) add(half.vector, pairKey(previous.key, word.key), 0.5);
-            byKey.set(key, word);
-            previous = word;
-        }
+    function sumOf(words) {
         const sum = new Array(dimensions).fill(0);
-        add(sum, STANCE + hazard.stance, 1);
-        for (const { vector } of byKey.values()) for (let at = 0; at < dimensions; at++) sum[at] += vector[at];
-        return { evidence: [...byKey.values()], sum };
+        for (const { vector } of words) for (let at = 0; at < dimensions; at++) sum[at] += vector[at];
+        return sum;
     }
 
-    /** A score for each label, and each word's share in any of them. */
+    /** Drops a note's idle clauses, and then, if it is still long, its idle words. */
+    function withoutAsides(words) {
+        const wordsOf = (number) => words.filter(({ clause }) => clause === number);
+        const clauses = [...new Set(words.map(({ clause }) => clause))].map(wordsOf);
+        const kept = unlessEmpty(
+            clauses
+                .filter((clause) => !isAside(sumOf(clause)) || lengthOf(sumOf(telling(clause))) > TELLING_LENGTH)
+                .flat(),
+            words,
+        );
+        if (kept.length < FEWEST_WORDS_IN_NOTE) return kept;
+        return unlessEmpty(telling(kept), kept);
+    }
+
+    /** A score for each label, in the order of `labels`, and the words that counted, each with its share in any score. */
     function weigh(description) {
-        const { evidence, sum } = embed(description);
-        const strength = Math.sqrt(dot(sum, sum, 0));
-        const scale = sharpness / Math.sqrt(strength * strength + damping);
+        const words = withoutAsides(vectorsOf(description.words));
+        const sum = sumOf(words);
+        addTerm(sum, STANCE + description.hazard.stance, 1);
+        const length = Math.sqrt(dot(sum, sum) + damping);
         return {
-            scores: labels.map((_, row) => scale * dot(sum, labelVectors, row)),
-            strength,
-            words: evidence.map(({ typed, known, vector }) => ({
+            scores: scoreLabels(sum.map((weight) => weight / length)).map((cosine) => sharpness * cosine),
+            words: words.map(({ typed, known, vector }) => ({
                 typed,
                 known,
-                supportFor: (label) => scale * dot(vector, labelVectors, labels.indexOf(label)),
+                supportFor: (label) => (sharpness * along(vector, label)) / length,
             })),
         };
     }
 
-    return { labels, common, weigh };
+    return { labels, labelNumbers, common, weigh };
 }

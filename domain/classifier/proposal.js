@@ -1,68 +1,56 @@
-import { ENTRIES_IN_FORCE, findEntry, isResidual } from '../catalogue/entries.js';
+import { findEntry, isResidual } from '../catalogue/entries.js';
 import { counterpartsOf } from './counterparts.js';
-import { isNamedAfter } from './ranking.js';
+import { GRAVE_SUBSTANCES } from './hazardStance.js';
+import { likeliest, sideOf } from './side.js';
+import { CODES_NAMING, isCalledFor } from './substances.js';
 
-export const BARS = { high: 0.6, medium: 0.3, proposal: 0.04, noWaste: 0.3, counterpart: 0.02, side: 0.9, plain: 0.97 };
-const SHOWN = 3;
-// A text that names one of these without denying it always shows a hazardous code.
-const WARNING_SUBSTANCES = ['asbestos', 'oil', 'tar', 'pcb'];
+// Set on the validation rows and on real descriptions: see docs/classifier.md.
+const LEAST_CLARITY = { proposal: 4.4, high: 7 };
+const LEAST_CHANCE = { medium: 0.35, high: 0.77 };
+const ALTERNATIVES = 2;
+const SOILING_SUBSTANCES = ['oil', 'tar'];
 
-const likeliest = (codes, { chanceOf }) =>
-    codes.reduce((best, code) => (best && chanceOf(best) >= chanceOf(code) ? best : code), undefined);
-
-/** True of 15 01 01 or 17 04 05: a plain material, which shares one "contaminated" entry with its neighbours. */
-const isPlainMaterial = (entry) =>
-    !/other than/.test(entry.description.en) &&
-    counterpartsOf(entry.code).some((code) => counterpartsOf(code).length > 2);
-
-/**
- * How far the text settles the side of the hazard line that `code` is on:
- * `fixed` (it has no counterpart), `settled`, `likely` (the words point there, short of saying so) or `open`.
- */
-export function sideOf(code, ranking, hazard) {
-    const counterpart = likeliest(counterpartsOf(code), ranking);
-    if (!counterpart) return { status: 'fixed' };
-    const entry = findEntry(code);
-    const share = ranking.chanceOf(code) / (ranking.chanceOf(code) + ranking.chanceOf(counterpart));
-    const status = () => {
-        if (hazard.stance === 'open') return 'open';
-        if (entry.hazardous) {
-            if (hazard.stance === 'stated') return 'settled';
-            return share >= BARS.side ? 'likely' : 'open';
-        }
-        if (hazard.kind === 'cleared') return 'settled';
-        if (hazard.mentioned.length > 0) return 'open';
-        if (hazard.excluded.some((substance) => isNamedAfter(findEntry(counterpart), substance))) return 'settled';
-        return isPlainMaterial(entry) && share >= BARS.plain ? 'likely' : 'open';
+/** For each substance that the text suggests and does not deny, the hazardous code that must be shown. */
+function warningCodes(code, ranking, { mentioned, kind }) {
+    const ownSide = findEntry(code).hazardous ? [code] : counterpartsOf(code);
+    const poolFor = (substance) => {
+        if (GRAVE_SUBSTANCES.includes(substance)) return CODES_NAMING[substance];
+        return SOILING_SUBSTANCES.includes(substance) && kind !== 'cleared'
+            ? [...ownSide, ...CODES_NAMING[substance]]
+            : [];
     };
-    return { status: status(), counterpart, share };
+    return mentioned.map((substance) => likeliest(poolFor(substance), ranking));
 }
 
-function warningCode(code, ranking, hazard) {
-    const substances = hazard.mentioned.filter((substance) => WARNING_SUBSTANCES.includes(substance));
-    if (substances.length === 0 || findEntry(code).hazardous || hazard.kind === 'cleared') return undefined;
-    const named = ENTRIES_IN_FORCE.filter((entry) => substances.some((substance) => isNamedAfter(entry, substance)));
-    return likeliest([...counterpartsOf(code), ...named.map((entry) => entry.code)], ranking);
-}
-
-function confidenceOf(code, side, ranking) {
+function confidenceOf(code, side, ranking, { hazard, citedCodes }) {
     const chance = ranking.chanceOf(code);
-    if (chance >= BARS.high && side.status !== 'open' && !isResidual(code)) return 'high';
+    const mayBeHigh =
+        side.status !== 'open' &&
+        side.status !== 'disputed' &&
+        hazard.stance !== 'open' &&
+        !isResidual(code) &&
+        !citedCodes.includes(code);
+    if (mayBeHigh && ranking.clarity >= LEAST_CLARITY.high && chance >= LEAST_CHANCE.high) return 'high';
     const withCounterpart = chance + (side.counterpart ? ranking.chanceOf(side.counterpart) : 0);
-    return withCounterpart >= BARS.medium ? 'medium' : 'low';
+    return withCounterpart >= LEAST_CHANCE.medium ? 'medium' : 'low';
 }
 
-/** The code to propose with its alternatives, or null if the ranking is too weak to rely on. */
-export function propose(ranking, hazard) {
-    const [code] = ranking.leaders;
-    if (!code || ranking.noWaste >= BARS.noWaste || ranking.chanceOf(code) < BARS.proposal) return null;
+/** The code to propose with its alternatives, or null if the words give too little to rely on. */
+export function propose(ranking, clues) {
+    const { hazard, citedCodes, origin } = clues;
+    const isClear = ranking.clarity >= LEAST_CLARITY.proposal || origin;
+    const code = ranking.leaders.find((leader) => isClear || citedCodes.includes(leader));
+    if (!code) return null;
+
     const side = sideOf(code, ranking, hazard);
-    const showsCounterpart =
-        side.status === 'open' &&
-        (hazard.stance === 'open' || !isPlainMaterial(findEntry(code)) || 1 - side.share >= BARS.counterpart);
-    const required = [code, showsCounterpart && side.counterpart, warningCode(code, ranking, hazard)].filter(Boolean);
-    const alternatives = [...new Set([...required, ...ranking.leaders])]
-        .slice(1, SHOWN)
+    const required = [side.status === 'open' && side.counterpart, ...warningCodes(code, ranking, hazard)];
+    // Once asbestos or PCB is named, a harmless-looking code is no honest alternative.
+    const rivals = isCalledFor(code, hazard)
+        ? ranking.leaders.filter((other) => findEntry(other).hazardous)
+        : ranking.leaders;
+    const alternatives = [...new Set([...required, ...rivals])]
+        .filter((other) => other && other !== code)
+        .slice(0, ALTERNATIVES)
         .sort((first, second) => ranking.chanceOf(second) - ranking.chanceOf(first));
-    return { code, alternatives, side, confidence: confidenceOf(code, side, ranking) };
+    return { code, alternatives, side, confidence: confidenceOf(code, side, ranking, clues) };
 }

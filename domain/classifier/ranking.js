@@ -1,102 +1,85 @@
 import { findEntry, isResidual } from '../catalogue/entries.js';
 import { counterpartsOf } from './counterparts.js';
-import { NAMED_SUBSTANCES } from './hazardPhrases.js';
+import { isPartialDenial } from './hazardStance.js';
 import { NO_WASTE } from './network.js';
 import { stateFit } from './stateFit.js';
-import { ownWording } from './wording.js';
+import { isCalledFor, isRuledOut } from './substances.js';
 
-// Added to the network's scores, which are natural logarithms of odds.
-export const WEIGHTS = {
-    scale: 1.3,
-    common: 0.4,
-    residual: -0.7,
-    state: 0.8,
-    typedCode: 5,
-    excludedSubstance: -4,
-    wrongSide: -1,
-    chosenOrigin: 12,
-    none: 0,
-    shift: 0.95,
-};
+// Training with dropout leaves the network's scores too flat. Times this, they are natural logarithms of odds.
+const SCORE_SCALE = 1.3;
+// What the list's logic adds to them.
+const WEIGHTS = { common: 0.35, residual: -0.7, state: 1.2, citedCode: 5, ruledOut: -4, wrongSide: -1 };
+// A code this far behind the best score has too small a chance to be worth ranking.
+const REACH = 5.5;
+// The share of a code's odds that passes to its counterparts when the text says the opposite of it.
+const SHIFTS = { exceeded: 0.99, declared: 0.99, cleared: 0.99, below: 0.97, present: 0.93, absent: 0.93, clean: 0.8 };
+const RULED_OUT_SHIFT = 0.99;
 
-/** True if a hazardous entry is named after the substance: "brake pads containing asbestos". */
-export const isNamedAfter = (entry, substance) =>
-    entry.hazardous && NAMED_SUBSTANCES[substance].designated.test(ownWording(entry.description.en));
+export const isInForce = (code) => Boolean(findEntry(code)) && !findEntry(code).withdrawn;
 
-const contradicts = (entry, stance) => stance === (entry.hazardous ? 'denied' : 'stated');
+const contradicts = ({ code, hazardous }, hazard) =>
+    hazard.stance === (hazardous ? 'denied' : 'stated') && !isCalledFor(code, hazard);
 
-// "Senza olio" rules out "wastes containing oil", but not an entry such as "oil filters", which oil merely names.
-const isRuledOut = (entry, excluded) =>
-    excluded.some((substance) => isNamedAfter(entry, substance)) &&
-    /containing|chlorofluoro/.test(entry.description.en);
-
-function adjustment(entry, { hazard, typedCodes, state, origin }) {
+function adjustment(entry, { hazard, citedCodes, state }) {
     const { code } = entry;
     let sum = isResidual(code) ? WEIGHTS.residual : 0;
     if (state) sum += WEIGHTS.state * stateFit(entry, state);
-    if (typedCodes.includes(code)) sum += WEIGHTS.typedCode;
-    if (entry.subchapter === origin) sum += WEIGHTS.chosenOrigin;
+    if (citedCodes.includes(code)) sum += WEIGHTS.citedCode;
     if (counterpartsOf(code).length === 0) {
-        if (hazard.kind !== 'absent' && contradicts(entry, hazard.stance)) sum += WEIGHTS.wrongSide;
-        if (isRuledOut(entry, hazard.excluded)) sum += WEIGHTS.excludedSubstance;
+        if (!isPartialDenial(hazard.kind) && contradicts(entry, hazard)) sum += WEIGHTS.wrongSide;
+        if (isRuledOut(code, hazard)) sum += WEIGHTS.ruledOut;
     }
     return sum;
 }
 
-/** The words pick the waste; what they state or deny then picks its side. Odds move between counterparts. */
-function shiftSides(odds, hazard) {
-    const shifted = new Map(odds);
-    for (const [code, own] of odds) {
-        const others = counterpartsOf(code);
-        if (others.length === 0) continue;
-        const entry = findEntry(code);
-        const excluded = isRuledOut(entry, hazard.excluded);
-        if (!excluded && !contradicts(entry, hazard.stance)) continue;
-        const receivers = others.filter((other) => !isRuledOut(findEntry(other), hazard.excluded));
-        const total = receivers.reduce((sum, other) => sum + odds.get(other), 0);
-        if (total === 0) continue;
-        const moved = WEIGHTS.shift * own;
-        shifted.set(code, shifted.get(code) - moved);
-        for (const other of receivers) shifted.set(other, shifted.get(other) + (moved * odds.get(other)) / total);
+function shiftAwayFrom(code, hazard) {
+    if (isRuledOut(code, hazard)) return RULED_OUT_SHIFT;
+    return contradicts(findEntry(code), hazard) ? SHIFTS[hazard.kind] : 0;
+}
+
+/** The words pick the waste; what they state or deny then picks its side, by moving odds between counterparts. */
+function shiftSides(codes, oddsOf, hazard) {
+    const odds = new Map(codes.map((code) => [code, oddsOf(code)]));
+    for (const code of codes) {
+        const moved = shiftAwayFrom(code, hazard) * oddsOf(code);
+        const receivers = moved > 0 ? counterpartsOf(code).filter((other) => !isRuledOut(other, hazard)) : [];
+        const total = receivers.reduce((sum, other) => sum + oddsOf(other), 0);
+        for (const other of receivers) {
+            const share = (moved * oddsOf(other)) / total;
+            odds.set(code, odds.get(code) - share);
+            odds.set(other, (odds.get(other) ?? oddsOf(other)) + share);
+        }
     }
-    return shifted;
+    return odds;
 }
 
 // Engines may differ in the last digit of Math.exp; rounding keeps their order of codes the same.
-const rounded = (probability) => Math.round(probability * 1e9) / 1e9;
+const rounded = (chance) => Math.round(chance * 1e9) / 1e9;
 
-/** The probability of each code in force (`chances`, a Map), and that of the text describing no waste. */
-export function rankCodes({ labels, common }, scores, clues) {
-    const odds = new Map();
-    let noWaste = 0;
-    let total = 0;
-    labels.forEach((label, at) => {
-        const score = WEIGHTS.scale * scores[at];
-        const entry = findEntry(label);
-        if (label === NO_WASTE) {
-            noWaste = Math.exp(score + WEIGHTS.none);
-            total += noWaste;
-        } else if (entry && !entry.withdrawn) {
-            const own = Math.exp(score + WEIGHTS.common * (common[at] - 2) + adjustment(entry, clues));
-            odds.set(label, own);
-            total += own;
-        }
-    });
-    const { stance } = clues.hazard;
-    const settled = stance === 'stated' || stance === 'denied' ? shiftSides(odds, clues.hazard) : odds;
-    return {
-        chanceOf: (code) => rounded(settled.get(code) / total),
-        leaders: leadersOf(settled, total),
-        noWaste: rounded(noWaste / total),
+/**
+ * `leaders` are the plausible codes, likeliest first, and `chanceOf` gives any code's probability.
+ * `clarity` says how plainly the words describe a waste at all.
+ */
+export function rankCodes({ labels, labelNumbers, common }, scores, clues) {
+    const { hazard, citedCodes, origin = '' } = clues;
+    const oddsOf = (code) => {
+        const at = labelNumbers.get(code);
+        return Math.exp(SCORE_SCALE * scores[at] + WEIGHTS.common * common[at] + adjustment(findEntry(code), clues));
     };
-}
 
-function leadersOf(odds, total) {
-    const leaders = [];
-    odds.forEach((own, code) => {
-        if (own > total * 0.0005) leaders.push({ code, chance: rounded(own / total) });
-    });
-    return leaders
-        .sort((first, second) => second.chance - first.chance || first.code - second.code)
-        .map(({ code }) => code);
+    const scoresInScope = scores.map((score, at) =>
+        labels[at] !== NO_WASTE && labels[at].startsWith(origin) ? score : -Infinity,
+    );
+    const best = Math.max(...scoresInScope);
+    const near = labels.filter((code, at) => scoresInScope[at] > best - REACH && isInForce(code));
+    const odds = shiftSides([...new Set([...near, ...citedCodes])], oddsOf, hazard);
+    const total = [...odds.values()].reduce((sum, own) => sum + own, 0);
+    const chances = new Map([...odds].map(([code, own]) => [code, rounded(own / total)]));
+    return {
+        leaders: [...chances.keys()].sort(
+            (first, second) => chances.get(second) - chances.get(first) || first - second,
+        ),
+        chanceOf: (code) => chances.get(code) ?? rounded(oddsOf(code) / total),
+        clarity: best - scores[labelNumbers.get(NO_WASTE)] / 2,
+    };
 }

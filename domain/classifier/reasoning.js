@@ -1,10 +1,14 @@
 import { LANGUAGES, translatorFor } from '../../locales/index.js';
 import { analysesFor, displayCode, findEntry, findHeading, isResidual } from '../catalogue/entries.js';
+import { counterpartsOf } from './counterparts.js';
 import { stateFit } from './stateFit.js';
+import { isCalledFor } from './substances.js';
+import { ownWording } from './wording.js';
 
 const MOST_WORDS = 4;
 // A word is cited if it did at least this share of what the strongest word did.
 const CITED_SHARE = 0.25;
+const SHORTEST_RUN = 3;
 const SMALLEST_SUPPORT = 0.3;
 const DISPOSAL_ANALYSES = [
     'basic',
@@ -29,7 +33,7 @@ function strongestWords(words, support) {
         .map(({ typed }) => typed);
 }
 
-const quoted = (t, texts) => texts.map((text) => t('classifier.reason.quoted', { text })).join(', ');
+const quoted = (t, texts) => [...new Set(texts)].map((text) => t('classifier.reason.quoted', { text })).join(', ');
 
 const inBothLanguages = (sentences) =>
     Object.fromEntries(
@@ -44,7 +48,7 @@ const placeOf = ({ t, language }, { chapter, subchapter }) => ({
     chapter,
     chapterName: t(`classifier.chapters.c${chapter}`).toLowerCase(),
     subchapter: displayCode(subchapter),
-    heading: findHeading(subchapter).description[language],
+    heading: ownWording(findHeading(subchapter).description[language]),
 });
 
 /** The entry's analyses by name alone, less those that serve disposal and say nothing of hazard. */
@@ -58,18 +62,31 @@ function placeSentence(voice, entry) {
     return voice.say(rule, placeOf(voice, entry));
 }
 
+function sideKey({ code, hazardous }, status, hazard) {
+    const { stance, contested, answered } = hazard;
+    const side = hazardous ? 'Hazardous' : 'NonHazardous';
+    if (status === 'settled' && isCalledFor(code, hazard)) return 'substanceNamed';
+    if (status === 'settled') return (answered ? 'answered' : 'settled') + side;
+    if (stance === 'open') return 'openByText';
+    if (!contested && stance === (hazardous ? 'stated' : 'denied')) return `leaning${side}`;
+    return status === 'likely' ? `likely${side}` : 'open';
+}
+
 function sideSentences({ say, language }, entry, { status, counterpart }, hazard) {
     if (status === 'fixed') return [];
-    const values = { counterpart: displayCode(counterpart), quote: hazard.quote };
-    const side = entry.hazardous ? 'Hazardous' : 'NonHazardous';
-    if (status === 'settled') return [say(`${hazard.answered ? 'answered' : 'settled'}${side}`, values)];
-    const doubt = hazard.stance === 'open' ? 'openByText' : 'open';
+    if (status === 'disputed') {
+        return hazard.answered
+            ? []
+            : [say(entry.hazardous ? 'disputedHazardous' : 'disputedNonHazardous', { quote: hazard.quote })];
+    }
+    const side = say(sideKey(entry, status, hazard), { counterpart: displayCode(counterpart), quote: hazard.quote });
     const analyses = decidingAnalyses(entry.hazardous ? entry : findEntry(counterpart), language).join('; ');
-    return [say(status === 'likely' ? `likely${side}` : doubt, values), analyses && say('analyses', { analyses })];
+    const needsAnalyses = status === 'open' || (status === 'likely' && entry.hazardous);
+    return [side, needsAnalyses && analyses && say('analyses', { analyses })];
 }
 
 /** Why this code, in each language, one sentence a line. Every sentence reports something that the ranking used. */
-export function explainProposal({ code, side }, words, { hazard, state, origin, typedCodes }) {
+export function explainProposal({ code, side }, words, { hazard, state, origin, citedCodes }) {
     const entry = findEntry(code);
     const cited = strongestWords(words, (word) => word.supportFor(code));
     const unknown = words.filter(({ known }) => !known).slice(0, MOST_WORDS);
@@ -78,7 +95,7 @@ export function explainProposal({ code, side }, words, { hazard, state, origin, 
         const { t, say } = voice;
         return [
             cited.length > 0 && say('words', { words: quoted(t, cited) }),
-            typedCodes.includes(code) && say('typedCode', { code: displayCode(code) }),
+            citedCodes.includes(code) && say('citedCode', { code: displayCode(code) }),
             placeSentence(voice, entry),
             entry.subchapter === origin && say('chosenOrigin'),
             isResidual(code) && say('residual'),
@@ -96,15 +113,26 @@ export function explainProposal({ code, side }, words, { hazard, state, origin, 
     });
 }
 
+/** The runs of words that one designation has and the other lacks. */
+function addedWording(entry, other, language) {
+    const [own, theirs] = [entry, other].map(({ description }) => ownWording(description[language]).split(/[ ,]+/));
+    const marked = own.map((word) => (theirs.includes(word) ? '|' : word)).join(' ');
+    return marked
+        .split('|')
+        .map((run) => run.trim())
+        .filter((run) => run.length > SHORTEST_RUN);
+}
+
 /** What would make `other` the right code instead of the proposed one, in each language. */
-export function explainAlternative(other, { code, side }, words) {
+export function explainAlternative(other, { code }, words) {
     const entry = findEntry(other);
     const favouring = strongestWords(words, (word) => word.supportFor(other) - Math.max(0, word.supportFor(code)));
     return inBothLanguages(({ t, say, language }) => {
         const difference = () => {
-            if (other === side.counterpart) return say(entry.hazardous ? 'ifHazardous' : 'ifNonHazardous');
-            if (entry.subchapter === code.slice(0, 4)) return say('sameOrigin');
-            return say('otherOrigin', placeOf({ t, language }, entry));
+            if (counterpartsOf(code).includes(other)) return say(entry.hazardous ? 'ifHazardous' : 'ifNonHazardous');
+            if (entry.subchapter !== code.slice(0, 4)) return say('otherOrigin', placeOf({ t, language }, entry));
+            const added = addedWording(entry, findEntry(code), language);
+            return added.length > 0 ? say('sameOriginWith', { words: quoted(t, added) }) : say('sameOrigin');
         };
         return [difference(), favouring.length > 0 && say('favouredBy', { words: quoted(t, favouring) })];
     });

@@ -1,19 +1,26 @@
 import { foldText } from '../text.js';
 
-const TOKEN = /[A-Za-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u017f\u0300-\u036f]+|[,;.!?()\n]|[<>]/g;
-const DOTTED_ACRONYM = /\b(?:[A-Za-z][.&]){1,5}[A-Za-z]\b\.?/g;
-const SIGNS = { '<': 'below', '>': 'above' };
+const LETTERS = '[A-Za-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u017f\u0300-\u036f]+';
+const TOKEN = new RegExp(`\\b[A-Za-z]&[A-Za-z]\\b|${LETTERS}|[,;:.!?()<>\\n]| [-–] `, 'g');
+const DOTTED_ACRONYM = /\b(?:[A-Za-z]\.){1,5}[A-Za-z]\b\.?/g;
 
-/** Stands for any punctuation that ends a clause. */
-export const PAUSE = ',';
+// Punctuation is read as "," where it ends a clause and as ":" where what follows may be a verdict on what went before.
+const SIGNS = [
+    [/^[,;.!?()\n]/, ','],
+    [/^[: ]/, ':'],
+    [/^</, 'below'],
+    [/^>/, 'above'],
+];
+
+export const isPause = (word) => word === ',' || word === ':';
 
 const tidy = (text) =>
     text
-        .replace(DOTTED_ACRONYM, (acronym) => acronym.replace(/[.&]/g, ''))
-        .replace(/n['’]t\b/gi, ' not')
+        .replace(DOTTED_ACRONYM, (acronym) => acronym.replace(/\./g, ''))
+        .replace(/(can)['’]t\b|n['’]t\b/gi, '$1 not')
         .replace(/(\d)[.,](?=\d)/g, '$1');
 
-const fold = (typed) => (/^[,;.!?()\n]/.test(typed) ? PAUSE : (SIGNS[typed] ?? foldText(typed)));
+const fold = (typed) => SIGNS.find(([sign]) => sign.test(typed))?.[1] ?? foldText(typed);
 
 /**
  * A text as `tokens` ({ typed, word, start }) and as a `line` of their folded words, each with a space on both sides.

@@ -1,0 +1,39 @@
+import { readJsonLines } from './corpus.js';
+
+/** Model-labelled sentences that are never trained on, as { text, state?, codes, group }. */
+export const readFieldRows = () => readJsonLines('training/validation/field.jsonl');
+
+function mark({ codes, group }, answer) {
+    const shown = answer ? [answer, ...answer.alternatives].map(({ code }) => code) : [];
+    const hits = shown.filter((code) => codes.includes(code)).length;
+    const isHigh = answer?.confidence === 'high';
+    const marks = { isHigh, declined: !answer, first: codes.includes(shown[0]), withinThree: hits > 0 };
+    if (codes.length === 0) return { ...marks, first: !answer, withinThree: !answer };
+    // Where the words cannot settle a mirror pair, the right answer shows both sides and admits its doubt.
+    if (group === 'open-mirror') return { ...marks, first: marks.first && hits > 1 && !isHigh, withinThree: hits > 1 };
+    return marks;
+}
+
+const percent = (marks, name) => Number(((100 * marks.filter((one) => one[name]).length) / marks.length).toFixed(1));
+
+/** Percentages for each group of rows, given a function that answers a row. */
+export function scoreRows(rows, answer) {
+    const groups = {};
+    for (const row of rows) (groups[row.group] ??= []).push(mark(row, answer(row)));
+    return Object.fromEntries(
+        Object.entries(groups).map(([group, marks]) => [
+            group,
+            {
+                rows: marks.length,
+                first: percent(marks, 'first'),
+                withinThree: percent(marks, 'withinThree'),
+                high: percent(marks, 'isHigh'),
+                rightWhenHigh: percent(
+                    marks.filter(({ isHigh }) => isHigh),
+                    'first',
+                ),
+                declined: percent(marks, 'declined'),
+            },
+        ]),
+    );
+}

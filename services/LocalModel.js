@@ -1,5 +1,4 @@
 import loadWeights from '../data/classifier/loadWeights.cjs';
-
 import { classify } from '../domain/classifier/classify.js';
 import { LONGEST_DESCRIPTION } from '../domain/classifier/limits.js';
 import { openNetwork } from '../domain/classifier/network.js';
@@ -40,8 +39,8 @@ export const LocalModel = {
         for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
             const result = classify(openedNetwork(), text, state, answer);
             if (!result) return null;
-            if (isInForce(result.code))
-                return { ...result, alternatives: result.alternatives.filter(({ code }) => isInForce(code)) };
+            const alternatives = result.alternatives.filter(({ code }) => isInForce(code));
+            if (isInForce(result.code)) return { ...result, alternatives };
         }
         return null;
     },

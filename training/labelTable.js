@@ -52,8 +52,8 @@ export class LabelTable {
         this.partsOf.forEach((parts, label) => {
             const gradient = this.row(this.gradients, label);
             addScaled(gradient, 0, this.vectors, label, -dot(gradient, this.vectors, label));
-            for (const [part, weight] of parts)
-                addScaled(partGradients, part, gradient, 0, weight / this.lengths[label]);
+            const length = this.lengths[label];
+            for (const [part, weight] of parts) addScaled(partGradients, part, gradient, 0, weight / length);
         });
         for (let part = 0; part < this.parts.count; part++) this.parts.step([part], [1], this.row(partGradients, part));
         this.gradients.fill(0);

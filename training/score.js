@@ -14,7 +14,8 @@ function mark({ codes, group }, answer) {
     return marks;
 }
 
-const percent = (marks, name) => Number(((100 * marks.filter((one) => one[name]).length) / marks.length).toFixed(1));
+const percent = (marks, name) =>
+    marks.length > 0 ? Math.round((1000 * marks.filter((one) => one[name]).length) / marks.length) / 10 : null;
 
 /** Percentages for each group of rows, given a function that answers a row. */
 export function scoreRows(rows, answer) {

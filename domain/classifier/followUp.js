@@ -2,8 +2,8 @@ import { findEntry } from '../catalogue/entries.js';
 import { readDescription } from './terms.js';
 import { subjectOf } from './wording.js';
 
-const RIVAL_SHARE = 0.12;
-const MOST_ORIGINS = 4;
+const RIVAL_SHARE = 0.08;
+const MOST_ORIGINS = 6;
 const EMPTY_WORDS = ['waste', 'other', 'mixed', 'mixtur', 'material', 'treatment', 'solid', 'otherwis', 'specified'];
 
 const subjectWords = (code) =>

@@ -12,7 +12,7 @@ import {
     POLLUTED,
     PROPERTY,
     SOILED,
-    SUBSTANCE,
+    SUBSTANCE as ANY_SUBSTANCE,
     TEST,
     UNDER,
 } from './hazardWords.js';
@@ -20,9 +20,16 @@ import {
 /** Finds a pattern's matches in a tokenised line. */
 export const wholeWords = (source) => new RegExp(` ${anyOf(source)}(?= )`, 'g');
 
+const SUBSTANCES = wholeWords(ANY_SUBSTANCE);
+const SUBSTANCE = '[A-Z]\\w*';
+
+/** Writes each substance as one word in capitals, in place. Spelt out in every phrase, the list is slow to compile. */
+export const markSubstances = (line) =>
+    line.replace(SUBSTANCES, (found) => ` ${found.slice(1).toUpperCase().replace(/\W/g, '_')}`);
+
 /** Up to `count` words of the same clause. */
-const upTo = (count) => `(?:(?!(?:ma|pero|but|solo|only|just) )[a-z0-9]+ ){0,${count}}?`;
-const DENIED = `${NOT} (?:(?:c e|${BRIDGE}) (?:(?!(?:ma|but|solo|only|and|e|ed) )[a-z0-9]+ ){0,4}?)?`;
+const upTo = (count) => `(?:(?!(?:ma|pero|but|solo|only|just) )\\w+ ){0,${count}}?`;
+const DENIED = `${NOT} (?:(?:c e|${BRIDGE}) (?:(?!(?:ma|but|solo|only|and|e|ed) )\\w+ ){0,4}?)?`;
 
 const HAZARD = `(?:${SUBSTANCE}|${HAZARDOUS}|${POLLUTED}|${PROPERTY})`;
 const HAZARDS = `${HAZARD}(?: (?:(?:e|ed|o|ne|and|or|nor|da|di|with|by|altr[ei]|other|sostanze) ){0,3}${HAZARD}){0,5}`;
@@ -54,7 +61,7 @@ const LINKING = anyOf(
 );
 // "Fine" or "clear" is a verdict only straight after the test: "caratterizzazione della frazione fine" is none.
 const PASSED =
-    anyOf(`(?:(?!no[nt] )[a-z0-9:]+ |, (?=tutt|all )){0,3}?(?:ok|okay|a posto|in regola|conform[ei]|negativ~|compliant)
+    anyOf(`(?:(?!no[nt] )[\\w:]+ |, (?=tutt|all )){0,3}?(?:ok|okay|a posto|in regola|conform[ei]|negativ~|compliant)
     | (?:${LINKING} ){0,3}(?:regolar~|buon[oaie]|favorevol~|pulit~|superat[oi]|clean|clear|fine|pass|passed|inert)`);
 const LEACHING_TEST = anyOf('wac | test di cessione | eluato | leach~ test~');
 const OVER_LIMIT = `${OVER} ${upTo(3)}${LIMIT}`;
@@ -66,7 +73,7 @@ const NOT_EXCLUDED = anyOf('non (?:si |e |possiamo |puo |essere )*esclu[ds]~ | (
 const NOT_FREE = anyOf(
     `(?:non|not) (?:e |sono )?(?:${SUBSTANCE} free|(?:esent[ei]|priv[oaie]|free) ${upTo(1)}${SUBSTANCE})`,
 );
-const TEST_EXCLUDES = `(?:${TEST} ${upTo(2)})?(?:negativ[oaie] (?:for|per|a~)|esclud~)`;
+const TEST_EXCLUDES = `(?:${TEST} ${upTo(2)})?(?:negativ[oaie] (?:for|per|ai?|al~|agli)|esclud~)`;
 const MEASURED = `(?<!${UNDER} (?:a )?)[0-9]+ (?:mg|ppm)`;
 
 /**
@@ -76,6 +83,7 @@ const MEASURED = `(?<!${UNDER} (?:a )?)[0-9]+ (?:mg|ppm)`;
  */
 export const HAZARD_PHRASES = [
     ['open', `${NOT_EXCLUDED}(?: ${upTo(4)}${HAZARDS})?`],
+    ['open', `${HAZARDS} (?:(?:si |yes )?(?:o|oppure|or) (?:no|not|meno))(?= ,| $)`],
     ['present', NOT_FREE],
     ['absent', `${TEST_EXCLUDES} ${upTo(3)}${SUBSTANCE}(?: [eo] ${HAZARDS})?`],
     ['cleared', `${NOT} (?:(?:${BRIDGE}|parametr~|valor~|values?) ){0,3}${EXCEEDANCE}(?: ${upTo(2)}${HAZARD})?`],
@@ -88,17 +96,19 @@ export const HAZARD_PHRASES = [
     ['absent', `(?!${POLLUTED})${HAZARDS} (?:(?:${LINKING}|${TEST}|marker|content) ){0,3}${ABSENT}`],
     ['below', `(?=${SUBSTANCE})${HAZARDS}${COMMA_LIST} (?:: )?${upTo(3)}${UNDER_LIMIT}`],
     // The one figure that is read: PCB up to 50 mg/kg. All others are for the HP Assessment.
-    ['below', `pcbs? (?:: )?${UNDER} (?:ai? |i )?(?:50|[1-4]?[0-9]) ?(?:ppm|mg)`],
+    ['below', `PCBS? (?:: )?${UNDER} (?:ai? |i )?(?:50|[1-4]?[0-9]) ?(?:ppm|mg)`],
     // Leaching tests and the limits for contaminated sites answer other questions, so they only point to a side.
     ['clean', `${LEACHING_TEST} (?:${PASSED}|${UNDER_LIMIT}) | passe[sd] ${upTo(1)}${LEACHING_TEST}`],
     ['present', `${OVER} ${upTo(3)}${SITE_LIMIT}`],
     ['cleared', `(?:${HAZARDS} ${upTo(3)})?${UNDER_LIMIT}`],
-    ['exceeded', EXCEEDANCE],
+    ['exceeded', `${OVER_LIMIT} | exceedances? ${upTo(3)}${LIMIT}`],
+    ['present', EXCEEDANCE],
     ['cleared', `${TEST} ${PASSED} | passe[sd] ${upTo(2)}${TEST}`],
     ['cleared', 'incontaminat~ | uncontaminated | unpolluted | nonhazardous'],
+    ['absent', `(?:senza|nessun~|without|none) ${upTo(2)}(?:${HAZARDOUS}|${PROPERTY})`],
     ['declared', HAZARDOUS],
     ['present', `${PROPERTY} | ${FOUND} ${upTo(3)}${SUBSTANCE} | ${SUBSTANCE} ${upTo(2)}(?:${FOUND}|${MEASURED})`],
-    ['present', `${SOILED} ${upTo(2)}${SUBSTANCE} | ${SUBSTANCE} (?:${SOILED}(?<! con| with)|based|bound) | oily`],
+    ['present', `${SOILED} ${upTo(2)}${SUBSTANCE} | ${SUBSTANCE} (?:${SOILED}(?<! con| with)|based|bound) | OILY`],
     ['present', `${POLLUTED}(?! (?:da|dal~|di|con|with|by) ) | (?:non|not|mai|never) ${upTo(1)}${CLEAN}`],
-    ['clean', `${CLEAN} | (?:non|mai|not|never) (?:stat[oaie] |been )?(?:trattat[oaie]|treated)`],
+    ['clean', `${CLEAN} | vergin[ei] | virgin | (?:non|mai|not|never) (?:stat[oaie] |been )?(?:trattat[oaie]|treated)`],
 ].map(([kind, source]) => ({ kind, pattern: wholeWords(source) }));

@@ -1,4 +1,4 @@
-import { HAZARD_PHRASES, wholeWords } from './hazardPhrases.js';
+import { HAZARD_PHRASES, markSubstances, wholeWords } from './hazardPhrases.js';
 import { NAMED_SUBSTANCES, OTHER_SUBSTANCE } from './hazardWords.js';
 
 const MENTIONS = Object.entries(NAMED_SUBSTANCES).map(([name, { written }]) => [name, wholeWords(written)]);
@@ -33,7 +33,8 @@ function tokensMatching(pattern, { tokens, line }) {
     return spans;
 }
 
-function findPhrases(text) {
+function findPhrases({ tokens, line }) {
+    const text = { tokens, line: markSubstances(line) };
     const phraseOf = new Map();
     const quotes = {};
     for (const { kind, pattern } of HAZARD_PHRASES) {

@@ -35,11 +35,13 @@ export const NAMED_SUBSTANCES = {
 };
 
 export const OTHER_SUBSTANCE = anyOf(`metalli pesanti | heavy metals? | piombo | lead | cromo | cromat[oi]
-    | chromium | chromates? | cadmio | cadmium | arsenic~ | nichel | nickel | cianur~ | cyanides? | diossin~ | dioxins?
-    | fenol[oi] | phenols? | pfas | cca | pesticid~ | fitofarmac~ | biocid~ | isocianat~ | isocyanates? | formaldeide
-    | formaldehyde | acid[oi]? | acids | sostanze chimiche | prodotti chimici | chemicals | freon | h?cfcs? | citotossic~ | cytotoxic~`);
+    | chromium | chromates? | cadmio | cadmium | arsenic~ | nichel | nickel | cianur~ | cyanides? | diossin~
+    | dioxins? | fenol[oi] | phenols? | pfas | cca | pesticid~ | fitofarmac~ | biocid~ | isocianat~ | isocyanates?
+    | formaldeide | formaldehyde | acid[oi]? | acids | sostanze chimiche | prodotti chimici | chemicals | freon
+    | h?cfcs? | citotossic~ | cytotoxic~`);
 
-export const SUBSTANCE = `(?:${[...Object.values(NAMED_SUBSTANCES).map(({ written }) => written), OTHER_SUBSTANCE].join('|')})`;
+const NAMED = Object.values(NAMED_SUBSTANCES).map(({ written }) => written);
+export const SUBSTANCE = anyOf([...NAMED, OTHER_SUBSTANCE].join('|'));
 
 /** Said of the waste as a whole. */
 export const HAZARDOUS = anyOf(
@@ -52,11 +54,11 @@ export const PROPERTY = anyOf(`(?:eco)?tossic~ | (?:eco)?toxic~ | nociv~ | harmf
     | infiammabil~ | flammable | corrosiv~ | irritant~ | infett~ | infect~ | h[234][0-9][0-9][a-z]* | pittogramm~
     | pictograms? | teschio | frasi [hr] | h (?:statements?|phrases?|codes?)`);
 
-export const CLEAN = anyOf(`pulit[oaie] | clean | bonificat[oaie] | decontaminat[a-z]{1,2} | vergin[ei] | virgin
+export const CLEAN = anyOf(`pulit[oaie] | clean(?! up| out) | bonificat[oaie] | decontaminat[a-z]{1,2}
     | (?:ri)?sciacquat~ | rinsed | untreated | innocu~ | harmless | atossic~`);
 
-export const LIMIT = anyOf(`limit[ei]? | limits | sogli[ae] | thresholds? | csc | colonna [ab] 
-    | tabell~ | detection | rilevabilita | lod | loq`);
+export const LIMIT = anyOf(`limit[ei]? | limits | sogli[ae] | thresholds? | csc | colonna [ab] | tabell~ | detection
+    | rilevabilita | lod | loq`);
 export const UNDER = anyOf(
     'sotto | entro | nei | inferior~ | rispetta~ | conform~ | below | under | within | less than',
 );
@@ -66,35 +68,35 @@ export const OVER = anyOf(
 
 export const TEST = anyOf(`analisi | analitic~ | analizzat~ | tests? | tested | testing | testat[oaie] | analys[ei]s
     | analy[sz]ed | esit[oi] | risultati | results? | refert[oi] | rapporto di prova | rdp | certificato
-    | caratterizza~ | characteri[sz]~ | campionament~ | campionat~ | sampled | sampling | survey~ | lab says | wac | wm3
-    | assess~ | classific~ | classified | valuta[tz]~ | verific[ah]~ | controllat~ | checked`);
+    | caratterizza~ | characteri[sz]~ | campionament~ | campionat~ | sampled | sampling | survey~ | lab says | wac
+    | wm3 | assess~ | classific~ | classified | valuta[tz]~ | verific[ah]~ | controllat~ | checked`);
 export const PAPERS = anyOf(`m?sds | sched[ae] (?:di sicurezza|sicurezza|tecnic[ah]e?) | (?:safety )?data ?sheets?
     | etichett~ | labels? | paperwork | documentaz~ | informa~ | info | dati | data | records? | history`);
 
-export const NOT =
-    anyOf(`senza | non(?: piu)? | no(?: longer)? | not | niente | nulla | nessun~ | priv[oaie] | esent[ei] | assenza | zero
-    | mai | esclu[ds]~ | without | never | nothing | none | nor | neither | lack~ | free (?:of|from) | clear of
-    | absence | negativ[oaie] (?:for|per|a[a-z]*) | rule[sd] out`);
+export const NOT = anyOf(`senza | non(?: piu)? | no(?: longer)? | not | niente | nulla | nessun~ | priv[oaie]
+    | esent[ei] | assenza | zero | mai | esclu[ds]~ | without | never | nothing | none | nor | neither | lack~
+    | free (?:of|from) | clear of | absence | negativ[oaie](?: for| per)? | rule[sd] out`);
 // A denial reaches a hazard some words away only through one of these: "non contiene tracce di amianto", but not
 // "non-friable asbestos" or "non riutilizzabili sporchi di olio".
-export const BRIDGE =
-    anyOf(`d[aei]ll?[aeo]? | d[aei]?i? | al~ | l[aeo]? | il? | e | ci? | si | sono | ha | hanno | stat[oaie]
-    | come | contien~ | conten[eguv]~ | present~ | presenza | tracc~ | segn[oi] | odor~ | risult~ | rilev~ | trovat~ | riport~
-    | riscontrat~ | attribu~ | mostra~ | evidenz~ | sostanz~ | component~ | part[ei] | caratteristic~ | fibre | residu[oi]
-    | material[ei] | classifi~ | simbol~ | frasi | indicazion~ | macchi[ae] | sporc~ | trattat~ | rischi~ | venut~ | vist[oi]
-    | contatto | of | any | an? | the | be | been | else | other | contain~ | traces? | signs? | smell~ | odours?
-    | stain~ | evidence | visible | visual | classed | considered | found | detect~ | show~ | treated | held | hold | ha[dv]e? | in`);
+export const BRIDGE = anyOf(`d[aei]ll?[aeo]? | d[aei]?i? | al~ | l[aeo]? | il? | e | ci? | si | sono | ha | hanno
+    | stat[oaie] | come | contien~ | conten[eguv]~ | present~ | presenza | tracc~ | segn[oi] | odor~ | risult~
+    | rilev~ | trovat~ | riport~ | riscontrat~ | attribu~ | mostra~ | evidenz~ | sostanz~ | component~ | part[ei]
+    | caratteristic~ | fibre | residu[oi] | material[ei] | class~ | indica~ | simbol~ | frasi | macchi[ae]
+    | sporc~ | trattat~ | rischi~ | venut~ | vist[oi] | contatto | of | any | an? | the | be | been | else | other
+    | contain~ | traces? | signs? | smell~ | odours? | stain~ | evidence | visible | visual | considered
+    | found | detect~ | show~ | treated | held | hold | ha[dv]e? | in`);
 export const ABSENT = anyOf(`assent[ei] | negativ~ | esclus[oaie] | zero | free | absent | none | nil | nad | nd
-    | ruled out | no[nt] (?:e |sono |stat[oaie] |been )*(?:rilev~|present~|riscontr~|trovat~|detect~|found|identified)`);
+    | ruled out
+    | no[nt] (?:e |sono |stat[oaie] |been )*(?:rilev~|present~|riscontr~|trovat~|detect~|found|identified)`);
 
-export const SOILED = anyOf(`sporc~ | intris~ | imbevut~ | impregnat~ | imbrattat~ | unt[oaie] | macchi~ | (?:in)?zupp~
-    | contien~ | conten[eguv]~ | con | presenza | residu~ | tracce | trattat~ | odor~ | puzz~ | sversament~ | pien[oaie]
-    | caric[oah]~ | avevan?o? | soaked | soiled | stained | coated | covered | saturated | contain[sie]?[dn]?g? | with
-    | treated | traces? | smell~ | reek~ | stink~ | held | full | spill~ | ${POLLUTED}`);
+export const SOILED = anyOf(`sporc~ | intris~ | imbevut~ | impregnat~ | imbrattat~ | unt[oaie] | macchi~
+    | (?:in)?zupp~ | contien~ | conten[eguv]~ | con | presenza | residu~ | tracce | trattat~ | odor~ | puzz~
+    | sversament~ | pien[oaie] | caric[oah]~ | avevan?o? | soaked | soiled | stained | coated | covered | saturated
+    | contain[sie]?[dn]?g? | with | treated | traces? | smell~ | reek~ | stink~ | held | full | spill~ | ${POLLUTED}`);
 export const FOUND = anyOf(`elevat~ | alt[oaie] | high | raised | positiv~ | confermat~ | confirm~ | rilevat~
     | riscontrat~ | accertat~ | trovat~ | detected | found | present[ei]?`);
 
 /** Words that a phrase about hazard is made of, as against those of the waste that it may enclose. */
-export const HAZARD_TALK = anyOf(`${TEST} | ${PAPERS} | ${NOT} | ${BRIDGE} | ${ABSENT} | ${LIMIT} | ${UNDER} | ${OVER}
-    | ${HAZARDOUS} | ${POLLUTED} | ok | okay | corso | attesa | ancora | yet | await~ | pending | unknown | know~ | forse
-    | sospett~ | suspect~ | possib~ | may | might | could`);
+export const HAZARD_TALK = anyOf(`${TEST} | ${PAPERS} | ${NOT} | ${BRIDGE} | ${ABSENT} | ${LIMIT} | ${UNDER}
+    | ${OVER} | ${HAZARDOUS} | ${POLLUTED} | ok | okay | corso | attesa | ancora | yet | await~ | pending | unknown
+    | know~ | forse | sospett~ | suspect~ | possib~ | may | might | could`);

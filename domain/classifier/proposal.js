@@ -6,7 +6,7 @@ import { CODES_NAMING, isCalledFor } from './substances.js';
 
 // Set on the validation rows and on real descriptions: see docs/classifier.md.
 const LEAST_CLARITY = { proposal: 4.4, high: 7 };
-const LEAST_CHANCE = { medium: 0.35, high: 0.77 };
+const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
 const ALTERNATIVES = 2;
 const SOILING_SUBSTANCES = ['oil', 'tar'];
 
@@ -20,6 +20,13 @@ function warningCodes(code, ranking, { mentioned, kind }) {
             : [];
     };
     return mentioned.map((substance) => likeliest(poolFor(substance), ranking));
+}
+
+/** Once asbestos or PCB is named, an alternative must name it too, or be hazardous and have a real chance. */
+function rivalsOf(code, { leaders, chanceOf }, hazard) {
+    if (!isCalledFor(code, hazard)) return leaders;
+    const isSerious = (other) => findEntry(other).hazardous && chanceOf(other) >= LEAST_CHANCE.rival;
+    return leaders.filter((other) => isCalledFor(other, hazard) || isSerious(other));
 }
 
 function confidenceOf(code, side, ranking, { hazard, citedCodes }) {
@@ -44,11 +51,7 @@ export function propose(ranking, clues) {
 
     const side = sideOf(code, ranking, hazard);
     const required = [side.status === 'open' && side.counterpart, ...warningCodes(code, ranking, hazard)];
-    // Once asbestos or PCB is named, a harmless-looking code is no honest alternative.
-    const rivals = isCalledFor(code, hazard)
-        ? ranking.leaders.filter((other) => findEntry(other).hazardous)
-        : ranking.leaders;
-    const alternatives = [...new Set([...required, ...rivals])]
+    const alternatives = [...new Set([...required, ...rivalsOf(code, ranking, hazard)])]
         .filter((other) => other && other !== code)
         .slice(0, ALTERNATIVES)
         .sort((first, second) => ranking.chanceOf(second) - ranking.chanceOf(first));

@@ -8,7 +8,15 @@ import { isCalledFor, isRuledOut } from './substances.js';
 // Training with dropout leaves the network's scores too flat. Times this, they are natural logarithms of odds.
 const SCORE_SCALE = 1.3;
 // What the list's logic adds to them.
-const WEIGHTS = { common: 0.35, residual: -0.7, state: 1.2, citedCode: 5, ruledOut: -4, wrongSide: -1 };
+const WEIGHTS = {
+    common: 0.35,
+    residual: -0.7,
+    typicalState: 1.2,
+    wrongState: -4,
+    citedCode: 5,
+    ruledOut: -4,
+    wrongSide: -1,
+};
 // A code this far behind the best score has too small a chance to be worth ranking.
 const REACH = 5.5;
 // The share of a code's odds that passes to its counterparts when the text says the opposite of it.
@@ -23,7 +31,8 @@ const contradicts = ({ code, hazardous }, hazard) =>
 function adjustment(entry, { hazard, citedCodes, state }) {
     const { code } = entry;
     let sum = isResidual(code) ? WEIGHTS.residual : 0;
-    if (state) sum += WEIGHTS.state * stateFit(entry, state);
+    const fit = state ? stateFit(entry, state) : 0;
+    if (fit !== 0) sum += fit > 0 ? WEIGHTS.typicalState : WEIGHTS.wrongState;
     if (citedCodes.includes(code)) sum += WEIGHTS.citedCode;
     if (counterpartsOf(code).length === 0) {
         if (!isPartialDenial(hazard.kind) && contradicts(entry, hazard)) sum += WEIGHTS.wrongSide;

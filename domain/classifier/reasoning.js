@@ -75,9 +75,8 @@ function sideKey({ code, hazardous }, status, hazard) {
 function sideSentences({ say, language }, entry, { status, counterpart }, hazard) {
     if (status === 'fixed') return [];
     if (status === 'disputed') {
-        return hazard.answered
-            ? []
-            : [say(entry.hazardous ? 'disputedHazardous' : 'disputedNonHazardous', { quote: hazard.quote })];
+        const key = entry.hazardous ? 'disputedHazardous' : 'disputedNonHazardous';
+        return hazard.answered ? [] : [say(key, { quote: hazard.quote })];
     }
     const side = say(sideKey(entry, status, hazard), { counterpart: displayCode(counterpart), quote: hazard.quote });
     const analyses = decidingAnalyses(entry.hazardous ? entry : findEntry(counterpart), language).join('; ');
@@ -89,7 +88,7 @@ function sideSentences({ say, language }, entry, { status, counterpart }, hazard
 export function explainProposal({ code, side }, words, { hazard, state, origin, citedCodes }) {
     const entry = findEntry(code);
     const cited = strongestWords(words, (word) => word.supportFor(code));
-    const unknown = words.filter(({ known }) => !known).slice(0, MOST_WORDS);
+    const unknown = words.flatMap(({ known, typed }) => (known ? [] : typed)).slice(0, MOST_WORDS);
     const fit = state ? stateFit(entry, state) : 0;
     return inBothLanguages((voice) => {
         const { t, say } = voice;
@@ -102,13 +101,7 @@ export function explainProposal({ code, side }, words, { hazard, state, origin, 
             fit !== 0 &&
                 say(fit > 0 ? 'stateAgrees' : 'stateDisagrees', { state: t(`common.states.${state}`).toLowerCase() }),
             ...sideSentences(voice, entry, side, hazard),
-            unknown.length > 0 &&
-                say('unknownWords', {
-                    words: quoted(
-                        t,
-                        unknown.map(({ typed }) => typed),
-                    ),
-                }),
+            unknown.length > 0 && say('unknownWords', { words: quoted(t, unknown) }),
         ];
     });
 }

@@ -12,7 +12,7 @@ const IN_FORCE = ENTRIES_IN_FORCE.map(({ code }) => code);
 describe('the first proposal', () => {
     test.each([
         ['the core job', 'lastre di eternit dal tetto del capannone', '170605'],
-        ['English, unannounced', 'used engine oil from the workshop', '130205'],
+        ['English, unannounced', 'spent fluorescent tubes from the office', '200121'],
         ['typos', 'sfridi di cartongeso e lastre di catrongesso', '170802'],
         ['origin: a vehicle', 'vetri delle auto rottamate', '160120'],
         ['origin: a building', 'vetri delle finestre, da demolizione', '170202'],

@@ -53,6 +53,7 @@ describe.each([
             'awaiting lab results',
             'safety data sheet missing',
             'may be contaminated',
+            'pericoloso o no?',
         ],
     ],
     [

@@ -2,7 +2,7 @@ export const SETTINGS = {
     seed: 1,
     // A multiple of four. The model's size grows in step with it.
     dimensions: 96,
-    epochs: 10,
+    epochs: 14,
     // A label's score is this times a cosine.
     sharpness: 12,
     // Added to a description's squared length, so that weak evidence gives flat scores.

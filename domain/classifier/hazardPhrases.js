@@ -65,7 +65,8 @@ const PASSED =
     | (?:${LINKING} ){0,3}(?:regolar~|buon[oaie]|favorevol~|pulit~|superat[oi]|clean|clear|fine|pass|passed|inert)`);
 const LEACHING_TEST = anyOf('wac | test di cessione | eluato | leach~ test~');
 const OVER_LIMIT = `${OVER} ${upTo(3)}${LIMIT}`;
-const UNDER_LIMIT = `${UNDER} ${upTo(3)}${LIMIT}(?: ${upTo(1)}${HAZARDOUS})?`;
+// "Sotto" and "nei" also say where: "nei campioni oltre i limiti" is over them.
+const UNDER_LIMIT = `${UNDER} (?!${upTo(2)}${OVER} )${upTo(3)}${LIMIT}(?: ${upTo(1)}${HAZARDOUS})?`;
 const EXCEEDANCE = anyOf(`${OVER_LIMIT} | superament[oi] | sforament[oi] | exceedances?`);
 const SITE_LIMIT = anyOf('csc | colonna [ab]');
 
@@ -74,15 +75,22 @@ const NOT_FREE = anyOf(
     `(?:non|not) (?:e |sono )?(?:${SUBSTANCE} free|(?:esent[ei]|priv[oaie]|free) ${upTo(1)}${SUBSTANCE})`,
 );
 const TEST_EXCLUDES = `(?:${TEST} ${upTo(2)})?(?:negativ[oaie] (?:for|per|ai?|al~|agli)|esclud~)`;
+const BUT_HOLDS = `(?:ma|pero|but) ${upTo(1)}(?:con|with|cont[ie]+n~|contain~|c e|ci sono|there (?:is|are)|has)`;
+const GRAVE = '(?:AMIANT|ETERNIT|ASBEST|PCB)\\w*';
+const TREATED = anyOf('trattat[oaie] | impregnat~ | treated');
+const EXCEPT = anyOf('tranne | eccetto | salvo | a parte | except | apart from');
 const MEASURED = `(?<!${UNDER} (?:a )?)[0-9]+ (?:mg|ppm)`;
 
 /**
  * In order of precedence: words that one pattern has claimed are closed to those after it. The kind is what the phrase
  * says: a limit is `exceeded`, the waste is `declared` hazardous or `cleared`, the matter is `open`, a substance or
- * property is `present`, `absent` or `below` its limit, or the waste is merely called `clean`.
+ * property is `present`, `absent` or `below` its limit, or the waste is merely called `clean`. A substance may
+ * also be `excepted` from the verdict that went before.
  */
 export const HAZARD_PHRASES = [
     ['open', `${NOT_EXCLUDED}(?: ${upTo(4)}${HAZARDS})?`],
+    // "Within the limits, except lead" clears nothing.
+    ['excepted', `(?<=(?:${LIMIT}|ok|conform[ei]|clean|fine) (?:, )?)${EXCEPT} ${upTo(2)}${SUBSTANCE}`],
     ['open', `${HAZARDS} (?:(?:si |yes )?(?:o|oppure|or) (?:no|not|meno))(?= ,| $)`],
     ['present', NOT_FREE],
     ['absent', `${TEST_EXCLUDES} ${upTo(3)}${SUBSTANCE}(?: [eo] ${HAZARDS})?`],
@@ -106,9 +114,15 @@ export const HAZARD_PHRASES = [
     ['cleared', `${TEST} ${PASSED} | passe[sd] ${upTo(2)}${TEST}`],
     ['cleared', 'incontaminat~ | uncontaminated | unpolluted | nonhazardous'],
     ['absent', `(?:senza|nessun~|without|none) ${upTo(2)}(?:${HAZARDOUS}|${PROPERTY})`],
+    ['excepted', `${BUT_HOLDS} ${upTo(3)}${GRAVE}`],
+    ['excepted', `${SUBSTANCE} (?:e |is |are )?(?:sopra|oltre|fuori|above|over)(?= ,| $)`],
     ['declared', HAZARDOUS],
     ['present', `${PROPERTY} | ${FOUND} ${upTo(3)}${SUBSTANCE} | ${SUBSTANCE} ${upTo(2)}(?:${FOUND}|${MEASURED})`],
     ['present', `${SOILED} ${upTo(2)}${SUBSTANCE} | ${SUBSTANCE} (?:${SOILED}(?<! con| with)|based|bound) | OILY`],
-    ['present', `${POLLUTED}(?! (?:da|dal~|di|con|with|by) ) | (?:non|not|mai|never) ${upTo(1)}${CLEAN}`],
-    ['clean', `${CLEAN} | vergin[ei] | virgin | (?:non|mai|not|never) (?:stat[oaie] |been )?(?:trattat[oaie]|treated)`],
+    [
+        'present',
+        `${POLLUTED}(?! (?:da|dal~|di|con|with|by) ) | (?:non|not|mai|never|far from|per niente) ${upTo(1)}${CLEAN}`,
+    ],
+    ['present', 'non (?:e |sono )?(?:ok|a posto|rientra(?:no)?)(?= ,| $)'],
+    ['clean', `${CLEAN} | vergin[ei] | virgin | (?:non|mai|ne|not|never|nor) (?:stat[oaie] |been )?${TREATED}`],
 ].map(([kind, source]) => ({ kind, pattern: wholeWords(source) }));

@@ -7,6 +7,7 @@ const OTHER_MENTION = wholeWords(OTHER_SUBSTANCE);
 // The first kind found decides. A verdict on the whole waste outranks a doubt, and a doubt outranks a suspicion.
 const STANCES = {
     exceeded: 'stated',
+    excepted: 'stated',
     cleared: 'denied',
     open: 'open',
     declared: 'stated',
@@ -33,15 +34,14 @@ function tokensMatching(pattern, { tokens, line }) {
     return spans;
 }
 
-function findPhrases({ tokens, line }) {
+function findPhrases({ tokens, line, quoteOf }) {
     const text = { tokens, line: markSubstances(line) };
     const phraseOf = new Map();
     const quotes = {};
     for (const { kind, pattern } of HAZARD_PHRASES) {
         for (const span of tokensMatching(pattern, text)) {
             if (span.some((token) => phraseOf.has(token))) continue;
-            const words = span.map(({ typed }) => typed.trim());
-            const quote = words.join(' ').replace(/ ([,:])/g, '$1');
+            const quote = quoteOf(span);
             span.forEach((token) => phraseOf.set(token, { kind, quote }));
             quotes[kind] ??= quote;
         }

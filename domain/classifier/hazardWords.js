@@ -60,7 +60,7 @@ export const CLEAN = anyOf(`pulit[oaie] | clean(?! up| out) | bonificat[oaie] | 
 export const LIMIT = anyOf(`limit[ei]? | limits | sogli[ae] | thresholds? | csc | colonna [ab] | tabell~ | detection
     | rilevabilita | lod | loq`);
 export const UNDER = anyOf(
-    'sotto | entro | nei | inferior~ | rispetta~ | conform~ | below | under | within | less than',
+    'sotto | entro | dentro | nei | inferior~ | rispetta~ | conform~ | below | under | within | less than',
 );
 export const OVER = anyOf(
     'oltre | sopra | super[aio]~ | fuori | ecced~ | sfor[aio]~ | above | over | exceed~ | breach~',

@@ -5,7 +5,7 @@ import { likeliest, sideOf } from './side.js';
 import { CODES_NAMING, isCalledFor } from './substances.js';
 
 // Set on the validation rows and on real descriptions: see docs/classifier.md.
-const LEAST_CLARITY = { proposal: 4.4, high: 7 };
+const LEAST_CLARITY = { proposal: 4.4, high: 6 };
 const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
 const ALTERNATIVES = 2;
 const SOILING_SUBSTANCES = ['oil', 'tar'];

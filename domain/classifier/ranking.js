@@ -20,7 +20,16 @@ const WEIGHTS = {
 // A code this far behind the best score has too small a chance to be worth ranking.
 const REACH = 5.5;
 // The share of a code's odds that passes to its counterparts when the text says the opposite of it.
-const SHIFTS = { exceeded: 0.99, declared: 0.99, cleared: 0.99, below: 0.97, present: 0.93, absent: 0.93, clean: 0.8 };
+const SHIFTS = {
+    exceeded: 0.99,
+    excepted: 0.99,
+    declared: 0.99,
+    cleared: 0.99,
+    below: 0.97,
+    present: 0.93,
+    absent: 0.93,
+    clean: 0.8,
+};
 const RULED_OUT_SHIFT = 0.99;
 
 export const isInForce = (code) => Boolean(findEntry(code)) && !findEntry(code).withdrawn;

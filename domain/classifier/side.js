@@ -3,16 +3,13 @@ import { counterpartsOf } from './counterparts.js';
 import { isCalledFor, isRuledOut } from './substances.js';
 
 // The share of a pair's odds at which a side counts as likely.
-const LIKELY_SHARE = { hazardous: 0.9, plainMaterial: 0.97 };
+const LIKELY_SHARE = { hazardous: 0.9, packaging: 0.97 };
 
 export const likeliest = (codes, { chanceOf }) =>
     codes.reduce((best, code) => (best && chanceOf(best) >= chanceOf(code) ? best : code), undefined);
 
-/** True of 15 01 01 or 17 04 05: a named material that shares one "contaminated" entry with its neighbours. */
-const isPlainMaterial = (entry) =>
-    !entry.hazardous &&
-    !entry.description.en.includes('other than') &&
-    counterpartsOf(entry.code).some((code) => counterpartsOf(code).length > 2);
+// Guidance disagrees on whether packaging has mirror entries at all, so its material alone may support a side.
+const PACKAGING = '1501';
 
 function statusOf(entry, share, hazard) {
     if (hazard.stance === 'open' || hazard.contested) return 'open';
@@ -25,7 +22,7 @@ function statusOf(entry, share, hazard) {
     if (hazard.kind === 'cleared') return 'settled';
     if (hazard.stance === 'stated' || hazard.mentioned.length > 0) return 'open';
     if (counterpartsOf(entry.code).every((code) => isRuledOut(code, hazard))) return 'settled';
-    return isPlainMaterial(entry) && share >= LIKELY_SHARE.plainMaterial ? 'likely' : 'open';
+    return entry.subchapter === PACKAGING && share >= LIKELY_SHARE.packaging ? 'likely' : 'open';
 }
 
 /**

@@ -52,6 +52,16 @@ describe('mirror entries', () => {
         },
     );
 
+    test.each([
+        ['travi in legno dalla demolizione del tetto', '170204'],
+        ['steel rebar from a demolished bridge', '170409'],
+        ['blocchi di calcestruzzo demoliti', '170106'],
+    ])('"%s" is silent on hazard, so %s is shown and confidence is not high', async (text, hazardousSide) => {
+        const result = await classify(text);
+        expect(shownBy(result)).toContain(hazardousSide);
+        expect(result.confidence).not.toBe('high');
+    });
+
     test('no designation, typed bare, settles on its own "other than" side with high confidence', async () => {
         const mirrors = ENTRIES_IN_FORCE.filter(
             ({ code, hazardous, description }) =>
@@ -88,7 +98,7 @@ describe('a claim that the waste is harmless', () => {
     test('is pointed out when the entry has no other side', async () => {
         const result = await classify('used engine oil, non-hazardous');
         expect(findEntry(result.code).hazardous).toBe(true);
-        expect(result.reasoning.en).toContain('says “non hazardous”, but this entry is hazardous');
+        expect(result.reasoning.en).toContain('says “non-hazardous”, but this entry is hazardous');
     });
 });
 

@@ -81,6 +81,27 @@ test('a denial runs along a list, and stops at the next statement', () => {
     });
 });
 
+test('asbestos after a "but" outranks the verdict before it, unless it is denied or under its limit', () => {
+    expect(hazardOf('terreno non contaminato ma con frammenti di eternit').stance).toBe('stated');
+    expect(hazardOf('tested clean but there are bits of asbestos in it').stance).toBe('stated');
+    expect(hazardOf('non pericoloso ma con amianto sotto i limiti').stance).toBe('denied');
+    expect(hazardOf('old sheets but with no asbestos').stance).toBe('denied');
+});
+
+test.each([
+    'terra con IPA nei campioni oltre i limiti',
+    'soil under tank above thresholds',
+    'terra con metalli nei limiti tranne il piombo',
+    'terra con metalli sotto i limiti, IPA sopra',
+    'terra, le analisi non sono a posto',
+    'soil far from clean',
+])('the reassuring word in "%s" clears nothing', (text) => expect(hazardOf(text).stance).toBe('stated'));
+
+test('a phrase is quoted as it was typed', () => {
+    expect(hazardOf("stracci sporchi d'olio").quote).toBe("sporchi d'olio");
+    expect(hazardOf('terra, piombo 1.250,5 mg/kg').quote).toBe('piombo 1.250,5 mg');
+});
+
 test('a denial beside a statement of hazard is contested', () => {
     expect(hazardOf('era non pericoloso, ora risulta HP7').contested).toBe(true);
     expect(hazardOf('non pericoloso').contested).toBe(false);

@@ -15,5 +15,17 @@ i18n.init({
     interpolation: { escapeValue: false },
 });
 
+// A look-up is slow without a JIT, and an export repeats the same few strings for every row.
+function remembering(t) {
+    const plainStrings = new Map();
+    return (key, values) => {
+        if (values) return t(key, values);
+        if (!plainStrings.has(key)) plainStrings.set(key, t(key));
+        return plainStrings.get(key);
+    };
+}
+
+const translators = new Map(LANGUAGES.map((language) => [language, remembering(i18n.getFixedT(language))]));
+
 /** A `t` bound to one language, for code outside React and for documents in the other language. */
-export const translatorFor = (language) => i18n.getFixedT(language);
+export const translatorFor = (language) => translators.get(language);

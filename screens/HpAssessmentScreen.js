@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { ActionButton } from '../components/buttons';
 import { CasePicker } from '../components/cases';
 import { Column, Page, ResponsibilityNotice, Section, Waiting } from '../components/common';
@@ -24,6 +24,8 @@ const AssessmentPage = ({ opened, substances, onReturn }) => {
             ? draftOf(opened.assessment, substances.known, language)
             : { ...EMPTY_DRAFT, physicalState: opened?.physicalState ?? null },
     );
+    // The fifteen results yield to typing; what is saved is always the live reading.
+    const settledReading = useDeferredValue(reading);
     const saving = useAssessmentSaving({ draft, assessment: reading.assessment, openedCaseId: opened?.id });
     const { record } = useCase(saving.caseId);
     const [isPickingCase, setPickingCase] = useState(false);
@@ -79,7 +81,7 @@ const AssessmentPage = ({ opened, substances, onReturn }) => {
                 <ConditionFields draft={draft} reading={reading} edit={edit} />
             </Column>
             <Section title={t('hazard.sections.outcome')}>
-                <AssessmentOutcome reading={reading} record={record} onTest={edit.test} />
+                <AssessmentOutcome reading={settledReading} record={record} onTest={edit.test} />
             </Section>
             <ResponsibilityNotice />
             <CasePicker visible={isPickingCase} onPick={pickCase} onClose={() => setPickingCase(false)} />

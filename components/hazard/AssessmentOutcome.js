@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { displayCode } from '../../domain/catalogue/entries';
 import { openTests, verdictOf } from '../../domain/hazard/assessment';
@@ -66,7 +67,8 @@ const CaseNotices = ({ assessment, record }) => {
 };
 
 /** The fifteen results of a draft's reading, and what they mean for the case `record`, if there is one. */
-export const AssessmentOutcome = ({ reading: { assessment, problem, rows }, record, onTest }) => {
+export const AssessmentOutcome = memo(function AssessmentOutcome({ reading, record, onTest }) {
+    const { assessment, problem, rows } = reading;
     const { t, language } = useText();
     if (!assessment) {
         const names = rows.filter(({ error }) => error).map(({ substance }) => substance.name[language]);
@@ -109,7 +111,7 @@ export const AssessmentOutcome = ({ reading: { assessment, problem, rows }, reco
             ))}
         </>
     );
-};
+});
 
 const styles = StyleSheet.create({
     // A full-height target that takes up only a line of the footer.

@@ -4,7 +4,7 @@ import { currentRevision } from '../cases/record.js';
 import { headingLine } from '../catalogue/codeSheet.js';
 import { analysesFor, displayCode, findEntry, isResidual } from '../catalogue/entries.js';
 import { displayMoment } from '../dates.js';
-import { describeAssessment } from '../hazard/describe.js';
+import { describeAssessment, describeEntries } from '../hazard/describe.js';
 import { documentFrame, fieldsBlock, hazardsBlock, sectionsOf, textBlock } from './content.js';
 
 const labelled = (t, valuesByKey) => ({
@@ -40,7 +40,8 @@ function classifierBlocks({ classification, code }, language, t) {
 
 function calculationBlocks(assessment, language, t) {
     if (!assessment) return [textBlock(t('documents.report.noCalculation'))];
-    const { entries, results, notes } = describeAssessment(assessment, language);
+    const entries = describeEntries(assessment, language);
+    const { results, notes } = describeAssessment(assessment, language);
     const table = (columns, rows) => ({
         type: 'table',
         columns: Object.entries(columns).map(([key, width]) => ({ title: t(`documents.report.${key}`), width })),

@@ -20,6 +20,14 @@ function concentrationText(entry, language) {
     });
 }
 
+/** The substances of an assessment in words, for the report. */
+export const describeEntries = ({ entries }, language) =>
+    entries.map((entry) => ({
+        name: entry.substance.name[language],
+        concentration: concentrationText(entry, language),
+        classification: classificationText(entry.substance, language),
+    }));
+
 function describeResult({ hp, outcome, reason, checks, contributors }, namesOf, language) {
     const t = translatorFor(language);
     const figureOf = ({ valueMgKg, limitPercent }) =>
@@ -86,11 +94,6 @@ export function describeAssessment(assessment, language) {
     );
     const facts = factNotes(assessment, language);
     return {
-        entries: assessment.entries.map((entry) => ({
-            name: entry.substance.name[language],
-            concentration: concentrationText(entry, language),
-            classification: classificationText(entry.substance, language),
-        })),
         results: assessment.results.map((result) => describeResult(result, namesOf, language)),
         warnings,
         facts,

@@ -1,7 +1,7 @@
 import { is } from 'valibot';
 import { assessmentSchema, verdictOf } from '../../../domain/hazard/assessment.js';
 import { splitUnit, toggleBelowLimit } from '../../../domain/hazard/concentration.js';
-import { describeAssessment } from '../../../domain/hazard/describe.js';
+import { describeAssessment, describeEntries } from '../../../domain/hazard/describe.js';
 import { assessDraft, draftOf, EMPTY_DRAFT, rowFor } from '../../../domain/hazard/draft.js';
 import { BUNDLED_SUBSTANCES } from '../../../domain/hazard/library.js';
 import { bearingOnCode } from '../../../domain/hazard/mirror.js';
@@ -41,13 +41,15 @@ describe('concentrations', () => {
         const zinc = row('zinc-oxide', '2100');
         expect(triggered(zinc)).toEqual(['HP14']);
         expect(triggered({ ...zinc, asElement: false })).toEqual([]);
-        expect(worded(zinc).entries[0].concentration).toBe('2,100 mg/kg as Zn × 1.245 = 2,614.5 mg/kg');
+        expect(describeEntries(assess([zinc]), 'en')[0].concentration).toBe(
+            '2,100 mg/kg as Zn × 1.245 = 2,614.5 mg/kg',
+        );
     });
 
     test('"<0,5" is taken at its limit and shown as typed', () => {
         const assessment = assess([row('benzene', '<0,5')]);
         expect(assessment.entries[0].concentrationMgKg).toBe(0.5);
-        expect(describeAssessment(assessment, 'en').entries[0].concentration).toBe('<0,5 mg/kg');
+        expect(describeEntries(assessment, 'en')[0].concentration).toBe('<0,5 mg/kg');
     });
 
     test('a value just under a limit never prints as the limit', () => {

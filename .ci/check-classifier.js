@@ -7,7 +7,7 @@ import { readFieldRows } from '../training/score.js';
 // Per cent. Each floor leaves room for what retraining alone moves: about two points on a hundred rows.
 const FLOORS = {
     'public-it': { first: 78, within3: 91, saidHigh: 34, rightWhenHigh: 90 },
-    'public-en': { first: 67, within3: 83, saidHigh: 34, rightWhenHigh: 87 },
+    'public-en': { first: 67, within3: 84, saidHigh: 35, rightWhenHigh: 90 },
     jargon: { first: 95 },
     origin: { first: 94 },
     negation: { first: 92 },

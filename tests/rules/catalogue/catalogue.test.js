@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { noteViewed, toggleFavourite } from '../../../domain/catalogue/bookmarks.js';
 import { codeSheetText } from '../../../domain/catalogue/codeSheet.js';
 import { analysesFor, displayCode, ENTRIES, ENTRIES_IN_FORCE, findEntry } from '../../../domain/catalogue/entries.js';

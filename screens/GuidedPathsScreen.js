@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { ActionButton } from '../components/buttons';
 import { LinkRow, RowCard } from '../components/cards';
-import { Copy, Page, Row } from '../components/common';
+import { Copy, Page, ResponsibilityNotice, Row } from '../components/common';
 import { LawDisclaimer, PathOutcome, PathQuestion, PathTrail } from '../components/laws';
 import { allPaths, followPath } from '../domain/laws/paths';
 import { useOpen } from '../hooks/useOpen';
@@ -26,6 +26,7 @@ const PathChoice = () => {
                     />
                 ))}
             </RowCard>
+            <ResponsibilityNotice />
         </Page>
     );
 };
@@ -77,6 +78,7 @@ const PathWalk = ({ path }) => {
                 </>
             )}
             {outcome ? <LawDisclaimer /> : null}
+            <ResponsibilityNotice />
         </Page>
     );
 };

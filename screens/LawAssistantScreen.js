@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Chip, IconAction } from '../components/buttons';
-import { Column, Copy, EmptyState, Page } from '../components/common';
+import { Column, Copy, EmptyState, Page, ResponsibilityNotice } from '../components/common';
 import { TextBox } from '../components/inputs';
 import { Exchange, LawDisclaimer } from '../components/laws';
 import { useFeedback } from '../contexts/FeedbackContext';
@@ -107,6 +107,7 @@ export default function LawAssistantScreen() {
                 />
             ))}
             <LawDisclaimer />
+            <ResponsibilityNotice />
         </Page>
     );
 }

@@ -2,7 +2,7 @@ import { ENTRIES_IN_FORCE } from '../domain/catalogue/entries.js';
 import { LABEL_LENGTH } from '../domain/classifier/labelScores.js';
 import { NO_WASTE } from '../domain/classifier/network.js';
 import { packRow } from '../domain/classifier/packing.js';
-import { shelfOf } from '../domain/classifier/spelling.js';
+import { shelfOf } from '../domain/spelling.js';
 import { readDescription } from '../domain/classifier/terms.js';
 import { designationPhrases } from './corpus.js';
 import { fit } from './fit.js';

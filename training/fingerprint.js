@@ -5,6 +5,8 @@ import { CORPUS, designationPhrases, filesUnder } from './corpus.js';
 import { LEXICON } from './lexicon.js';
 
 const SOURCES = [
+    'domain/spelling.js',
+    'domain/stem.js',
     ...[
         'counterparts',
         'hazardPhrases',
@@ -12,7 +14,6 @@ const SOURCES = [
         'hazardWords',
         'labelScores',
         'packing',
-        'spelling',
         'terms',
         'tokens',
         'wording',

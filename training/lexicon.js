@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { stem } from '../domain/classifier/tokens.js';
+import { stem } from '../domain/stem.js';
 import { foldedWords } from '../domain/text.js';
 import { filesUnder } from './corpus.js';
 

@@ -1,6 +1,7 @@
+import { stem } from '../stem.js';
 import { isDenial, readHazard } from './hazardStance.js';
 import { HAZARD_TALK, PROPERTY, SUBSTANCE } from './hazardWords.js';
-import { isPause, stem, tokenise } from './tokens.js';
+import { isPause, tokenise } from './tokens.js';
 
 const setOf = (words) => new Set(words.split(/\s+/));
 

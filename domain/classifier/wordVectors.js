@@ -1,5 +1,5 @@
+import { correctSpelling } from '../spelling.js';
 import { addRow, rowLength } from './packing.js';
-import { correctSpelling } from './spelling.js';
 import { fragmentKeys, NEGATED, pairKey } from './terms.js';
 
 // An unknown word may be a slip or a new word, so its correction and its letters both have a say.

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { LABEL_LENGTH, labelScorer } from '../../../domain/classifier/labelScores';
 import { addRow, packRow, rowLength } from '../../../domain/classifier/packing';
-import { correctSpelling, shelfOf } from '../../../domain/classifier/spelling';
+import { correctSpelling, shelfOf } from '../../../domain/spelling';
 
 const SIZE = 32;
 const dot = (first, second) => first.reduce((sum, value, at) => sum + value * second[at], 0);

@@ -22,3 +22,10 @@ export function correctSpelling(typed, spellings) {
     }
     return undefined;
 }
+
+/** Shelves for `correctSpelling`, from words in order of preference. */
+export function shelveWords(words) {
+    const shelves = {};
+    for (const word of words) shelves[shelfOf(word)] = `${shelves[shelfOf(word)] ?? ''} ${word}`.trim();
+    return shelves;
+}

@@ -12,14 +12,15 @@ const AMBIGUOUS = /^([1-9]\d{0,2})[.,](\d{3})$/;
  * Reads a number of zero or more as people type it: "0,5", "0.5", "1.250,5", "1 250".
  * Returns `{ value }`, or `{ error }` with `empty`, `notANumber`, `negative`, `tooLong` or `ambiguous`.
  * An ambiguous text also gives both `readings`, each spelt so that it parses to one value.
+ * In Italian a comma is always the decimal mark, so with that `language` only "1.250" is ambiguous.
  */
-export function parseNumber(input) {
+export function parseNumber(input, language) {
     const text = input.replace(/\s+/g, ' ').trim();
     if (text === '') return { error: 'empty' };
     if (/^[-−] ?[\d.,]/.test(text)) return { error: 'negative' };
 
     const ambiguous = AMBIGUOUS.exec(text);
-    if (ambiguous) {
+    if (ambiguous && !(language === 'it' && text.includes(','))) {
         const [, whole, part] = ambiguous;
         const decimals = part.endsWith('0') ? part.replace(/0+$/, '') : `${part}0`;
         return { error: 'ambiguous', readings: [whole + part, decimals ? `${whole},${decimals}` : whole] };
@@ -30,6 +31,13 @@ export function parseNumber(input) {
     if (canonical.replace('.', '').length > MAX_DIGITS) return { error: 'tooLong' };
     return { value: Number(canonical) };
 }
+
+/** Like `parseNumber`, for a text from a document whose decimal mark (`,` or `.`) is known. */
+export const parsePrintedNumber = (input, decimalMark) => {
+    const text = input.trim();
+    if (!decimalMark || !AMBIGUOUS.test(text)) return parseNumber(text);
+    return parseNumber(text.includes(decimalMark) ? `${text}0` : text.replace(/[.,]/, ''));
+};
 
 function canonicalDecimal(text) {
     if (PLAIN.test(text)) return text.replace(',', '.');

@@ -66,3 +66,9 @@ test('numbers are grouped by language, without binary noise', () => {
     expect(formatNumber(0.57 * 10000, 'it')).toBe('5.700');
     expect(formatNumber(0.1 + 0.2, 'it')).toBe('0,3');
 });
+
+test('in Italian a comma is the decimal mark, and a point still needs a question', () => {
+    expect(parseNumber('12,480', 'it')).toEqual({ value: 12.48 });
+    expect(parseNumber('1.250', 'it').error).toBe('ambiguous');
+    expect(parseNumber('12,480', 'en').error).toBe('ambiguous');
+});

@@ -1,3 +1,4 @@
+export { Announced } from './Announced';
 export { Copy } from './Copy';
 export { EmptyState } from './EmptyState';
 export { FaultBoundary } from './FaultBoundary';

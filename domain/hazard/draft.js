@@ -15,7 +15,7 @@ export const rowFor = (substance, text = '', unit = 'mgKg') => ({
     substance,
     text,
     unit,
-    asElement: substance.element !== undefined,
+    asElement: substance.group === 'metal' || substance.element?.symbol === 'CN',
 });
 
 /** A saved assessment, ready to edit. A substance that `known` still holds takes its current classes. */

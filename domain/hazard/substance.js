@@ -1,7 +1,18 @@
 import * as v from 'valibot';
 import { THRESHOLDS } from './thresholds.js';
 
-export const SUBSTANCE_GROUPS = ['metal', 'pah', 'chlorinatedSolvent', 'btex', 'fibre', 'petroleum', 'other'];
+export const SUBSTANCE_GROUPS = [
+    'metal',
+    'pah',
+    'chlorinatedSolvent',
+    'btex',
+    'solvent',
+    'phenol',
+    'pesticide',
+    'fibre',
+    'petroleum',
+    'other',
+];
 export const POP_KINDS = Object.keys(THRESHOLDS.popLimitsMgKg);
 
 const bilingual = v.object({ it: v.string(), en: v.string() });

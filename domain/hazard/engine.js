@@ -84,17 +84,29 @@ function mWeightedSums(measures) {
     return { acuteMgKg: sumWith('mFactorAcute'), chronicMgKg: sumWith('mFactorChronic') };
 }
 
-/** Decides HP1-HP15 for `{ id, classification, mgKg: Big }` substances. Throws on a mixture that cannot exist. */
-export function evaluateHazards(substances, { physicalState = null, viscosity = null, ph = null, testResults = {} }) {
-    if (totalMgKg(substances).gt(WHOLE_MG_KG)) throw new Error('The concentrations add up to more than 100 %.');
+const decideAll = (measures, conditions) =>
+    Object.fromEntries(HP_CODES.map((hp) => [hp, decide(hp, measures, conditions)]));
 
+/** Each property by its own limits alone: no test, no pH, and HP4 even beside HP8. */
+export function evaluateLimits(substances, { physicalState, viscosity }) {
+    const decisions = decideAll(measureCriteria(substances), { physicalState, viscosity, ph: null, testResults: {} });
+    return HP_CODES.map((hp) => resultOf(hp, decisions[hp]));
+}
+
+/** Decides HP1-HP15 for `{ id, classification, mgKg: Big, skipsPresence? }` substances. */
+export function decideHazards(substances, { physicalState = null, viscosity = null, ph = null, testResults = {} }) {
     const measures = measureCriteria(substances);
-    const conditions = { physicalState, viscosity, ph, testResults };
-    const decisions = Object.fromEntries(HP_CODES.map((hp) => [hp, decide(hp, measures, conditions)]));
+    const decisions = decideAll(measures, { physicalState, viscosity, ph, testResults });
 
     // Annex III: "HP 4 will not apply if the waste is classified as HP 8", so this comes after the tests.
     if (decisions.HP8.outcome === 'triggered') {
         decisions.HP4 = { ...decisions.HP4, outcome: 'notTriggered', reason: 'coveredByHp8' };
     }
     return { results: HP_CODES.map((hp) => resultOf(hp, decisions[hp])), mWeighted: mWeightedSums(measures) };
+}
+
+/** The same, for amounts that are known exactly. Throws on a mixture that cannot exist. */
+export function evaluateHazards(substances, conditions) {
+    if (totalMgKg(substances).gt(WHOLE_MG_KG)) throw new Error('The concentrations add up to more than 100 %.');
+    return decideHazards(substances, conditions);
 }

@@ -12,12 +12,13 @@ export const storedAmount = (amount) => amount.prec(15, Big.roundDown).toNumber(
 const byConcentration = (a, b) => b.mgKg.cmp(a.mgKg) || (a.id < b.id ? -1 : 1);
 
 /** For each criterion that a substance falls under, the term that counts it, or null if it is under every cut-off. */
-function countingTerms({ classification, mgKg }) {
+function countingTerms({ classification, mgKg, skipsPresence }) {
     const terms = new Map();
     for (const statement of classification) {
         const { code, category } = readStatement(statement);
         for (const { criterion, term } of usesOf(code)) {
             if (term.categories && !term.categories.includes(category)) continue;
+            if (skipsPresence && criterion.limitPercent === undefined) continue;
             // A substance counts once in a sum, at its heaviest weight, however many of the summed codes it carries.
             const counted = terms.get(criterion) ?? null;
             const isBetter = term.weight > (counted?.weight ?? 0) && mgKg.gte(term.cutOff);

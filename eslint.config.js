@@ -1,10 +1,19 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { fileURLToPath } from 'node:url';
 
 const GLUESTACK = ['@gluestack-*/*'];
 const DEVICE = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*', ...GLUESTACK];
-const layers = (...names) => names.flatMap((name) => [`../**/${name}`, `../**/${name}/**`]);
+// Each layer imports only from those after it.
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'contexts', 'services', 'domain', 'locales', 'utils'];
+const UNBUNDLED = ['scripts', 'training', 'tests', 'plugins'];
+
+const layerZones = LAYERS.map((layer, index) => ({
+    target: layer,
+    from: ['App.js', ...LAYERS.slice(0, index), ...UNBUNDLED],
+    message: 'See docs/architecture.md.',
+}));
 const forbid = (folders, group) => ({
     files: folders.map((folder) => `${folder}/**`),
     rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message: 'See docs/architecture.md.' }] }] },
@@ -17,6 +26,10 @@ export default defineConfig([
         languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
         rules: {
             'import/named': 'error',
+            'import/no-restricted-paths': [
+                'error',
+                { basePath: fileURLToPath(new URL('.', import.meta.url)), zones: layerZones },
+            ],
             // Node has these and Hermes does not, so no test would catch them.
             'no-restricted-properties': [
                 'error',
@@ -26,11 +39,8 @@ export default defineConfig([
             ],
         },
     },
-    forbid(['domain'], [...DEVICE, ...layers('services', 'contexts', 'hooks', 'components', 'screens')]),
-    forbid(['services'], [...GLUESTACK, ...layers('contexts', 'hooks', 'components', 'screens')]),
-    forbid(['contexts', 'hooks'], [...GLUESTACK, ...layers('screens')]),
-    forbid(['components'], layers('screens')),
-    forbid(['screens', 'navigation'], GLUESTACK),
+    forbid(['domain', 'locales'], DEVICE),
+    forbid(['navigation', 'screens', 'hooks', 'contexts', 'services'], GLUESTACK),
     {
         files: ['scripts/**', 'training/**', 'tests/**', '.ci/**', '*.config.js'],
         languageOptions: { globals: globals.node },

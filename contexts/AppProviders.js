@@ -1,22 +1,30 @@
+import { CaseFilterProvider } from './CaseFilterContext';
 import { CasesProvider } from './CasesContext';
 import { CatalogueProvider } from './CatalogueContext';
+import { ExportProvider } from './ExportContext';
 import { FeedbackProvider } from './FeedbackContext';
 import { LanguageProvider } from './LanguageContext';
 import { LawsProvider } from './LawsContext';
+import { OverlaysProvider } from './OverlaysContext';
 import { ProfileProvider } from './ProfileContext';
-import { SheetsProvider } from './SheetsContext';
+import { RecordsProvider } from './RecordsContext';
 import { StorageAreasProvider } from './StorageAreasContext';
 import { SubscriptionProvider } from './SubscriptionContext';
+import { WorkProvider } from './WorkContext';
 
 // Outermost first: each may use those before it.
 const PROVIDERS = [
     FeedbackProvider,
-    SheetsProvider,
+    OverlaysProvider,
+    RecordsProvider,
+    WorkProvider,
     LanguageProvider,
     SubscriptionProvider,
     CatalogueProvider,
     ProfileProvider,
     CasesProvider,
+    CaseFilterProvider,
+    ExportProvider,
     LawsProvider,
     StorageAreasProvider,
 ];

@@ -1,93 +1,29 @@
-import { createContext, useContext, useEffect, useMemo } from 'react';
-import { currentRevision, duplicateOf, isDraft, reopened, withAssessment } from '../domain/cases/record';
-import { useCaseFault } from '../hooks/useCaseFault';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { createCaseStore } from '../domain/cases/store';
 import { i18n } from '../locales';
-import { addPhotos, interruptedPick } from '../services/casePhotos';
-import { clearRemains, signCase } from '../services/caseStore';
-import { ArchiveProvider, useArchive } from './ArchiveContext';
-import { CaseFilterProvider } from './CaseFilterContext';
-import { ExportProvider } from './ExportContext';
+import { recoverPhotos } from '../services/casePhotos';
+import * as caseStorage from '../services/caseStorage';
 import { useFeedback } from './FeedbackContext';
+import { useCaseFault } from './useCaseFault';
 
 const CasesContext = createContext(null);
 
-function createActions({ archive, load, confirm, reportAs }) {
-    const succeeds = (work) => work.then(() => true, reportAs('change'));
-
-    /** Stores `change`, which returns a draft. A signed case is asked about first. */
-    async function changeAsDraft(caseId, change) {
-        await load();
-        const record = archive.get(caseId);
-        const isAgreed =
-            !record ||
-            isDraft(record) ||
-            (await confirm({
-                title: i18n.t('cases.detail.reopenTitle'),
-                message: i18n.t('cases.detail.reopenMessage', { number: currentRevision(record).number }),
-                confirmLabel: i18n.t('cases.detail.reopen'),
-            }));
-        return isAgreed && succeeds(archive.commit(caseId, change));
-    }
-
-    return {
-        reopenCase: (caseId) => changeAsDraft(caseId, reopened),
-        attachAssessment: (caseId, assessment) => changeAsDraft(caseId, (record) => withAssessment(record, assessment)),
-        sign: (caseId, profile, signing) => succeeds(signCase(archive, caseId, profile, signing)),
-
-        duplicateCase(caseId) {
-            const copy = duplicateOf(archive.get(caseId));
-            archive.saveDraft(copy);
-            return copy.id;
-        },
-
-        async deleteCase(caseId) {
-            const isAgreed = await confirm({
-                title: i18n.t('cases.detail.deleteTitle'),
-                message: i18n.t('cases.detail.deleteMessage'),
-                confirmLabel: i18n.t('cases.detail.delete'),
-                destructive: true,
-            });
-            if (!isAgreed || !(await succeeds(archive.bury(caseId)))) return false;
-            clearRemains(caseId).catch(reportAs('leftovers'));
-            return true;
-        },
-    };
-}
-
-const ActionsProvider = ({ children }) => {
-    const { archive, load } = useArchive();
-    const { confirm, notify } = useFeedback();
+/** It reads no case until a screen asks for one. */
+export const CasesProvider = ({ children }) => {
+    const [store] = useState(() => createCaseStore(caseStorage));
+    const { notify, showFault } = useFeedback();
     const reportAs = useCaseFault();
 
     useEffect(() => {
-        async function recoverPictures() {
-            const pick = await interruptedPick();
-            if (!pick) return;
-            await load();
-            const problem = await addPhotos(archive, pick.caseId, pick.uris);
-            if (problem) throw new Error(problem);
-            notify(i18n.t('cases.photos.recovered', { reference: archive.get(pick.caseId).reference }));
+        function report(outcome) {
+            if (outcome?.isRecovered) notify(i18n.t('cases.photos.recovered', outcome));
+            else if (outcome) showFault(new Error(i18n.t('cases.photos.lost')), i18n.t('cases.photos.lostTitle'));
         }
-        recoverPictures().catch(reportAs('picture'));
-    }, [archive, load, notify, reportAs]);
+        recoverPhotos(store).then(report, reportAs('picture'));
+    }, [store, notify, showFault, reportAs]);
 
-    const actions = useMemo(
-        () => createActions({ archive, load, confirm, reportAs }),
-        [archive, load, confirm, reportAs],
-    );
-    return <CasesContext value={actions}>{children}</CasesContext>;
+    return <CasesContext value={store}>{children}</CasesContext>;
 };
 
-/** Goes inside `ProfileProvider`. It reads no case until a screen asks for one. */
-export const CasesProvider = ({ children }) => (
-    <ArchiveProvider>
-        <CaseFilterProvider>
-            <ExportProvider>
-                <ActionsProvider>{children}</ActionsProvider>
-            </ExportProvider>
-        </CaseFilterProvider>
-    </ArchiveProvider>
-);
-
-/** Each action shows its own failure. All but `duplicateCase`, which gives the new id, resolve to true if done. */
-export const useCases = () => useContext(CasesContext);
+/** The store of `domain/cases/store.js`, for its operations. To show its state, use `hooks/useCase.js`. */
+export const useCaseStore = () => useContext(CasesContext);

@@ -1,6 +1,5 @@
 import { createContext, useContext, useMemo, useState } from 'react';
-import { favouritesSchema, recentsSchema } from '../domain/catalogue/bookmarks';
-import { useStoredRecord } from '../hooks/useStoredRecord';
+import { useStoredRecord } from './RecordsContext';
 
 const NONE = [];
 
@@ -8,8 +7,8 @@ const BookmarksContext = createContext(null);
 const BrowsingContext = createContext(null);
 
 export const CatalogueProvider = ({ children }) => {
-    const favourites = useStoredRecord('favourites', favouritesSchema, NONE);
-    const recents = useStoredRecord('recents', recentsSchema, NONE);
+    const favourites = useStoredRecord('favourites');
+    const recents = useStoredRecord('recents');
     const bookmarks = useMemo(() => ({ favourites, recents }), [favourites, recents]);
 
     const [query, setQuery] = useState('');

@@ -1,17 +1,17 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
-import { currentRevision } from '../domain/cases/record';
-import { useCaseFault } from '../hooks/useCaseFault';
+import { currentRevision } from '../domain/cases/wasteCase';
 import { shareArchive, shareDraft, shareIssued } from '../services/caseExports';
 import { discardExports } from '../services/share';
-import { useArchive } from './ArchiveContext';
+import { useCaseStore } from './CasesContext';
 import { useProfile } from './ProfileContext';
+import { useCaseFault } from './useCaseFault';
 
 const ExportContext = createContext(null);
 
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 export const ExportProvider = ({ children }) => {
-    const { archive } = useArchive();
+    const store = useCaseStore();
     const { profile } = useProfile();
     const reportAs = useCaseFault();
     const [progress, setProgress] = useState(null);
@@ -36,29 +36,21 @@ export const ExportProvider = ({ children }) => {
             setProgress(null);
         }
 
-        async function markExported(caseId, revision) {
-            const isUnshared = (record) => record?.status === 'signed' && currentRevision(record) === revision;
-            if (!isUnshared(archive.get(caseId))) return;
-            await archive
-                .commit(caseId, (record) => (isUnshared(record) ? { ...record, status: 'exported' } : record))
-                .catch(reportAs('change'));
-        }
-
         return {
             progress,
-            shareDocument: (record, kind, language, revision = currentRevision(record)) =>
+            shareDocument: (wasteCase, kind, language, revision = currentRevision(wasteCase)) =>
                 run(async (onProgress) => {
-                    if (!revision) return shareDraft(record, profile, kind, language, onProgress);
+                    if (!revision) return shareDraft(wasteCase, profile, kind, language, onProgress);
                     await shareIssued(revision, kind, language, onProgress);
-                    return kind === 'sheet' && markExported(record.id, revision);
+                    return kind === 'sheet' && store.markExported(wasteCase.id, revision).catch(reportAs('change'));
                 }),
             shareList: ({ rows, names }, language) =>
                 run((onProgress) => {
-                    const records = rows.map(({ id }) => archive.get(id));
-                    return shareArchive(records, names, language, onProgress);
+                    const cases = rows.map(({ id }) => store.get(id));
+                    return shareArchive(cases, names, language, onProgress);
                 }),
         };
-    }, [archive, profile, progress, reportAs]);
+    }, [store, profile, progress, reportAs]);
 
     return <ExportContext value={value}>{children}</ExportContext>;
 };

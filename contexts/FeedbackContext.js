@@ -1,9 +1,11 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { nanoid } from 'nanoid/non-secure';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { StorageFault } from '../domain/records';
 import { i18n } from '../locales';
 
 const TOAST_MS = 2800;
+const UNDO_MS = 8000;
 
 const ActionsContext = createContext(null);
 const ShownContext = createContext(null);
@@ -13,13 +15,7 @@ const faultMessage = (error) =>
 
 export const FeedbackProvider = ({ children }) => {
     const [dialogs, setDialogs] = useState([]);
-    const [toast, setToast] = useState(null);
-
-    useEffect(() => {
-        if (!toast) return undefined;
-        const timer = setTimeout(() => setToast(null), TOAST_MS);
-        return () => clearTimeout(timer);
-    }, [toast]);
+    const [toasts, setToasts] = useState([]);
 
     const actions = useMemo(() => {
         const confirm = (question) =>
@@ -34,18 +30,30 @@ export const FeedbackProvider = ({ children }) => {
                 setDialogs((queue) => [...queue, dialog]);
             });
 
+        // A plain message replaces the previous one, but nothing cuts short an offer to undo.
+        const showToast = (message, canUndo) =>
+            new Promise((resolve) => {
+                const toast = { id: nanoid(), message, undo: canUndo ? () => close(true) : null };
+                const timer = setTimeout(() => close(false), canUndo ? UNDO_MS : TOAST_MS);
+                function close(isUndone) {
+                    clearTimeout(timer);
+                    setToasts((shown) => shown.filter((other) => other !== toast));
+                    resolve(isUndone);
+                }
+                setToasts((shown) => [...shown.filter(({ undo }) => undo), toast]);
+                AccessibilityInfo.announceForAccessibility(message);
+            });
+
         return {
             confirm,
             showFault: (error, title = i18n.t('common.failed')) =>
                 confirm({ title, message: faultMessage(error), confirmLabel: i18n.t('common.close'), isFault: true }),
-            notify(message) {
-                setToast({ message });
-                AccessibilityInfo.announceForAccessibility(message);
-            },
+            notify: (message) => void showToast(message, false),
+            offerUndo: (message) => showToast(message, true),
         };
     }, []);
 
-    const shown = useMemo(() => ({ dialog: dialogs[0], toast }), [dialogs, toast]);
+    const shown = useMemo(() => ({ dialog: dialogs[0], toasts }), [dialogs, toasts]);
 
     return (
         <ActionsContext value={actions}>
@@ -54,7 +62,10 @@ export const FeedbackProvider = ({ children }) => {
     );
 };
 
-/** `notify(message)`, `showFault(error, title?)` and `confirm({ title, message, confirmLabel, destructive })`. */
+/**
+ * `notify(message)`, `showFault(error, title?)`, `confirm({ title, message, confirmLabel, destructive })`, and
+ * `offerUndo(message)`, which resolves to true if the user undoes within a few seconds.
+ */
 export const useFeedback = () => useContext(ActionsContext);
 
 export const useShownFeedback = () => useContext(ShownContext);

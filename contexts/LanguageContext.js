@@ -1,17 +1,13 @@
 import { useLocales } from 'expo-localization';
 import { createContext, useContext, useLayoutEffect, useState } from 'react';
-import { picklist } from 'valibot';
-import { useStoredRecord } from '../hooks/useStoredRecord';
 import { i18n, LANGUAGES } from '../locales';
-
-export const LANGUAGE_CHOICES = ['system', ...LANGUAGES];
-const choiceSchema = picklist(LANGUAGE_CHOICES);
+import { useStoredRecord } from './RecordsContext';
 
 const LanguageContext = createContext(null);
 
 /** Holds its children back until the language is set, so that no screen flashes in the wrong one. */
 export const LanguageProvider = ({ children }) => {
-    const record = useStoredRecord('language', choiceSchema, 'system');
+    const record = useStoredRecord('language');
     const deviceLanguage = useLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode;
     const language = record.value === 'system' ? (deviceLanguage ?? 'en') : record.value;
     const [isSet, setIsSet] = useState(false);

@@ -1,15 +1,13 @@
 import { nanoid } from 'nanoid/non-secure';
 import { createContext, useContext, useMemo } from 'react';
-import { EMPTY_PROFILE, profileSchema } from '../domain/cases/profile';
-import { useStoredRecord } from '../hooks/useStoredRecord';
-import { pickForCase } from '../services/casePhotos';
 import { removeFile } from '../services/files';
-import { choosePictures, discardPickedPictures, keepPicture, LOGO } from '../services/images';
+import { choosePictures, keepPicture, LOGO } from '../services/images';
+import { useStoredRecord } from './RecordsContext';
 
 const ProfileContext = createContext(null);
 
 export const ProfileProvider = ({ children }) => {
-    const record = useStoredRecord('profile', profileSchema, EMPTY_PROFILE);
+    const record = useStoredRecord('profile');
 
     const value = useMemo(() => {
         const saveProfile = (changes, options) => record.update((profile) => ({ ...profile, ...changes }), options);
@@ -21,10 +19,10 @@ export const ProfileProvider = ({ children }) => {
         }
 
         async function chooseLogo() {
-            const [uri] = await pickForCase(null, () => choosePictures(1));
+            const [uri] = await choosePictures(1);
             if (!uri) return;
             const logoPath = `profile/logo-${nanoid()}.png`;
-            await keepPicture(uri, logoPath, LOGO).finally(discardPickedPictures);
+            await keepPicture(uri, logoPath, LOGO);
             await replaceLogo(logoPath);
         }
 

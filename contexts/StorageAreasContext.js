@@ -1,52 +1,52 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { dayOf } from '../domain/dates';
-import { areasSchema, withArea, withoutArea } from '../domain/storage/area';
+import { withArea, withoutArea } from '../domain/storage/area';
 import { plannedReminders } from '../domain/storage/reminders';
-import { useForeground } from '../hooks/useForeground';
-import { useStoredRecord } from '../hooks/useStoredRecord';
-import { useText } from '../hooks/useText';
+import { useForeground } from './useForeground';
+import { useStoredRecord } from './RecordsContext';
+import { i18n } from '../locales';
 import { askToNotify, syncReminders } from '../services/reminders';
 import { useFeedback } from './FeedbackContext';
-
-const NONE = [];
 
 const StorageAreasContext = createContext(null);
 
 export const StorageAreasProvider = ({ children }) => {
-    const { t, language } = useText();
+    const { t } = useTranslation(undefined, { i18n });
+    const { language } = i18n;
     const { showFault } = useFeedback();
-    const record = useStoredRecord('storageAreas', areasSchema, NONE);
+    const record = useStoredRecord('storageAreas');
     const [today, setToday] = useState(() => dayOf(Date.now()));
     const [reminderState, setReminderState] = useState(null);
 
     const channelName = t('storage.title');
     // An unreadable record is not an empty one: its reminders stay as they are.
     const areas = record.loaded && !record.fault ? record.value : null;
-    const topUp = useCallback(() => {
+    const refreshReminders = useCallback(() => {
         setToday(dayOf(Date.now()));
         if (!areas) return;
         syncReminders(plannedReminders(areas, Date.now(), language), channelName).then(setReminderState, () =>
             setReminderState('failed'),
         );
     }, [areas, language, channelName]);
-    useForeground(topUp);
+    useForeground(refreshReminders);
 
     // The user may answer the system's question long after the save that raised it.
-    const latestTopUp = useRef(topUp);
+    const latestRefresh = useRef(refreshReminders);
     useEffect(() => {
-        latestTopUp.current = topUp;
-    }, [topUp]);
+        latestRefresh.current = refreshReminders;
+    }, [refreshReminders]);
 
     const value = useMemo(() => {
         // The area is stored before the system asks, so that no answer can lose it.
         async function saveArea(area) {
             const isSaved = await record.update((stored) => withArea(stored, area));
-            if (isSaved) askToNotify().then(() => latestTopUp.current(), showFault);
+            if (isSaved) askToNotify().then(() => latestRefresh.current(), showFault);
             return isSaved;
         }
         const removeArea = (id) => record.update((stored) => withoutArea(stored, id));
-        return { record, today, reminderState, topUp, saveArea, removeArea };
-    }, [record, today, reminderState, topUp, showFault]);
+        return { record, today, reminderState, refreshReminders, saveArea, removeArea };
+    }, [record, today, reminderState, refreshReminders, showFault]);
 
     return <StorageAreasContext value={value}>{children}</StorageAreasContext>;
 };

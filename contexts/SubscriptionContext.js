@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { entitlementSchema, isEntitled } from '../domain/subscription';
-import { useForeground } from '../hooks/useForeground';
+import { isEntitled } from '../domain/subscription';
+import { useForeground } from './useForeground';
 import { Billing } from '../services/Billing';
 import { readRecord, writeRecord } from '../services/records';
 
@@ -15,7 +15,7 @@ export const SubscriptionProvider = ({ children }) => {
 
     // An unreadable copy counts as unknown. It is only the store's last answer, so the next one may replace it.
     useEffect(() => {
-        readRecord(KEY, entitlementSchema)
+        readRecord(KEY)
             .catch(() => null)
             .then((stored) => setState((current) => (current?.entitlement ? current : standing(stored))));
     }, []);

@@ -1,6 +1,6 @@
-import { is } from 'valibot';
+import { safeParse } from 'valibot';
 
-const STORED_FORMAT = 1;
+export const STORED_FORMAT = 2;
 
 /** `reason` is `read`, `damaged`, `newer` or `write`, and picks the message under `common.storage`. */
 export class StorageFault extends Error {
@@ -13,15 +13,26 @@ export class StorageFault extends Error {
 
 export const encodeRecord = (data) => JSON.stringify({ format: STORED_FORMAT, data });
 
-/** The data in a stored text. Throws rather than let a damaged record pass for an empty one. */
-export function decodeRecord(text, schema) {
+function migrated({ format, data }, migrations = {}) {
+    return format === STORED_FORMAT
+        ? data
+        : migrated({ format: format + 1, data: migrations[format] ? migrations[format](data) : data }, migrations);
+}
+
+/**
+ * The data in a stored text, in today's format. `kind` comes from `RECORD_KINDS`. Throws rather than let a damaged
+ * record pass for an empty one. Nothing is written, so no interruption can spoil a migration.
+ */
+export function decodeRecord(text, { schema, migrations }) {
     let record;
+    let parsed;
     try {
         record = JSON.parse(text);
+        const isKnown = Number.isInteger(record.format) && record.format >= 1 && record.format <= STORED_FORMAT;
+        parsed = isKnown && safeParse(schema, migrated(record, migrations));
     } catch (error) {
         throw new StorageFault('damaged', error);
     }
-    if (record?.format > STORED_FORMAT) throw new StorageFault('newer');
-    if (record?.format !== STORED_FORMAT || !is(schema, record.data)) throw new StorageFault('damaged');
-    return record.data;
+    if (!parsed.success) throw new StorageFault(record.format > STORED_FORMAT ? 'newer' : 'damaged');
+    return parsed.output;
 }

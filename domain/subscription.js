@@ -1,4 +1,4 @@
-import { boolean, nullable, object, string } from 'valibot';
+import { boolean, nullable, object, picklist, string } from 'valibot';
 
 export const entitlementSchema = object({
     active: boolean(),
@@ -6,6 +6,10 @@ export const entitlementSchema = object({
     expiresAt: nullable(string()),
     lastChecked: string(),
 });
+
+export const STAND_IN_BEHAVIOURS = ['normal', 'slow', 'unreachable', 'refuses'];
+
+export const standInAccountSchema = object({ behaviour: picklist(STAND_IN_BEHAVIOURS), expiresAt: nullable(string()) });
 
 /** An unknown (null) or expired entitlement unlocks nothing. */
 export const isEntitled = (entitlement, now) =>

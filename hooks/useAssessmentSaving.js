@@ -1,16 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useArchive } from '../contexts/ArchiveContext';
-import { useCases } from '../contexts/CasesContext';
+import { useCaseStore } from '../contexts/CasesContext';
 import { useFeedback } from '../contexts/FeedbackContext';
+import { useCaseActions } from './useCaseActions';
 import { useText } from './useText';
 
 /** Saves a draft's assessment to a case, and asks before unsaved changes are left behind. */
 export function useAssessmentSaving({ draft, assessment, openedCaseId }) {
     const { t } = useText();
     const navigation = useNavigation();
-    const { archive } = useArchive();
-    const { attachAssessment } = useCases();
+    const caseStore = useCaseStore();
+    const { attachAssessment } = useCaseActions();
     const { confirm, notify } = useFeedback();
     const [openedDraft] = useState(draft);
     const [saved, setSaved] = useState({ caseId: openedCaseId, draft: null });
@@ -23,7 +23,7 @@ export function useAssessmentSaving({ draft, assessment, openedCaseId }) {
 
     const mayReplaceIn = (caseId) =>
         caseId === saved.caseId ||
-        !archive.get(caseId)?.assessment ||
+        !caseStore.get(caseId)?.assessment ||
         confirm({
             title: t('hazard.save.replaceTitle'),
             message: t('hazard.save.replaceMessage'),

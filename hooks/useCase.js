@@ -1,12 +1,46 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { useArchive } from '../contexts/ArchiveContext';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useCaseStore } from '../contexts/CasesContext';
+import { useIsInView } from '../contexts/PaneContext';
+import { useCaseFault } from '../contexts/useCaseFault';
+import { selectCase } from '../domain/cases/store';
 
-/** `{ record, loading }` for one case, kept up to date. `record` is null while loading, or if there is no such case. */
-export function useCase(caseId) {
-    const { archive, load, status } = useArchive();
+const ignoreChanges = () => () => undefined;
+
+/** Part of the case store's state, compared shallowly. A screen that is out of view catches up when it returns. */
+export function useCaseState(selector) {
+    const store = useCaseStore();
+    const isInView = useIsInView();
+    const source = useMemo(() => (isInView ? store : { ...store, subscribe: ignoreChanges }), [store, isInView]);
+    return useStore(source, useShallow(selector));
+}
+
+/** Reads the cases if they are `needed`. Gives the function that tries again. */
+export function useLoadedCases(needed = true) {
+    const store = useCaseStore();
+    const reportAs = useCaseFault();
+    const load = useCallback(() => store.load().catch(reportAs('leftovers')), [store, reportAs]);
     useEffect(() => {
-        if (caseId) load();
-    }, [caseId, load]);
-    const record = useSyncExternalStore(archive.subscribe, () => archive.get(caseId));
-    return { record, loading: Boolean(caseId) && !record && status === 'loading' };
+        if (needed) load();
+    }, [needed, load]);
+    return load;
+}
+
+/** What `selector(case)` gives, or null while there is no such case. */
+export const useCaseValue = (caseId, selector) =>
+    useCaseState((state) => {
+        const wasteCase = selectCase(state, caseId);
+        return wasteCase && selector(wasteCase);
+    });
+
+export const useCaseField = (caseId, field) => useCaseValue(caseId, (wasteCase) => wasteCase[field]);
+
+/** A whole case, kept up to date. `wasteCase` is null while `loading`, or if there is no such case. */
+export function useCase(caseId) {
+    useLoadedCases(Boolean(caseId));
+    return useCaseState((state) => {
+        const wasteCase = selectCase(state, caseId);
+        return { wasteCase, loading: Boolean(caseId) && !wasteCase && state.status === 'loading' };
+    });
 }

@@ -1,28 +1,19 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useArchive } from '../contexts/ArchiveContext';
+import { useMemo } from 'react';
+import { useCaseStore } from '../contexts/CasesContext';
 import { createSuggester } from '../domain/cases/listing';
-import { newCase } from '../domain/cases/record';
-import { useCase } from './useCase';
+import { useCaseState } from './useCase';
 
-/** The case in the editor. A new one is stored at its first `change`; `change({})` stores it as it is. */
-export function useCaseDraft({ caseId, seed }) {
-    const { archive, status } = useArchive();
-    const [blank] = useState(() => (caseId ? null : newCase(seed)));
-    const id = caseId ?? blank.id;
-    const { record: stored } = useCase(id);
+/**
+ * What the editor's fields share: `{ caseId, change, suggester }`. Typing does not alter it, and each field selects
+ * its own value, so a keystroke redraws one field.
+ */
+export function useCaseDraft(caseId) {
+    const store = useCaseStore();
+    const isReady = useCaseState(({ status }) => status === 'ready');
 
-    const change = useCallback(
-        (changes) => {
-            const record = archive.get(id) ?? blank;
-            return archive.saveDraft({ ...record, ...(typeof changes === 'function' ? changes(record) : changes) });
-        },
-        [archive, id, blank],
-    );
-
-    const suggester = useMemo(() => {
-        const others = status === 'ready' ? archive.listing().filter((row) => row.id !== id) : [];
-        return createSuggester(others.map((row) => archive.get(row.id)));
-    }, [archive, status, id]);
-
-    return { record: stored ?? blank, change, suggester };
+    return useMemo(() => {
+        const rows = isReady ? store.getState().listing() : [];
+        const others = rows.filter(({ id }) => id !== caseId).map(({ id }) => store.get(id));
+        return { caseId, change: (changes) => store.edit(caseId, changes), suggester: createSuggester(others) };
+    }, [store, isReady, caseId]);
 }

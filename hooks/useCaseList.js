@@ -1,24 +1,23 @@
-import { useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
-import { useArchive } from '../contexts/ArchiveContext';
+import { useDeferredValue, useMemo } from 'react';
 import { useCaseFilter } from '../contexts/CaseFilterContext';
 import { filterListing, namesIn } from '../domain/cases/listing';
+import { useCaseState, useLoadedCases } from './useCase';
 
-/** The listing rows of all cases, newest first. */
+const selectListing = ({ listing, status }) => ({ listing, isReady: status === 'ready' });
+
+/** The listing rows of all cases, newest first. They yield to typing in the editor beside them. */
 export function useCaseRows() {
-    const { archive, load } = useArchive();
-    useEffect(() => {
-        load();
-    }, [load]);
-    return useSyncExternalStore(archive.subscribe, archive.listing);
+    useLoadedCases();
+    const { listing, isReady } = useDeferredValue(useCaseState(selectListing));
+    const rows = useMemo(() => listing(), [listing]);
+    return { rows, isEmpty: isReady && rows.length === 0 };
 }
 
-/** The archive under the active filter, as `filterListing` gives it. It yields to typing in the editor beside it. */
+/** The cases under the active filter, as `filterListing` gives them. */
 export function useCaseList() {
-    const { status } = useArchive();
     const { filter } = useCaseFilter();
-    const latest = useCaseRows();
-    const rows = useDeferredValue(latest);
+    const { rows, isEmpty } = useCaseRows();
     const clients = useMemo(() => namesIn(rows, 'client'), [rows]);
     const list = useMemo(() => filterListing(rows, clients, filter), [rows, clients, filter]);
-    return { ...list, isEmpty: status === 'ready' && latest.length === 0 };
+    return { ...list, isEmpty };
 }

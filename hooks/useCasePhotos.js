@@ -1,33 +1,37 @@
 import { useCallback, useState } from 'react';
-import { useArchive } from '../contexts/ArchiveContext';
+import { useCaseStore } from '../contexts/CasesContext';
 import { useFeedback } from '../contexts/FeedbackContext';
-import { MAX_PHOTOS } from '../domain/cases/record';
+import { useCaseFault } from '../contexts/useCaseFault';
+import { MAX_PHOTOS } from '../domain/cases/wasteCase';
 import { i18n } from '../locales';
-import { addPhotos, pickForCase, removePhoto } from '../services/casePhotos';
+import { pickPhotos, removePhoto } from '../services/casePhotos';
 import { choosePictures, mayUseCamera, takePicture } from '../services/images';
-import { useCaseFault } from './useCaseFault';
+import { useCaseState } from './useCase';
 
-/** Adds and removes the photos of a draft. `problem` is `limit`, `denied`, `failed` or null. */
-export function useCasePhotos({ id, photos }, change) {
-    const { archive } = useArchive();
+export const useIsAddingPhotos = (caseId) => useCaseState(({ photoImport }) => photoImport?.caseId === caseId);
+
+/** Adds and removes the photos of a draft. `problem` is `limit`, `denied` or null. */
+export function useCasePhotos(caseId) {
+    const store = useCaseStore();
     const { confirm } = useFeedback();
     const reportAs = useCaseFault();
-    const [progress, setProgress] = useState(null);
     const [problem, setProblem] = useState(null);
-    const room = MAX_PHOTOS - photos.length;
+    const room = () => MAX_PHOTOS - store.get(caseId).photos.length;
 
     async function importFrom(pick, isAllowed) {
-        if (room <= 0) return 'limit';
+        if (room() <= 0) return 'limit';
         // A draft that cannot be stored already says so, and would not survive a kill behind the camera.
-        if (!(await change({}))) return null;
+        if (!(await store.flush())) return null;
         if (isAllowed && !(await isAllowed())) return 'denied';
-        return addPhotos(archive, id, await pickForCase(id, pick), setProgress);
+        return pickPhotos(store, caseId, pick);
     }
 
     async function add(pick, isAllowed) {
         setProblem(null);
-        setProblem(await importFrom(pick, isAllowed).catch(() => 'failed'));
-        setProgress(null);
+        const outcome = await importFrom(pick, isAllowed).catch(() => 'failed');
+        // A dialog, because the user may have left the editor by now.
+        if (outcome === 'failed') reportAs('picture')();
+        else setProblem(outcome);
     }
 
     const remove = useCallback(
@@ -40,16 +44,15 @@ export function useCasePhotos({ id, photos }, change) {
             });
             if (!isAgreed) return;
             setProblem(null);
-            await removePhoto(archive, id, photo).catch(reportAs('cache'));
+            await removePhoto(store, caseId, photo).catch(reportAs('cache'));
         },
-        [archive, id, confirm, reportAs],
+        [store, caseId, confirm, reportAs],
     );
 
     return {
-        progress,
         problem,
         remove,
         addFromCamera: () => add(takePicture, mayUseCamera),
-        addFromLibrary: () => add(() => choosePictures(room)),
+        addFromLibrary: () => add(() => choosePictures(room())),
     };
 }

@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
-import { customSubstancesSchema } from '../domain/hazard/customSubstance';
 import { BUNDLED_SUBSTANCES } from '../domain/hazard/library';
-import { useStoredRecord } from './useStoredRecord';
-
-const NONE = [];
+import { useStoredRecord } from '../contexts/RecordsContext';
 
 /** The user's substances, newest first, then the bundled ones. `save` and `remove` resolve to whether they were stored. */
 export function useSubstances() {
-    const record = useStoredRecord('customSubstances', customSubstancesSchema, NONE);
+    const record = useStoredRecord('customSubstances');
 
     return useMemo(() => {
         const without = (list, id) => list.filter((substance) => substance.id !== id);

@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FaultBoundary } from '../components/common';
-import { PaneContext } from '../contexts/PaneContext';
+import { InViewContext, PaneContext } from '../contexts/PaneContext';
 import { ROUTES } from './routes';
 import { useAccess } from './useAccess';
+
+const FocusWatcher = ({ children }) => <InViewContext value={useIsFocused()}>{children}</InViewContext>;
 
 /** The one way that a screen is shown, so no tab, link or search result can pass the Paywall. */
 export const RouteScreen = ({ name, pane, ...screenProps }) => {
@@ -9,11 +12,13 @@ export const RouteScreen = ({ name, pane, ...screenProps }) => {
     if (access === 'checking') return null;
 
     const Screen = ROUTES[access === 'open' ? name : 'Paywall'].load().default;
-    return (
+    const content = (
         <PaneContext value={pane}>
             <FaultBoundary>
                 <Screen {...screenProps} />
             </FaultBoundary>
         </PaneContext>
     );
+    // A tablet's list pane is outside the stack, and always in view.
+    return pane === 'list' ? content : <FocusWatcher>{content}</FocusWatcher>;
 };

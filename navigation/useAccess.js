@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSubscription } from '../contexts/SubscriptionContext';
-import { hasStoredCases } from '../services/caseStore';
+import { hasStoredCases } from '../services/caseStorage';
 
 /** Whether a route with this `access` is `open` or `locked`, or `checking` while the stored cases are looked for. */
 export function useAccess(access) {

@@ -1,79 +1,80 @@
-import { memo, useDeferredValue } from 'react';
 import { ActionButton } from '../components/buttons';
 import { Card, LinkRow, RowCard } from '../components/cards';
 import { CaseFacts, ExportProgress, MissingCase, RevisionList, StatusTag, UnsavedNotice } from '../components/cases';
 import { CodeSummary } from '../components/catalogue';
 import { Copy, Glyph, Page, Row } from '../components/common';
-import { useCases } from '../contexts/CasesContext';
+import { useCaseStore } from '../contexts/CasesContext';
 import { useExports } from '../contexts/ExportContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
-import { isDraft } from '../domain/cases/record';
+import { isDraft } from '../domain/cases/wasteCase';
 import { findEntry } from '../domain/catalogue/entries';
 import { useCase } from '../hooks/useCase';
+import { useCaseActions } from '../hooks/useCaseActions';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
 
-/** The actions on a case. Without a subscription, each leads to the paywall. */
-function useCaseActions(record, navigation) {
+/** The actions on a case. Without a subscription, all but deleting lead to the paywall. */
+function useRowActions(wasteCase, navigation) {
     const { t } = useText();
     const open = useOpen();
     const { notify } = useFeedback();
     const { active } = useSubscription();
-    const { reopenCase, duplicateCase, deleteCase } = useCases();
-    const caseId = record.id;
+    const store = useCaseStore();
+    const { reopenCase, deleteCase } = useCaseActions();
+    const caseId = wasteCase.id;
 
     const actions = {
         async edit() {
-            if (isDraft(record) || (await reopenCase(caseId))) open('CaseEditor', { caseId });
+            if (isDraft(wasteCase) || (await reopenCase(caseId))) open('CaseEditor', { caseId });
         },
         export: () => open('Export', { caseId }),
         labels: () => open('Labels', { caseId }),
         duplicate() {
-            open('CaseEditor', { caseId: duplicateCase(caseId) });
+            open('CaseEditor', { caseId: store.duplicate(caseId) });
             notify(t('cases.detail.duplicated'));
         },
         async delete() {
-            if (!(await deleteCase(caseId))) return;
-            notify(t('cases.detail.deleted'));
-            navigation.goBack();
+            if (await deleteCase(caseId)) navigation.goBack();
         },
     };
-    return (name) => (active ? actions[name] : () => open('Paywall'));
+    return (name) =>
+        active || name === 'delete' ? { onPress: actions[name] } : { isLocked: true, onPress: () => open('Paywall') };
 }
 
-const CasePage = memo(function CasePage({ record, navigation }) {
+const CasePage = ({ wasteCase, navigation }) => {
     const { t, language } = useText();
     const { active } = useSubscription();
     const { progress, shareDocument } = useExports();
-    const actionFor = useCaseActions(record, navigation);
-    const entry = findEntry(record.code);
+    const actionFor = useRowActions(wasteCase, navigation);
+    const entry = findEntry(wasteCase.code);
 
-    const mainAction = isDraft(record)
+    const mainAction = isDraft(wasteCase)
         ? {
               icon: active ? 'create-outline' : 'lock-closed',
               label: t('cases.detail.continue'),
-              onPress: actionFor('edit'),
+              onPress: actionFor('edit').onPress,
           }
         : {
               icon: 'share-outline',
               label: t('cases.detail.shareSheet'),
               busy: progress !== null,
-              onPress: () => shareDocument(record, 'sheet', language),
+              onPress: () => shareDocument(wasteCase, 'sheet', language),
           };
     const row = (name, icon, tone) => (
         <LinkRow
             icon={icon}
             tone={tone}
             title={t(`cases.detail.${name}`)}
-            trailing={active ? undefined : <Glyph name="lock-closed" />}
-            onPress={actionFor(name)}
+            trailing={actionFor(name).isLocked ? <Glyph name="lock-closed" /> : undefined}
+            onPress={actionFor(name).onPress}
         />
     );
 
     return (
         <Page
-            title={t('cases.detail.title', { reference: record.reference })}
+            title={t('cases.detail.title', { reference: wasteCase.reference })}
+            subtitle={wasteCase.copyOf && t('cases.detail.copyOf', { reference: wasteCase.copyOf })}
             footer={
                 <>
                     <ExportProgress />
@@ -84,27 +85,25 @@ const CasePage = memo(function CasePage({ record, navigation }) {
             <UnsavedNotice />
             <Card>
                 <Row>
-                    <StatusTag status={record.status} />
-                    <Copy variant="strong">{record.client.trim() || t('cases.list.noClient')}</Copy>
+                    <StatusTag status={wasteCase.status} />
+                    <Copy variant="strong">{wasteCase.client.trim() || t('cases.list.noClient')}</Copy>
                 </Row>
                 {entry ? <CodeSummary entry={entry} /> : <Copy color="muted">{t('cases.list.noCode')}</Copy>}
             </Card>
-            <RevisionList record={record} />
+            <RevisionList wasteCase={wasteCase} />
             <RowCard>
-                {!isDraft(record) && row('edit', 'create-outline')}
+                {!isDraft(wasteCase) && row('edit', 'create-outline')}
                 {row('export', 'download-outline')}
                 {row('labels', 'pricetag-outline')}
                 {row('duplicate', 'copy-outline')}
             </RowCard>
-            <CaseFacts record={record} />
+            <CaseFacts wasteCase={wasteCase} />
             <RowCard>{row('delete', 'trash-outline', 'danger')}</RowCard>
         </Page>
     );
-});
+};
 
 export default function CaseDetailScreen({ route, navigation }) {
-    const { record } = useCase(route.params.caseId);
-    // The editor lies on top of this screen, and its typing comes first.
-    const settled = useDeferredValue(record) ?? record;
-    return record ? <CasePage record={settled} navigation={navigation} /> : <MissingCase />;
+    const { wasteCase } = useCase(route.params.caseId);
+    return wasteCase ? <CasePage wasteCase={wasteCase} navigation={navigation} /> : <MissingCase />;
 }

@@ -7,7 +7,7 @@ import { Copy, Notice, Page, RecordNotice, Row, Section, Waiting } from '../comp
 import { ChoiceField } from '../components/inputs';
 import { useProfile } from '../contexts/ProfileContext';
 import { LOGO_POSITIONS, PROFILE_LIMITS } from '../domain/cases/profile';
-import { useCaseFault } from '../hooks/useCaseFault';
+import { useCaseFault } from '../contexts/useCaseFault';
 import { useText } from '../hooks/useText';
 
 /** Holds the text itself, so that what was typed stays on screen when a write fails. */

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { ActionButton } from '../components/buttons';
 import { Card } from '../components/cards';
 import { Copy, Notice, Page, ResponsibilityNotice } from '../components/common';
-import { NumberField } from '../components/inputs';
-import { problemMessage } from '../components/tools';
+import { NumberField, problemText } from '../components/inputs';
 import { CONCENTRATION_UNITS, convertConcentration } from '../domain/conversion/concentration';
 import { useText } from '../hooks/useText';
 
@@ -23,7 +22,7 @@ export default function ConverterScreen() {
                         label={t(`tools.converter.${id}`)}
                         suffix={symbol}
                         value={id === typed.unit ? typed.text : (result.texts?.[id] ?? '')}
-                        error={id === typed.unit ? problemMessage(t, result) : undefined}
+                        error={id === typed.unit ? problemText(t, result, 'tools.refusals') : undefined}
                         onChangeText={(text) => setTyped({ unit: id, text })}
                     />
                 ))}

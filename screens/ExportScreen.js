@@ -4,7 +4,7 @@ import { ArchiveNotices, ExportProgress } from '../components/cases';
 import { Glyph, Notice, Page } from '../components/common';
 import { ChoiceField } from '../components/inputs';
 import { useExports } from '../contexts/ExportContext';
-import { isDraft } from '../domain/cases/record';
+import { isDraft } from '../domain/cases/wasteCase';
 import { useCase } from '../hooks/useCase';
 import { useCaseList } from '../hooks/useCaseList';
 import { useText } from '../hooks/useText';
@@ -13,7 +13,7 @@ import { LANGUAGES } from '../locales';
 /** Without a `caseId` it offers only the CSV. */
 export default function ExportScreen({ route }) {
     const { t, language: appLanguage } = useText();
-    const { record } = useCase(route.params?.caseId);
+    const { wasteCase } = useCase(route.params?.caseId);
     const list = useCaseList();
     const { progress, shareDocument, shareList } = useExports();
     const [language, setLanguage] = useState(appLanguage);
@@ -36,7 +36,7 @@ export default function ExportScreen({ route }) {
     return (
         <Page
             title={t('cases.export.title')}
-            subtitle={record && t('cases.detail.title', { reference: record.reference })}
+            subtitle={wasteCase && t('cases.detail.title', { reference: wasteCase.reference })}
             footer={progress && <ExportProgress />}
         >
             <Card>
@@ -47,11 +47,11 @@ export default function ExportScreen({ route }) {
                     onChange={setLanguage}
                 />
             </Card>
-            {record && isDraft(record) && <Notice tone="warning">{t('cases.export.draft')}</Notice>}
-            {record && (
+            {wasteCase && isDraft(wasteCase) && <Notice tone="warning">{t('cases.export.draft')}</Notice>}
+            {wasteCase && (
                 <RowCard>
-                    {row('sheet', 'document-text-outline', () => shareDocument(record, 'sheet', language))}
-                    {row('report', 'reader-outline', () => shareDocument(record, 'report', language))}
+                    {row('sheet', 'document-text-outline', () => shareDocument(wasteCase, 'sheet', language))}
+                    {row('report', 'reader-outline', () => shareDocument(wasteCase, 'report', language))}
                 </RowCard>
             )}
             <ArchiveNotices />

@@ -27,7 +27,7 @@ const AssessmentPage = ({ opened, substances, onReturn }) => {
     // The fifteen results yield to typing; what is saved is always the live reading.
     const settledReading = useDeferredValue(reading);
     const saving = useAssessmentSaving({ draft, assessment: reading.assessment, openedCaseId: opened?.id });
-    const { record } = useCase(saving.caseId);
+    const { wasteCase: record } = useCase(saving.caseId);
     const [isPickingCase, setPickingCase] = useState(false);
     const [insist, setInsist] = useState(false);
 
@@ -91,7 +91,7 @@ const AssessmentPage = ({ opened, substances, onReturn }) => {
 
 export default function HpAssessmentScreen({ route, navigation }) {
     const { t } = useText();
-    const { record, loading } = useCase(route.params.caseId);
+    const { wasteCase: record, loading } = useCase(route.params.caseId);
     const substances = useSubstances();
 
     if (loading || !substances.record.loaded) {

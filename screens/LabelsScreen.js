@@ -5,7 +5,7 @@ import { CasePicker } from '../components/cases';
 import { Copy, Notice, Page, Section, Waiting } from '../components/common';
 import { ChoiceField } from '../components/inputs';
 import { LabelForm, LabelPreview } from '../components/labels';
-import { useArchive } from '../contexts/ArchiveContext';
+import { useCaseStore } from '../contexts/CasesContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useProfile } from '../contexts/ProfileContext';
 import { LOGO_POSITIONS } from '../domain/cases/profile';
@@ -23,7 +23,8 @@ import { sharePdf } from '../services/share';
 // An empty field is pointed out only after a try at sharing; these are wrong as soon as they appear.
 const SHOWN_AT_ONCE = ['codeWithdrawn', 'tooLong', 'notHazardous'];
 
-const startingLabel = (record) => (record ? labelOfCase(record, dayOf(Date.now())) : emptyLabel(dayOf(Date.now())));
+const startingLabel = (wasteCase) =>
+    wasteCase ? labelOfCase(wasteCase, dayOf(Date.now())) : emptyLabel(dayOf(Date.now()));
 
 const CompanyChoice = ({ company, isLogoLost }) => {
     const { t } = useText();
@@ -50,13 +51,13 @@ const CompanyChoice = ({ company, isLogoLost }) => {
     );
 };
 
-const LabelEditor = ({ record, navigation }) => {
+const LabelEditor = ({ wasteCase, navigation }) => {
     const { t, language } = useText();
     const { confirm, showFault } = useFeedback();
-    const { archive } = useArchive();
+    const caseStore = useCaseStore();
     const { company, isReady, isLogoLost } = useLabelCompany();
     const { scrollRef, anchor, reveal } = useFieldAnchors();
-    const [draft, setDraft] = useState(() => startingLabel(record));
+    const [draft, setDraft] = useState(() => startingLabel(wasteCase));
     // The last label that exists outside this screen: in its case, or as a shared PDF.
     const [kept, setKept] = useState(draft);
     const [wasRefused, setRefused] = useState(false);
@@ -65,7 +66,7 @@ const LabelEditor = ({ record, navigation }) => {
     const previewed = useDeferredValue(draft);
 
     const problems = Object.entries(labelProblems(draft));
-    const shownProblems = problems.filter(([, { key }]) => wasRefused || SHOWN_AT_ONCE.includes(key));
+    const shownProblems = problems.filter(([, { error }]) => wasRefused || SHOWN_AT_ONCE.includes(error));
     const hasTypedText = draft.description !== kept.description || draft.producer !== kept.producer;
     const mayLoseText = (action) =>
         confirm({
@@ -82,7 +83,7 @@ const LabelEditor = ({ record, navigation }) => {
     async function fillFrom(caseId) {
         setPicking(false);
         if (hasTypedText && !(await mayLoseText('replace'))) return;
-        const label = startingLabel(archive.get(caseId));
+        const label = startingLabel(caseStore.get(caseId));
         setDraft(label);
         setKept(label);
     }
@@ -125,8 +126,8 @@ const LabelEditor = ({ record, navigation }) => {
 
 export default function LabelsScreen({ route, navigation }) {
     const { t } = useText();
-    const { record, loading } = useCase(route.params.caseId);
-    if (!loading) return <LabelEditor record={record} navigation={navigation} />;
+    const { wasteCase, loading } = useCase(route.params.caseId);
+    if (!loading) return <LabelEditor wasteCase={wasteCase} navigation={navigation} />;
     return (
         <Page title={t('labels.title')}>
             <Waiting />

@@ -3,10 +3,11 @@ import { Card, Fold, LinkRow, RowCard } from '../components/cards';
 import { Copy, Fact, Notice, Page, RecordNotice, Section } from '../components/common';
 import { ChoiceField } from '../components/inputs';
 import { RestoreButton, StandInControls } from '../components/settings';
-import { LANGUAGE_CHOICES, useLanguageChoice } from '../contexts/LanguageContext';
+import { useLanguageChoice } from '../contexts/LanguageContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
 import versions from '../data/versions.json';
 import { dayOf, displayDay } from '../domain/dates';
+import { LANGUAGE_CHOICES } from '../domain/recordKinds';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
 

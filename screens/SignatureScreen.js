@@ -2,15 +2,15 @@ import { CommonActions } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../components/buttons';
-import { MissingCase, SignaturePad, SignerFields } from '../components/cases';
+import { MissingCase, PhotoProgress, SignaturePad, SignerFields } from '../components/cases';
 import { Copy, Notice, Page, RecordNotice, Row } from '../components/common';
-import { useCases } from '../contexts/CasesContext';
 import { useProfile } from '../contexts/ProfileContext';
 import { BLANK_DRAWING, isSignature, signatureOf } from '../domain/cases/signature';
 import { signerProblems } from '../domain/cases/signing';
 import { fieldText } from '../domain/cases/values';
 import { displayCode } from '../domain/catalogue/entries';
 import { useCase } from '../hooks/useCase';
+import { useCaseActions } from '../hooks/useCaseActions';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
 import { useWideLayout } from '../hooks/useWideLayout';
@@ -31,10 +31,10 @@ const showSignedCase = (caseId) => (state) => {
     });
 };
 
-const SigningPage = ({ record, navigation }) => {
+const SigningPage = ({ wasteCase, navigation }) => {
     const { t, language } = useText();
     const open = useOpen();
-    const { sign } = useCases();
+    const { signCase } = useCaseActions();
     const { profile, record: profileRecord, saveProfile } = useProfile();
     const isLow = useWindowDimensions().height < LOW_SCREEN;
     const isWide = useWideLayout();
@@ -56,14 +56,14 @@ const SigningPage = ({ record, navigation }) => {
         if (!isSignature(drawing.strokes) || Object.values(signerProblems(signer)).some(Boolean))
             return setWasRefused(true);
         setSaving(true);
-        const isSigned = await sign(record.id, profile, { ...signer, signature: signatureOf(drawing.strokes) });
-        return isSigned ? navigation.dispatch(showSignedCase(record.id)) : setSaving(false);
+        const isSigned = await signCase(wasteCase.id, profile, { ...signer, signature: signatureOf(drawing.strokes) });
+        return isSigned ? navigation.dispatch(showSignedCase(wasteCase.id)) : setSaving(false);
     }
 
     const summary = [
-        record.code && displayCode(record.code),
-        fieldText(record, 'quantity', language),
-        record.client.trim(),
+        wasteCase.code && displayCode(wasteCase.code),
+        fieldText(wasteCase, 'quantity', language),
+        wasteCase.client.trim(),
     ];
     const footer = (
         <Row>
@@ -102,6 +102,7 @@ const SigningPage = ({ record, navigation }) => {
                             {t('cases.signature.noCompany')}
                         </Notice>
                     )}
+                    <PhotoProgress caseId={wasteCase.id} />
                     <SignerFields signer={signer} onChange={changeSigner} showsErrors={wasRefused} stacked={!isWide} />
                     <Copy variant="caption" color="muted">
                         {t('documents.declaration')}
@@ -114,8 +115,8 @@ const SigningPage = ({ record, navigation }) => {
 };
 
 export default function SignatureScreen({ route, navigation }) {
-    const { record } = useCase(route.params.caseId);
-    return record ? <SigningPage record={record} navigation={navigation} /> : <MissingCase />;
+    const { wasteCase } = useCase(route.params.caseId);
+    return wasteCase ? <SigningPage wasteCase={wasteCase} navigation={navigation} /> : <MissingCase />;
 }
 
 const styles = StyleSheet.create({

@@ -10,9 +10,9 @@ import { useFeedback } from '../contexts/FeedbackContext';
 import { quantityText } from '../domain/conversion/quantity';
 import { isOtherThanSoil } from '../domain/conversion/weightVolume';
 import { breachedLimits, VOLUME_LIMITS } from '../domain/storage/limits';
-import { EMPTY_TALLY, MAX_LOADS, tallySchema, tallyVolumes, withLoad, withoutLoad } from '../domain/storage/tally';
+import { MAX_LOADS, tallyVolumes, withLoad, withoutLoad } from '../domain/storage/tally';
 import { useFieldAnchors } from '../hooks/useFieldAnchors';
-import { useStoredRecord } from '../hooks/useStoredRecord';
+import { useStoredRecord } from '../contexts/RecordsContext';
 import { useText } from '../hooks/useText';
 
 const Tally = ({ record: { value: tally, update } }) => {
@@ -61,7 +61,7 @@ export default function WeightVolumeScreen() {
     const { t, language } = useText();
     const { notify, showFault } = useFeedback();
     const { scrollRef, anchor, reveal } = useFieldAnchors();
-    const record = useStoredRecord('tally', tallySchema, EMPTY_TALLY);
+    const record = useStoredRecord('tally');
 
     async function add(load) {
         if (record.value.loads.length >= MAX_LOADS) {

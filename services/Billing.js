@@ -1,5 +1,4 @@
 // The local stand-in for the app stores' billing. It charges nothing and contacts nobody.
-import { nullable, object, picklist, string } from 'valibot';
 import { formatNumber } from '../domain/numbers.js';
 import { readRecord, writeRecord } from './records';
 
@@ -7,14 +6,11 @@ const PRODUCT_ID = 'monthly';
 const PRICE_EUR = 9.99;
 const SLOW_MS = 20_000;
 
-export const STAND_IN_BEHAVIOURS = ['normal', 'slow', 'unreachable', 'refuses'];
-
 const ACCOUNT_KEY = 'billingStandIn';
-const accountSchema = object({ behaviour: picklist(STAND_IN_BEHAVIOURS), expiresAt: nullable(string()) });
 
 /** What a real store would know, and how it responds. Settings changes it, to try each case. */
 export const standInAccount = {
-    read: async () => (await readRecord(ACCOUNT_KEY, accountSchema)) ?? { behaviour: 'normal', expiresAt: null },
+    read: async () => (await readRecord(ACCOUNT_KEY)) ?? { behaviour: 'normal', expiresAt: null },
     change: async (changes) => writeRecord(ACCOUNT_KEY, { ...(await standInAccount.read()), ...changes }),
 };
 

@@ -1,58 +1,65 @@
-import { nullable, string } from 'valibot';
-import { isDraft, isOnIssuedSheet, MAX_PHOTOS, newPhoto } from '../domain/cases/record.js';
+import { isDraft, isOnIssuedSheet, MAX_PHOTOS, newPhoto } from '../domain/cases/wasteCase.js';
 import { removeFile } from './files';
 import { discardPickedPictures, interruptedPictures, keepPicture, PHOTO } from './images';
 import { readRecord, removeRecord, writeRecord } from './records.js';
 
-// Holds the id of the case that is waiting for the camera or the picker.
+// Holds the id of the case that is waiting for pictures: Android may kill the app while the camera is in front.
 const WAITING_KEY = 'awaitingPictures';
 
-const hasRoom = (record) => record !== null && isDraft(record) && record.photos.length < MAX_PHOTOS;
+const hasRoom = (wasteCase) => wasteCase !== null && isDraft(wasteCase) && wasteCase.photos.length < MAX_PHOTOS;
 
-/** Runs `pick`, having noted its case, or null for none: Android may kill the app while the camera is in front. */
-export async function pickForCase(caseId, pick) {
+async function addPhoto(store, caseId, uri) {
+    if (!hasRoom(store.get(caseId))) return 'limit';
+    const photo = newPhoto(caseId);
+    await keepPicture(uri, photo.path, PHOTO);
+    // Encoding takes a moment, in which the case may have changed.
+    if (!hasRoom(store.get(caseId))) return removeFile(photo.path).then(() => 'limit');
+    await store.edit(caseId, ({ photos }) => ({ photos: [...photos, photo] }));
+    return null;
+}
+
+/** Adds pictures one by one, so that a bad one stops no other. Resolves to `limit`, `failed` or null. */
+export async function addPhotos(store, caseId, uris) {
+    let problem = null;
+    try {
+        for (const [done, uri] of uris.entries()) {
+            store.setPhotoImport({ caseId, done, total: uris.length });
+            problem = (await addPhoto(store, caseId, uri).catch(() => 'failed')) ?? problem;
+        }
+        await discardPickedPictures();
+    } finally {
+        store.setPhotoImport(null);
+    }
+    return problem;
+}
+
+/** Adds what `pick` returns. Meanwhile the picker's cache holds only this case's pictures, for `recoverPhotos`. */
+export async function pickPhotos(store, caseId, pick) {
+    await discardPickedPictures();
     await writeRecord(WAITING_KEY, caseId);
     try {
-        return await pick();
+        return await addPhotos(store, caseId, await pick());
     } finally {
         await removeRecord(WAITING_KEY);
     }
 }
 
-/** `{ caseId, uris }` if the app was killed while a case waited for pictures, else null. */
-export async function interruptedPick() {
+/** Takes up a pick that a kill cut short. Resolves to `{ reference, isRecovered }`, or to null if there was none. */
+export async function recoverPhotos(store) {
+    const waitingId = await readRecord(WAITING_KEY);
+    if (waitingId === null) return null;
     const uris = await interruptedPictures();
-    const caseId = uris.length > 0 ? await readRecord(WAITING_KEY, nullable(string())) : null;
-    if (caseId === null) return null;
+    await store.load();
+    if (store.getState().status !== 'ready') return null;
+    // A blank case was never stored, so its photos start a new one.
+    const caseId = store.get(waitingId) || uris.length === 0 ? waitingId : store.create();
+    const problem = await addPhotos(store, caseId, uris);
     await removeRecord(WAITING_KEY);
-    return { caseId, uris };
-}
-
-async function addPhoto(archive, caseId, uri) {
-    if (!hasRoom(archive.get(caseId))) return 'limit';
-    const photo = newPhoto(caseId);
-    await keepPicture(uri, photo.path, PHOTO);
-    // Encoding takes a moment, in which the case may have changed.
-    const record = archive.get(caseId);
-    if (!hasRoom(record)) return removeFile(photo.path).then(() => 'limit');
-    await archive.saveDraft({ ...record, photos: [...record.photos, photo] });
-    return null;
-}
-
-/** Adds pictures one by one, so that a bad one stops no other. Resolves to `limit`, `failed` or null. */
-export async function addPhotos(archive, caseId, uris, onProgress) {
-    let problem = null;
-    for (const [index, uri] of uris.entries()) {
-        onProgress?.({ done: index, total: uris.length });
-        problem = (await addPhoto(archive, caseId, uri).catch(() => 'failed')) ?? problem;
-    }
-    await discardPickedPictures();
-    return problem;
+    return { reference: store.get(caseId)?.reference, isRecovered: uris.length > 0 && !problem };
 }
 
 /** The file stays for as long as an issued sheet prints it. */
-export async function removePhoto(archive, caseId, { id, path }) {
-    const draft = archive.get(caseId);
-    const saved = await archive.saveDraft({ ...draft, photos: draft.photos.filter((photo) => photo.id !== id) });
-    if (saved && !isOnIssuedSheet(draft, path)) await removeFile(path);
+export async function removePhoto(store, caseId, { id, path }) {
+    const isSaved = await store.edit(caseId, ({ photos }) => ({ photos: photos.filter((photo) => photo.id !== id) }));
+    if (isSaved && !isOnIssuedSheet(store.get(caseId), path)) await removeFile(path);
 }

@@ -37,6 +37,18 @@ export const removeFile = async (path) => removeIfPresent(fileAt(path));
 
 export const removeFolder = async (path) => removeIfPresent(new Directory(Paths.document, ROOT, path));
 
+/** Only the app's own cache is touched: the user's original is never removed. */
+export async function removeTemporaryFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) removeIfPresent(new File(uri));
+}
+
+/** The addresses of the files in a folder of the system's cache. A cancelled camera leaves an empty one. */
+export async function cachedFiles(folder) {
+    const directory = new Directory(Paths.cache, folder);
+    const files = directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+    return files.filter(({ size }) => size > 0).map(({ uri }) => uri);
+}
+
 /** Removes the named folders from the system's cache. */
 export const emptyCache = async (...folders) =>
     folders.forEach((folder) => removeIfPresent(new Directory(Paths.cache, folder)));

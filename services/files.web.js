@@ -8,10 +8,12 @@ async function blobAt(path) {
     return blob;
 }
 
+export const removeTemporaryFile = async (uri) => URL.revokeObjectURL(uri);
+
 export async function keepFile(temporaryUri, path) {
     const response = await fetch(temporaryUri);
     await set(path, await response.blob(), store);
-    URL.revokeObjectURL(temporaryUri);
+    await removeTemporaryFile(temporaryUri);
 }
 
 export const copyFile = async (from, to) => set(to, await blobAt(from), store);
@@ -41,3 +43,4 @@ export const removeFolder = async (path) =>
 
 /** A browser keeps no cache files of ours. */
 export const emptyCache = async () => undefined;
+export const cachedFiles = async () => [];

@@ -1,6 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { emptyCache, keepFile } from './files';
+import { cachedFiles, emptyCache, keepFile, removeTemporaryFile } from './files';
 
 export const PHOTO = { longestSide: 1280, encoding: { format: 'jpeg', compress: 0.7 } };
 // PNG keeps a logo's transparent background, which JPEG would turn black.
@@ -22,8 +22,11 @@ export const choosePictures = async (limit) =>
         }),
     );
 
-/** What the camera or picker returned after Android had killed the app behind it. */
-export const interruptedPictures = async () => urisOf(await ImagePicker.getPendingResultAsync());
+/** What the camera or picker left when the app was killed. After a full kill, only its cache still knows. */
+export async function interruptedPictures() {
+    const pending = urisOf(await ImagePicker.getPendingResultAsync());
+    return pending.length > 0 ? pending : cachedFiles('ImagePicker');
+}
 
 /** Stores a picture at a bounded size. Only the pixels are encoded again, so its GPS tags are left behind. */
 export async function keepPicture(uri, path, { longestSide, encoding }) {
@@ -35,6 +38,7 @@ export async function keepPicture(uri, path, { longestSide, encoding }) {
     // A decoded camera picture holds about 50 MB that the garbage collector does not see.
     [original, bounded, context].forEach((shared) => shared.release());
     await keepFile(saved.uri, path);
+    await removeTemporaryFile(uri);
 }
 
 /** Removes the picker's copies, which still carry their GPS tags. */

@@ -1,4 +1,5 @@
 import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { escapeHtml } from '../domain/documents/html.js';
 
@@ -41,17 +42,13 @@ async function reconcile(reminders, channelName) {
     return 'allowed';
 }
 
-let lastSync = Promise.resolve();
+const inTurn = pLimit(1);
 
 /**
  * Makes the device's pending reminders match `reminders`, one call at a time, touching only those that differ.
  * Resolves to `allowed` or `denied`. The web twin gives `unsupported`.
  */
-export function syncReminders(reminders, channelName) {
-    const run = () => reconcile(reminders, channelName);
-    lastSync = lastSync.then(run, run);
-    return lastSync;
-}
+export const syncReminders = (reminders, channelName) => inTurn(reconcile, reminders, channelName);
 
 /** Shows the system's question, if the user has not answered it yet. */
 export const askToNotify = () => notifee.requestPermission();

@@ -1,6 +1,5 @@
 import { addSpotlightItemTappedListener, indexItems } from 'expo-spotlight';
 import { Settings } from 'react-native';
-import { string } from 'valibot';
 import versions from '../data/versions.json';
 import { displayCode, ENTRIES } from '../domain/catalogue/entries';
 import { translatorFor } from '../locales';
@@ -28,7 +27,7 @@ function searchItem(entry, language) {
 export async function indexCatalogue(language) {
     const edition = `${versions.catalogue} ${language}`;
     try {
-        if ((await readRecord(INDEXED_KEY, string())) === edition) return false;
+        if ((await readRecord(INDEXED_KEY)) === edition) return false;
         await indexItems(ENTRIES.map((entry) => searchItem(entry, language)));
         await writeRecord(INDEXED_KEY, edition);
         return true;

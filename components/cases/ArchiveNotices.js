@@ -1,17 +1,20 @@
-import { useSyncExternalStore } from 'react';
-import { useArchive } from '../../contexts/ArchiveContext';
+import { useCaseStore } from '../../contexts/CasesContext';
+import { CaseFault } from '../../domain/cases/fault';
+import { useCaseState, useLoadedCases } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { EmptyState, Notice, Page, Waiting } from '../common';
 
 /** Shown for as long as an edit is only in memory. */
 export const UnsavedNotice = () => {
     const { t } = useText();
-    const { archive } = useArchive();
-    const fault = useSyncExternalStore(archive.subscribe, archive.saveFault);
+    const store = useCaseStore();
+    const fault = useCaseState(
+        ({ saveFault }) => saveFault && (saveFault instanceof CaseFault ? saveFault.reason : 'save'),
+    );
     if (!fault) return null;
     return (
-        <Notice tone="danger" actions={[{ label: t('common.retry'), onPress: archive.flush }]}>
-            {t('cases.faults.save')}
+        <Notice tone="danger" actions={[{ label: t('common.retry'), onPress: store.flush }]}>
+            {t(`cases.faults.${fault}`)}
         </Notice>
     );
 };
@@ -19,7 +22,8 @@ export const UnsavedNotice = () => {
 /** Why the list may be incomplete: it is loading, it could not be read, or some records are damaged. */
 export const ArchiveNotices = () => {
     const { t } = useText();
-    const { status, damagedCount, load } = useArchive();
+    const load = useLoadedCases();
+    const [status, damagedCount] = useCaseState((state) => [state.status, state.damagedCount]);
     if (status === 'loading') return <Waiting />;
     if (status === 'failed') {
         return (
@@ -34,7 +38,7 @@ export const ArchiveNotices = () => {
 /** Stands in for a screen whose case is not at hand. */
 export const MissingCase = () => {
     const { t } = useText();
-    const { status } = useArchive();
+    const status = useCaseState((state) => state.status);
     return (
         <Page title={t('cases.list.title')}>
             {status === 'ready' ? (

@@ -20,16 +20,16 @@ export const StatusTag = ({ status }) => (
 
 export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
     const { t, language } = useText();
-    const { record } = useCase(caseId);
-    if (!record) return null;
+    const { wasteCase } = useCase(caseId);
+    if (!wasteCase) return null;
 
-    const entry = findEntry(record.code);
-    const text = (field) => fieldText(record, field, language);
+    const entry = findEntry(wasteCase.code);
+    const text = (field) => fieldText(wasteCase, field, language);
     const about = [text('job'), text('description') || entry?.description[language]].filter(Boolean).join(' · ');
     return (
         <Card selected={selected} onPress={() => onPress(caseId)}>
             <Row gap="md">
-                <GlyphCircle name={LOOKS[record.status].icon} tone={LOOKS[record.status].tone} />
+                <GlyphCircle name={LOOKS[wasteCase.status].icon} tone={LOOKS[wasteCase.status].tone} />
                 <Column gap="xs" grow>
                     <Copy variant="strong" numberOfLines={2}>
                         {text('client') || t('cases.list.noClient')}
@@ -37,6 +37,11 @@ export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
                     {about ? (
                         <Copy variant="caption" color="muted" numberOfLines={2}>
                             {about}
+                        </Copy>
+                    ) : null}
+                    {wasteCase.copyOf ? (
+                        <Copy variant="caption" color="primary">
+                            {t('cases.detail.copyOf', { reference: wasteCase.copyOf })}
                         </Copy>
                     ) : null}
                 </Column>
@@ -47,9 +52,9 @@ export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
                     {entry ? displayCode(entry.code) : t('cases.list.noCode')}
                 </Copy>
                 <Copy variant="caption" color="muted" style={styles.date}>
-                    {text('date')}
+                    {`${text('date')} · ${wasteCase.reference}`}
                 </Copy>
-                <StatusTag status={record.status} />
+                <StatusTag status={wasteCase.status} />
             </Row>
         </Card>
     );

@@ -12,13 +12,13 @@ const FIELDS = [
 ];
 
 /** All that a case holds, to read. */
-export const CaseFacts = ({ record }) => {
+export const CaseFacts = ({ wasteCase }) => {
     const { t, language } = useText();
-    const hazards = declaredHazards(record, language).map(({ code, name }) => `${code} ${name}`);
+    const hazards = declaredHazards(wasteCase, language).map(({ code, name }) => `${code} ${name}`);
     const facts = [
         [t('cases.fields.declaredHps'), hazards.join('\n')],
-        [t('cases.calculation.title'), record.assessment && calculationSummary(record.assessment, language)],
-        ...FIELDS.map((field) => [t(`cases.fields.${field}`), fieldText(record, field, language)]),
+        [t('cases.calculation.title'), wasteCase.assessment && calculationSummary(wasteCase.assessment, language)],
+        ...FIELDS.map((field) => [t(`cases.fields.${field}`), fieldText(wasteCase, field, language)]),
     ].filter(([, value]) => value);
 
     return (
@@ -32,10 +32,10 @@ export const CaseFacts = ({ record }) => {
                     ))}
                 </Card>
             </Section>
-            {record.photos.length > 0 && (
+            {wasteCase.photos.length > 0 && (
                 <Section title={t('documents.sections.photos')}>
                     <Row wrap gap="md" style={styles.photos}>
-                        {record.photos.map(({ id, path, caption }, index) => {
+                        {wasteCase.photos.map(({ id, path, caption }, index) => {
                             const label = t('cases.photos.numbered', { number: index + 1 });
                             return (
                                 <Column key={id} gap="xs" style={styles.photo}>

@@ -1,9 +1,11 @@
 import { DAY_FIELDS, TEXT_FIELDS } from '../../domain/cases/fields';
+import { useCaseField, useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { Chip, ChipStrip } from '../buttons';
 import { Column } from '../common';
 import { DateField } from '../inputs';
 import { LimitedField } from './LimitedField';
+import { useFieldProblem } from './useFieldProblem';
 
 const KEYBOARDS = {
     client: { autoCapitalize: 'words', autoCorrect: false },
@@ -15,25 +17,27 @@ const KEYBOARDS = {
 };
 
 /** One typed or dated field of a draft, with what earlier cases suggest for it. `draft` comes from `useCaseDraft`. */
-export const CaseField = ({ field, draft, required, error, ref }) => {
+export const CaseField = ({ field, draft, required, showsProblem, ref }) => {
     const { t } = useText();
-    const { record, change, suggester } = draft;
+    const { caseId, change, suggester } = draft;
+    const { maxLength, multiline, suggest } = TEXT_FIELDS[field] ?? {};
+    const value = useCaseField(caseId, field);
+    const error = useFieldProblem(caseId, field, showsProblem);
+    const suggestions = useCaseValue(caseId, (wasteCase) => (suggest ? suggester.valuesFor(field, wasteCase) : []));
     const label = t(`cases.fields.${field}`) + (required ? ' *' : '');
 
     if (DAY_FIELDS.includes(field)) {
         const clearable = field !== 'date';
         const setDay = (day) => (day || clearable) && change({ [field]: day });
-        return <DateField label={label} value={record[field]} clearable={clearable} onChange={setDay} />;
+        return <DateField label={label} value={value} clearable={clearable} onChange={setDay} />;
     }
 
-    const { maxLength, multiline, suggest } = TEXT_FIELDS[field];
-    const suggestions = suggest ? suggester.valuesFor(field, record) : [];
     // A known job brings its site into the next field, where the user sees it.
-    const take = (value) =>
-        change(
-            field === 'job' && !record.site
-                ? { job: value, site: suggester.siteOf(value, record) }
-                : { [field]: value },
+    const take = (name) =>
+        change((wasteCase) =>
+            field === 'job' && !wasteCase.site
+                ? { job: name, site: suggester.siteOf(name, wasteCase) }
+                : { [field]: name },
         );
 
     return (
@@ -42,7 +46,7 @@ export const CaseField = ({ field, draft, required, error, ref }) => {
                 field={field}
                 label={label}
                 placeholder={t(`cases.examples.${field}`, { defaultValue: '' })}
-                value={record[field]}
+                value={value}
                 error={error}
                 maxLength={maxLength}
                 multiline={multiline}
@@ -51,8 +55,8 @@ export const CaseField = ({ field, draft, required, error, ref }) => {
             />
             {suggestions.length > 0 && (
                 <ChipStrip>
-                    {suggestions.map((value) => (
-                        <Chip key={value} icon="time-outline" label={value} onPress={() => take(value)} />
+                    {suggestions.map((name) => (
+                        <Chip key={name} icon="time-outline" label={name} onPress={() => take(name)} />
                     ))}
                 </ChipStrip>
             )}

@@ -1,11 +1,11 @@
 import { OPTIONAL_GROUPS } from '../../domain/cases/fields';
+import { useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { Card, Fold } from '../cards';
 import { Column, Section } from '../common';
 import { CaseField } from './CaseField';
 import { CaseChoice, CaseCode } from './ChosenFields';
 import { HazardFields } from './HazardFields';
-import { problemText } from './problemText';
 
 const GROUP_ICONS = {
     producer: 'business-outline',
@@ -24,7 +24,7 @@ const Group = ({ name, children }) => (
 const OptionalGroup = ({ name, draft }) => {
     const { t } = useText();
     const fields = OPTIONAL_GROUPS[name];
-    const count = fields.filter((field) => draft.record[field]?.trim()).length;
+    const count = useCaseValue(draft.caseId, (wasteCase) => fields.filter((field) => wasteCase[field]?.trim()).length);
     return (
         <Fold
             icon={GROUP_ICONS[name]}
@@ -39,21 +39,19 @@ const OptionalGroup = ({ name, draft }) => {
 };
 
 /** The essentials, then `children`, then the folded groups. `anchor` comes from `useFieldAnchors`. */
-export const CaseForm = ({ draft, problems, anchor, children }) => {
+export const CaseForm = ({ draft, showsProblems, anchor, children }) => {
     const { t } = useText();
-    const { record, change } = draft;
-    const errorOf = (field) => problemText(t, problems[field]);
     const optional = (field) => <CaseField field={field} draft={draft} />;
     const required = (field) => (
-        <CaseField required field={field} draft={draft} error={errorOf(field)} ref={anchor(field)} />
+        <CaseField required field={field} draft={draft} showsProblem={showsProblems} ref={anchor(field)} />
     );
-    const choice = (field) => <CaseChoice field={field} value={record[field]} onChange={change} />;
+    const choice = (field) => <CaseChoice field={field} draft={draft} />;
 
     return (
         <>
             <Group name="identity">
                 <Column ref={anchor('code')} collapsable={false}>
-                    <CaseCode value={record.code} error={errorOf('code')} onChange={change} />
+                    <CaseCode draft={draft} showsProblem={showsProblems} />
                 </Column>
                 {optional('description')}
                 {choice('physicalState')}
@@ -70,7 +68,7 @@ export const CaseForm = ({ draft, problems, anchor, children }) => {
                 {required('destinationFacility')}
             </Group>
             <Group name="hazards">
-                <HazardFields draft={draft} error={errorOf('declaredHps')} ref={anchor('declaredHps')} />
+                <HazardFields draft={draft} showsProblem={showsProblems} ref={anchor('declaredHps')} />
             </Group>
             {children}
             <Section title={t('cases.groups.more')}>

@@ -1,12 +1,13 @@
-import { memo } from 'react';
 import { UNITS } from '../../domain/cases/fields';
 import { HP_CODES } from '../../domain/hazard/properties';
 import { PHYSICAL_STATES } from '../../domain/physicalStates';
+import { useCaseField } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { CodeField } from '../catalogue';
 import { ChoiceField } from '../inputs';
+import { useFieldProblem } from './useFieldProblem';
 
-// The fields that are chosen rather than typed. Each is memoised, so that typing elsewhere does not redraw it.
+// The fields that are chosen rather than typed.
 
 const CHOICES = {
     physicalState: { values: PHYSICAL_STATES, labels: 'common.states', clearable: true },
@@ -14,21 +15,27 @@ const CHOICES = {
     declaredHps: { values: HP_CODES, multiple: true },
 };
 
-export const CaseChoice = memo(function CaseChoice({ field, onChange, ...props }) {
+export const CaseChoice = ({ field, draft: { caseId, change }, showsProblem, hint }) => {
     const { t } = useText();
     const { values, labels, ...behaviour } = CHOICES[field];
     return (
         <ChoiceField
             label={t(`cases.fields.${field}`)}
             options={values.map((value) => ({ value, label: labels ? t(`${labels}.${value}`) : value }))}
-            onChange={(value) => onChange({ [field]: value })}
+            value={useCaseField(caseId, field)}
+            hint={hint}
+            error={useFieldProblem(caseId, field, showsProblem)}
+            onChange={(value) => change({ [field]: value })}
             {...behaviour}
-            {...props}
         />
     );
-});
+};
 
-export const CaseCode = memo(function CaseCode({ onChange, ...props }) {
-    const { t } = useText();
-    return <CodeField label={`${t('cases.fields.code')} *`} onChange={(code) => onChange({ code })} {...props} />;
-});
+export const CaseCode = ({ draft: { caseId, change }, showsProblem }) => (
+    <CodeField
+        label={`${useText().t('cases.fields.code')} *`}
+        value={useCaseField(caseId, 'code')}
+        error={useFieldProblem(caseId, 'code', showsProblem)}
+        onChange={(code) => change({ code })}
+    />
+);

@@ -2,23 +2,24 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { codesCalledFor, hazardWarning } from '../../domain/cases/signing';
 import { calculationSummary } from '../../domain/cases/values';
 import { displayCode } from '../../domain/catalogue/entries';
+import { useCaseField, useCaseValue } from '../../hooks/useCase';
 import { useOpen } from '../../hooks/useOpen';
 import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons';
 import { Column, Notice } from '../common';
-import { CheckField } from '../inputs';
+import { CheckField, problemText } from '../inputs';
 import { CaseField } from './CaseField';
 import { CaseChoice } from './ChosenFields';
-import { problemText } from './problemText';
 
-const Calculation = ({ draft: { record, change } }) => {
+const Calculation = ({ draft: { caseId, change } }) => {
     const { t, language } = useText();
     const { confirm } = useFeedback();
     const open = useOpen();
+    const assessment = useCaseField(caseId, 'assessment');
 
     function calculate() {
         change({});
-        open('HpAssessment', { caseId: record.id });
+        open('HpAssessment', { caseId });
     }
 
     async function remove() {
@@ -31,7 +32,7 @@ const Calculation = ({ draft: { record, change } }) => {
         if (isAgreed) change({ assessment: null });
     }
 
-    if (!record.assessment) {
+    if (!assessment) {
         return (
             <ActionButton
                 variant="secondary"
@@ -47,26 +48,28 @@ const Calculation = ({ draft: { record, change } }) => {
     ];
     return (
         <Notice icon="flask-outline" actions={actions}>
-            {calculationSummary(record.assessment, language)}
+            {calculationSummary(assessment, language)}
         </Notice>
     );
 };
 
 /** What the technician declares about hazard, and the calculation behind it. */
-export const HazardFields = ({ draft, error, ref }) => {
+export const HazardFields = ({ draft, showsProblem, ref }) => {
     const { t } = useText();
-    const { record, change } = draft;
-    const warning = problemText(t, hazardWarning(record));
+    const { caseId, change } = draft;
+    const declaredHps = useCaseField(caseId, 'declaredHps');
+    const popGround = useCaseField(caseId, 'popGround');
+    const codes = useCaseValue(caseId, codesCalledFor);
+    const warning = problemText(t, useCaseValue(caseId, hazardWarning), 'cases.problems');
     return (
         <Column ref={ref} collapsable={false}>
             <CaseChoice
                 field="declaredHps"
-                value={record.declaredHps}
-                hint={record.declaredHps.map((hp) => `${hp} ${t(`hazard.names.${hp}`)}`).join('\n')}
-                error={error}
-                onChange={change}
+                draft={draft}
+                hint={declaredHps.map((hp) => `${hp} ${t(`hazard.names.${hp}`)}`).join('\n')}
+                showsProblem={showsProblem}
             />
-            {codesCalledFor(record).map((code) => (
+            {codes.map((code) => (
                 <ActionButton
                     key={code}
                     variant="secondary"
@@ -77,8 +80,8 @@ export const HazardFields = ({ draft, error, ref }) => {
             ))}
             <CheckField
                 label={t('cases.popGround')}
-                value={record.popGround}
-                onChange={(popGround) => change({ popGround })}
+                value={popGround}
+                onChange={(isTicked) => change({ popGround: isTicked })}
             />
             {warning ? <Notice tone="warning">{warning}</Notice> : null}
             <Calculation draft={draft} />

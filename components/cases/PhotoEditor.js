@@ -1,12 +1,14 @@
 import { openSettings } from 'expo-linking';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_CAPTION_LENGTH, MAX_PHOTOS } from '../../domain/cases/record';
+import { MAX_CAPTION_LENGTH, MAX_PHOTOS } from '../../domain/cases/wasteCase';
+import { useCaseField, useCaseState } from '../../hooks/useCase';
+import { useCasePhotos } from '../../hooks/useCasePhotos';
 import { useText } from '../../hooks/useText';
 import { colors, space } from '../../utils/tokens';
 import { ActionButton, IconAction } from '../buttons';
 import { Card } from '../cards';
-import { Column, Notice, ProgressBar, Row, Section } from '../common';
+import { Column, Notice, Row, Section } from '../common';
 import { LimitedField } from './LimitedField';
 import { StoredImage } from './StoredImage';
 
@@ -42,24 +44,19 @@ const PhotoRow = memo(function PhotoRow({ photo, number, change, onRemove }) {
     );
 });
 
-/** `controls` comes from `useCasePhotos`. */
-export const PhotoEditor = ({ draft: { record, change }, controls }) => {
+export const PhotoEditor = ({ draft: { caseId, change } }) => {
     const { t } = useText();
-    const { progress, problem } = controls;
+    const photos = useCaseField(caseId, 'photos');
+    const { problem, ...controls } = useCasePhotos(caseId);
+    // One import at a time, whichever its case: they share the picker's cache.
+    const isImporting = useCaseState(({ photoImport }) => photoImport !== null);
     const source = (icon, key, onPress) => (
-        <ActionButton
-            grow
-            variant="secondary"
-            icon={icon}
-            label={t(key)}
-            disabled={progress !== null}
-            onPress={onPress}
-        />
+        <ActionButton grow variant="secondary" icon={icon} label={t(key)} disabled={isImporting} onPress={onPress} />
     );
     return (
-        <Section title={t('cases.photos.title', { held: record.photos.length, max: MAX_PHOTOS })}>
+        <Section title={t('cases.photos.title', { held: photos.length, max: MAX_PHOTOS })}>
             <Card>
-                {record.photos.map((photo, index) => (
+                {photos.map((photo, index) => (
                     <PhotoRow
                         key={photo.id}
                         photo={photo}
@@ -68,9 +65,6 @@ export const PhotoEditor = ({ draft: { record, change }, controls }) => {
                         onRemove={controls.remove}
                     />
                 ))}
-                {progress && (
-                    <ProgressBar share={(progress.done + 1) / (progress.total + 1)} label={t('cases.photos.adding')} />
-                )}
                 {problem && (
                     <Notice
                         tone="danger"
@@ -78,9 +72,7 @@ export const PhotoEditor = ({ draft: { record, change }, controls }) => {
                             problem === 'denied' ? [{ label: t('common.openSettings'), onPress: openSettings }] : []
                         }
                     >
-                        {t(problem === 'failed' ? 'cases.faults.picture' : `cases.photos.${problem}`, {
-                            max: MAX_PHOTOS,
-                        })}
+                        {t(`cases.photos.${problem}`, { max: MAX_PHOTOS })}
                     </Notice>
                 )}
                 <Row wrap>

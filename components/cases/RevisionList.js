@@ -1,5 +1,5 @@
 import { useExports } from '../../contexts/ExportContext';
-import { currentRevision } from '../../domain/cases/record';
+import { currentRevision } from '../../domain/cases/wasteCase';
 import { displayMoment } from '../../domain/dates';
 import { useText } from '../../hooks/useText';
 import { LANGUAGES } from '../../locales';
@@ -8,13 +8,13 @@ import { Card } from '../cards';
 import { Column, Copy, GlyphCircle, Row, Section } from '../common';
 
 /** The issued sheets, newest first. Sharing one needs no subscription. */
-export const RevisionList = ({ record }) => {
+export const RevisionList = ({ wasteCase }) => {
     const { t } = useText();
     const { progress, shareDocument } = useExports();
-    if (record.revisions.length === 0) return null;
+    if (wasteCase.revisions.length === 0) return null;
 
     const revisionCard = (revision) => {
-        const isCurrent = revision === currentRevision(record);
+        const isCurrent = revision === currentRevision(wasteCase);
         return (
             <Card key={revision.number}>
                 <Row gap="md">
@@ -40,12 +40,14 @@ export const RevisionList = ({ record }) => {
                             icon="share-outline"
                             label={t(`cases.export.languages.${language}`)}
                             disabled={progress !== null}
-                            onPress={() => shareDocument(record, 'sheet', language, revision)}
+                            onPress={() => shareDocument(wasteCase, 'sheet', language, revision)}
                         />
                     ))}
                 </Row>
             </Card>
         );
     };
-    return <Section title={t('cases.detail.revisions')}>{[...record.revisions].reverse().map(revisionCard)}</Section>;
+    return (
+        <Section title={t('cases.detail.revisions')}>{[...wasteCase.revisions].reverse().map(revisionCard)}</Section>
+    );
 };

@@ -3,8 +3,8 @@ import { PROFILE_LIMITS } from '../../domain/cases/profile';
 import { signerProblems } from '../../domain/cases/signing';
 import { useText } from '../../hooks/useText';
 import { Column, Row } from '../common';
+import { problemText } from '../inputs';
 import { LimitedField } from './LimitedField';
-import { problemText } from './problemText';
 
 export const SignerFields = ({ signer, onChange, showsErrors, stacked }) => {
     const { t } = useText();
@@ -16,7 +16,7 @@ export const SignerFields = ({ signer, onChange, showsErrors, stacked }) => {
             label={t(`cases.signature.${field}`)}
             value={signer[field]}
             maxLength={PROFILE_LIMITS[field]}
-            error={problemText(t, problems[field])}
+            error={problemText(t, problems[field], 'cases.problems')}
             onChange={onChange}
             {...props}
         />

@@ -7,6 +7,7 @@ export { CasePicker } from './CasePicker';
 export { ExportProgress } from './ExportProgress';
 export { LimitedField } from './LimitedField';
 export { PhotoEditor } from './PhotoEditor';
+export { PhotoProgress } from './PhotoProgress';
 export { RevisionList } from './RevisionList';
 export { SignaturePad } from './SignaturePad';
 export { SignerFields } from './SignerFields';

@@ -4,8 +4,7 @@ import { PHYSICAL_STATES } from '../../domain/physicalStates';
 import { useText } from '../../hooks/useText';
 import { Fold } from '../cards';
 import { Copy, Section } from '../common';
-import { ChoiceField, NumberField } from '../inputs';
-import { readingProblem } from './readingProblem';
+import { ChoiceField, NumberField, problemText } from '../inputs';
 
 const TestedHps = ({ found, testResults, onTest }) => {
     const { t } = useText();
@@ -32,7 +31,7 @@ export const ConditionFields = ({ draft, reading, edit }) => {
     const numberProps = (name) => ({
         label: t(`hazard.conditions.${name}`),
         value: draft[name],
-        error: readingProblem(t, reading[name]),
+        error: problemText(t, reading[name], 'hazard.errors'),
         onChangeText: (text) => edit.set({ [name]: text }),
     });
 

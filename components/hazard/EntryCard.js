@@ -14,9 +14,8 @@ import { colors, sizes, space } from '../../utils/tokens';
 import { IconAction, Touchable } from '../buttons';
 import { Card } from '../cards';
 import { Column, Copy, Glyph, Row } from '../common';
-import { CheckField } from '../inputs';
+import { CheckField, problemText } from '../inputs';
 import { TextBox } from '../inputs/TextField';
-import { readingProblem } from './readingProblem';
 
 const Caption = (props) => <Copy variant="caption" color="muted" {...props} />;
 
@@ -48,7 +47,8 @@ export const EntryCard = memo(function EntryCard({ row, nextId, insist, onChange
     const name = substance.name[language];
     const reading = readConcentration(row);
     // A row that was just added is not yet wrong.
-    const error = reading.error === 'empty' && !insist && !wasLeft ? undefined : readingProblem(t, reading);
+    const error =
+        reading.error === 'empty' && !insist && !wasLeft ? undefined : problemText(t, reading, 'hazard.errors');
     const isBelow = isBelowLimit(text);
     const change = (fields) => onChange(substance.id, fields);
 

@@ -67,7 +67,7 @@ export const TextField = ({ label, hint, error, suffix, grow, ...inputProps }) =
     </FieldFrame>
 );
 
-/** Holds text, like any field: read it with `parseNumber`, and word its error with `numberProblem`. */
+/** Holds text, like any field: read it with `parseNumber`, and word its error with `problemText`. */
 export const NumberField = (props) => <TextField inputMode="decimal" autoCorrect={false} {...props} />;
 
 const styles = StyleSheet.create({

@@ -12,7 +12,7 @@ import {
 import { useText } from '../../hooks/useText';
 import { CodeField } from '../catalogue';
 import { Column, Notice } from '../common';
-import { CheckField, ChoiceField, DateField, TextField } from '../inputs';
+import { CheckField, ChoiceField, DateField, problemText, TextField } from '../inputs';
 
 const HP_OPTIONS = HP_CODES.map((code) => ({ value: code, label: code }));
 
@@ -53,7 +53,7 @@ const HazardChoices = ({ draft, error, onChange }) => {
 /** `problems` are those of `labelProblems` that should show; `anchor` comes from `useFieldAnchors`. */
 export const LabelForm = ({ draft, problems, anchor, onChange }) => {
     const { t } = useText();
-    const errorOf = (field) => problems[field] && t(`labels.problems.${problems[field].key}`, problems[field]);
+    const errorOf = (field) => problemText(t, problems[field], 'labels.problems');
     const frame = (field) => ({ label: t(`labels.fields.${field}`), value: draft[field], error: errorOf(field) });
     const setter = (field) => (value) => onChange({ ...draft, [field]: value });
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useShownFeedback } from '../../contexts/FeedbackContext';
-import { useHasOpenSheet } from '../../contexts/SheetsContext';
+import { useHasOpenOverlay } from '../../contexts/OverlaysContext';
 
 /**
  * Hides the screens, or a sheet, from VoiceOver and TalkBack while something covers them.
@@ -8,8 +8,8 @@ import { useHasOpenSheet } from '../../contexts/SheetsContext';
  */
 export const BehindOverlays = ({ isSheet, children }) => {
     const { dialog } = useShownFeedback();
-    const hasOpenSheet = useHasOpenSheet();
-    const isCovered = Boolean(dialog) || (hasOpenSheet && !isSheet);
+    const hasOpenOverlay = useHasOpenOverlay();
+    const isCovered = Boolean(dialog) || (hasOpenOverlay && !isSheet);
     return (
         <View
             collapsable={false}

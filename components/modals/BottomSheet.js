@@ -1,6 +1,6 @@
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCountedSheet } from '../../contexts/SheetsContext';
+import { useCountedOverlay } from '../../contexts/OverlaysContext';
 import { useText } from '../../hooks/useText';
 import { colors, radii, sizes, space } from '../../utils/tokens';
 import { IconAction } from '../buttons/IconAction';
@@ -14,7 +14,7 @@ export const BottomSheet = ({ visible, title, onClose, scroll = true, footer, ch
     const { t } = useText();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
-    useCountedSheet(visible);
+    useCountedOverlay(visible);
 
     return (
         <Actionsheet isOpen={visible} onClose={onClose}>

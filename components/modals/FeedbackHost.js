@@ -2,13 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShownFeedback } from '../../contexts/FeedbackContext';
 import { useText } from '../../hooks/useText';
-import { colors, radii, space, tones } from '../../utils/tokens';
+import { colors, radii, sizes, space, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons/ActionButton';
+import { Touchable } from '../buttons/Touchable';
 import { Copy } from '../common/Copy';
 import { Headline } from '../common/EmptyState';
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '../gluestack';
 
 const ABOVE_FOOTERS = 96;
+const MAX_TOASTS = 3;
 
 const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, answer }) => {
     const { t } = useText();
@@ -29,20 +31,36 @@ const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, an
     );
 };
 
-/** Shows what `useFeedback` asks for: one dialog at a time, and a toast. */
+const Toast = ({ message, undo }) => {
+    const { t } = useText();
+    return (
+        <View role="status" style={[styles.toast, !undo && styles.passive]}>
+            <Copy variant="strong" color="onPrimary" style={styles.message}>
+                {message}
+            </Copy>
+            {undo && (
+                <Touchable aria-label={t('common.undo')} onPress={undo} style={styles.undo}>
+                    <Copy variant="strong" color="tint" style={styles.undoLabel}>
+                        {t('common.undo')}
+                    </Copy>
+                </Touchable>
+            )}
+        </View>
+    );
+};
+
+/** Shows what `useFeedback` asks for: one dialog at a time, and the latest toasts. */
 export const FeedbackHost = () => {
-    const { dialog, toast } = useShownFeedback();
+    const { dialog, toasts } = useShownFeedback();
     const { bottom } = useSafeAreaInsets();
     return (
         <>
             {dialog && <QuestionDialog {...dialog} />}
-            {toast && (
-                <View role="status" style={[styles.toast, { bottom: bottom + ABOVE_FOOTERS }]}>
-                    <Copy variant="strong" color="onPrimary">
-                        {toast.message}
-                    </Copy>
-                </View>
-            )}
+            <View style={[styles.toasts, { bottom: bottom + ABOVE_FOOTERS }]}>
+                {toasts.slice(-MAX_TOASTS).map((toast) => (
+                    <Toast key={toast.id} {...toast} />
+                ))}
+            </View>
         </>
     );
 };
@@ -56,14 +74,16 @@ const styles = StyleSheet.create({
         borderRadius: radii.sheet,
         backgroundColor: colors.surface,
     },
+    toasts: { position: 'absolute', left: 0, right: 0, alignItems: 'center', gap: space.xs, pointerEvents: 'box-none' },
     toast: {
-        position: 'absolute',
-        alignSelf: 'center',
+        flexDirection: 'row',
+        alignItems: 'center',
         maxWidth: '90%',
-        paddingHorizontal: space.lg,
-        paddingVertical: space.md,
         borderRadius: radii.md,
         backgroundColor: colors.text,
-        pointerEvents: 'none',
     },
+    passive: { pointerEvents: 'none' },
+    message: { paddingHorizontal: space.lg, paddingVertical: space.md },
+    undo: { minHeight: sizes.touch, justifyContent: 'center', paddingHorizontal: space.lg },
+    undoLabel: { flexShrink: 0, textDecorationLine: 'underline' },
 });

@@ -18,9 +18,8 @@ import { VOLUME_LIMITS } from '../../domain/storage/limits';
 import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons';
 import { Copy, Notice, Row } from '../common';
-import { ChoiceField, DateField, NumberField, TextField } from '../inputs';
+import { ChoiceField, DateField, NumberField, TextField, problemText } from '../inputs';
 import { BottomSheet } from '../modals';
-import { problemMessage } from '../tools/problemMessage';
 
 function termsText({ kind, mode }, { t, language }) {
     if (kind === 'infectious') return t('storage.terms.infectious');
@@ -43,7 +42,7 @@ const AreaFields = ({ form, problems, isNew, onChange }) => {
             <TextField
                 label={t('storage.form.name')}
                 hint={t('storage.form.nameHint', { limit: MAX_NAME_LENGTH })}
-                error={problemMessage(t, problems.name)}
+                error={problemText(t, problems.name, 'tools.refusals')}
                 maxLength={MAX_NAME_LENGTH}
                 value={form.name}
                 onChangeText={(name) => onChange({ name })}
@@ -66,7 +65,7 @@ const AreaFields = ({ form, problems, isNew, onChange }) => {
             <DateField
                 label={t(labelKey('startDate', form))}
                 hint={isNew ? undefined : t('storage.form.restartHint')}
-                error={problemMessage(t, problems.startDate)}
+                error={problemText(t, problems.startDate, 'tools.refusals')}
                 value={form.startDate}
                 onChange={(startDate) => onChange({ startDate })}
             />
@@ -75,7 +74,7 @@ const AreaFields = ({ form, problems, isNew, onChange }) => {
                     key={field}
                     label={t(`storage.form.${field}`)}
                     suffix={field === 'litres' ? t('storage.form.litresUnit') : 'm³'}
-                    error={problemMessage(t, problems[field])}
+                    error={problemText(t, problems[field], 'tools.refusals')}
                     value={form[field]}
                     onChangeText={(text) => onChange({ [field]: text })}
                 />

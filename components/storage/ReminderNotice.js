@@ -8,11 +8,11 @@ import { Notice } from '../common';
 export const ReminderNotice = () => {
     const { t } = useText();
     const { showFault } = useFeedback();
-    const { record, reminderState, topUp } = useStorageAreas();
+    const { record, reminderState, refreshReminders } = useStorageAreas();
 
     const notice = {
         unsupported: { tone: 'neutral' },
-        failed: { tone: 'danger', actions: [{ label: t('common.retry'), onPress: topUp }] },
+        failed: { tone: 'danger', actions: [{ label: t('common.retry'), onPress: refreshReminders }] },
         // Android reports a refusal until the user has been asked, which happens at the first save.
         denied: record.value.length > 0 && {
             tone: 'warning',

@@ -6,9 +6,8 @@ import { editableNumber } from '../../domain/numbers';
 import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons';
 import { Card } from '../cards';
-import { CheckField, NumberField } from '../inputs';
+import { CheckField, NumberField, problemText } from '../inputs';
 import { MaterialField } from './MaterialField';
-import { problemMessage } from './problemMessage';
 
 const EMPTY_FORM = { materialId: null, density: '', unit: 'tonnes', text: '', hazardous: false };
 
@@ -26,7 +25,7 @@ export const LoadForm = ({ onAdd }) => {
     const listedDensity = (listed) => (listed ? editableNumber(listed.density, language) : '');
 
     // An empty field is a fault only once something depends on it.
-    const quantityProblem = wasRefused && amounts[form.unit]?.eq(0) ? { refusal: 'quantityZero' } : problems.quantity;
+    const quantityProblem = wasRefused && amounts[form.unit]?.eq(0) ? { error: 'quantityZero' } : problems.quantity;
     const showsQuantityProblem = wasRefused || form.text !== '';
     const showsDensityProblem = form.density !== '' || Boolean(amounts.tonnes);
     let densityHint = form.density === '' ? t('tools.weight.densityHint') : undefined;
@@ -51,7 +50,7 @@ export const LoadForm = ({ onAdd }) => {
                 label={t(`tools.weight.${unit}`)}
                 suffix={QUANTITY_SYMBOLS[unit]}
                 value={isTyped ? form.text : converted}
-                error={isTyped && showsQuantityProblem ? problemMessage(t, quantityProblem) : undefined}
+                error={isTyped && showsQuantityProblem ? problemText(t, quantityProblem, 'tools.refusals') : undefined}
                 onChangeText={(text) => change({ unit, text })}
             />
         );
@@ -68,7 +67,7 @@ export const LoadForm = ({ onAdd }) => {
                 suffix="t/m³"
                 value={form.density}
                 hint={densityHint}
-                error={showsDensityProblem ? problemMessage(t, problems.density) : undefined}
+                error={showsDensityProblem ? problemText(t, problems.density, 'tools.refusals') : undefined}
                 onChangeText={(density) => change({ density })}
             />
             {Object.keys(QUANTITY_SYMBOLS).map(quantityField)}

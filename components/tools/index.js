@@ -1,3 +1,2 @@
 export { LoadForm } from './LoadForm';
-export { problemMessage } from './problemMessage';
 export { TallyLoads } from './TallyLoads';

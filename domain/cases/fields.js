@@ -6,7 +6,7 @@ const paragraph = { maxLength: 2000, multiline: true };
 const recurring = { ...line, suggest: 'all' };
 const recurringForClient = { ...line, suggest: 'client' };
 
-/** Every typed field of a case. The record, the editor, the documents and the CSV all follow this table. */
+/** Every typed field of a case. The schema, the editor, the documents and the CSV all follow this table. */
 export const TEXT_FIELDS = {
     description: paragraph,
     client: recurring,

@@ -60,14 +60,14 @@ export function filterListing(rows, clients, filter) {
  * What earlier cases, given newest first, offer a new one. Each case is folded once, so typing stays quick.
  * `valuesFor` stops offering once the field holds one of its values.
  */
-export function createSuggester(records) {
-    const byClient = groupedBy(records, (record) => nameKey(record.client));
+export function createSuggester(cases) {
+    const byClient = groupedBy(cases, (wasteCase) => nameKey(wasteCase.client));
     const ofClient = (draft) => (draft.client.trim() && byClient.get(nameKey(draft.client))) || [];
 
     const valueLists = new WeakMap();
     function distinctValues(source, field) {
         const lists = valueLists.get(source) ?? valueLists.set(source, {}).get(source);
-        lists[field] ??= [...new Set(source.map((record) => record[field]))]
+        lists[field] ??= [...new Set(source.map((wasteCase) => wasteCase[field]))]
             .map((value) => ({ key: nameKey(value), name: tidy(value) }))
             .filter(({ key }) => key);
         return lists[field];
@@ -76,7 +76,7 @@ export function createSuggester(records) {
     return {
         valuesFor(field, draft) {
             const own = field === 'client' ? [] : distinctValues(ofClient(draft), field);
-            const others = TEXT_FIELDS[field].suggest === 'all' ? distinctValues(records, field) : [];
+            const others = TEXT_FIELDS[field].suggest === 'all' ? distinctValues(cases, field) : [];
             const typed = nameKey(draft[field]);
             const matches = [...own, ...others].filter(({ key }) => key.includes(typed));
             if (matches.some(({ key }) => key === typed)) return [];
@@ -88,6 +88,7 @@ export function createSuggester(records) {
         },
         /** Where this client's job last took place, or "". */
         siteOf: (job, draft) =>
-            ofClient(draft).find((record) => record.site.trim() && nameKey(record.job) === nameKey(job))?.site ?? '',
+            ofClient(draft).find((wasteCase) => wasteCase.site.trim() && nameKey(wasteCase.job) === nameKey(job))
+                ?.site ?? '',
     };
 }

@@ -1,8 +1,10 @@
 import { translatorFor } from '../../locales/index.js';
+import { displayCode } from '../catalogue/entries.js';
 import { displayDay } from '../dates.js';
 import { hpsWith } from '../hazard/properties.js';
 import { formatNumber, parseNumber } from '../numbers.js';
 import { DAY_FIELDS } from './fields.js';
+import { declaredGrounds } from './hazardGrounds.js';
 
 // Enough for any number that the parser accepts, so that a quantity is never rounded.
 export const EXACT = { maxDecimals: 15 };
@@ -16,21 +18,27 @@ function quantityText({ quantity, unit }, language) {
 }
 
 /** A field as screens and documents show it, or "" when it is empty. */
-export function fieldText(record, field, language) {
-    const value = record[field];
-    if (field === 'quantity') return quantityText(record, language);
-    if (field === 'producerName') return value.trim() || record.client.trim();
+export function fieldText(wasteCase, field, language) {
+    const value = wasteCase[field];
+    if (field === 'quantity') return quantityText(wasteCase, language);
+    if (field === 'producerName') return value.trim() || wasteCase.client.trim();
     if (!value) return '';
     if (field === 'physicalState') return translatorFor(language)(`common.states.${value}`);
     return DAY_FIELDS.includes(field) ? displayDay(value) : value.trim();
 }
 
 /** The declared grounds of hazard as `{ code, name }`. */
-export function declaredHazards({ declaredHps, popGround }, language) {
+export function declaredHazards(wasteCase, language) {
     const t = translatorFor(language);
-    const hps = declaredHps.map((code) => ({ code, name: t(`hazard.names.${code}`) }));
-    return popGround ? [...hps, { code: 'POP', name: t('cases.popGround') }] : hps;
+    return declaredGrounds(wasteCase).map((code) => ({
+        code,
+        name: t(code === 'POP' ? 'cases.popGround' : `hazard.names.${code}`),
+    }));
 }
+
+/** "Officina Rossi · Rifacimento copertura · 17 06 05*", as far as the case has them. */
+export const caseName = ({ client, job, code }) =>
+    [client.trim(), job.trim(), code && displayCode(code)].filter(Boolean).join(' · ');
 
 /** What a calculation found and what it left open, in a sentence or two. */
 export function calculationSummary({ results, popExceeded }, language) {

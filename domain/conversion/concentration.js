@@ -14,15 +14,15 @@ const ALL_DECIMALS = 14;
 
 /**
  * One typed concentration in every unit, by mass and never rounded. Gives `{ texts, equation }`, where `texts` holds
- * each unit's field, or an error of `parseNumber`, or `{ refusal }` with `overWhole` or `tooPrecise`.
+ * each unit's field, or `{ error }`: one of `parseNumber`, `overWhole` or `tooPrecise`.
  */
 export function convertConcentration({ unit, text }, language) {
     const parsed = parseNumber(text);
     if (parsed.error) return parsed;
 
     const mgKg = Big(parsed.value).times(CONCENTRATION_UNITS.find(({ id }) => id === unit).mgKg);
-    if (mgKg.gt(100 * MG_KG_PER_PERCENT)) return { refusal: 'overWhole' };
-    if (!mgKg.round(MAX_MG_KG_DECIMALS).eq(mgKg)) return { refusal: 'tooPrecise' };
+    if (mgKg.gt(100 * MG_KG_PER_PERCENT)) return { error: 'overWhole' };
+    if (!mgKg.round(MAX_MG_KG_DECIMALS).eq(mgKg)) return { error: 'tooPrecise' };
 
     const amounts = CONCENTRATION_UNITS.map((other) => ({ ...other, value: mgKg.div(other.mgKg).toNumber() }));
     return {

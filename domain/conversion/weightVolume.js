@@ -19,14 +19,14 @@ export const isOtherThanSoil = (id) => MATERIALS.some((material) => material.id 
 function readDensity(text) {
     const parsed = parseNumber(text);
     if (parsed.error) return parsed;
-    if (parsed.value === 0) return { refusal: 'densityZero' };
-    return isOutside(Big(parsed.value), DENSITY_RANGE) ? { refusal: 'densityRange' } : parsed;
+    if (parsed.value === 0) return { error: 'densityZero' };
+    return isOutside(Big(parsed.value), DENSITY_RANGE) ? { error: 'densityRange' } : parsed;
 }
 
 /**
  * Volume = mass / density, from the typed `text` in `unit` (`tonnes` or `m3`) and a density in t/m³.
  * `amounts` holds a Big for each unit that is known: a typed volume needs no density.
- * `problems` holds, for `quantity` and `density`, an error of `parseNumber` or a `{ refusal }`.
+ * `problems` holds, for `quantity` and `density`, an `{ error }`.
  */
 export function convertLoad({ unit, text, density: densityText }) {
     const quantity = parseNumber(text);
@@ -40,7 +40,7 @@ export function convertLoad({ unit, text, density: densityText }) {
     if (density.value && unit === 'm3') amounts.tonnes = typed.times(density.value);
 
     if (typed.gt(0) && Object.values(amounts).some((amount) => isOutside(amount, QUANTITY_RANGE))) {
-        return { amounts: {}, problems: { ...problems, quantity: { refusal: 'quantityRange' } } };
+        return { amounts: {}, problems: { ...problems, quantity: { error: 'quantityRange' } } };
     }
     return { amounts, problems };
 }

@@ -1,6 +1,6 @@
 import versions from '../../data/versions.json' with { type: 'json' };
 import { translatorFor } from '../../locales/index.js';
-import { currentRevision } from '../cases/record.js';
+import { currentRevision } from '../cases/wasteCase.js';
 import { declaredHazards, fieldText } from '../cases/values.js';
 import { isUnofficial } from '../catalogue/codeSheet.js';
 import { displayCode, findEntry } from '../catalogue/entries.js';
@@ -12,10 +12,10 @@ import { HP_CODES } from '../hazard/properties.js';
  * Cells for the named fields. An empty field is left out, unless it is `expected`: a facility should see that an
  * answer it looks for is missing.
  */
-export function fieldsBlock(record, language, fields, expected = []) {
+export function fieldsBlock(wasteCase, language, fields, expected = []) {
     const t = translatorFor(language);
     const cells = fields
-        .map((field) => ({ field, value: fieldText(record, field, language) }))
+        .map((field) => ({ field, value: fieldText(wasteCase, field, language) }))
         .filter(({ field, value }) => value || expected.includes(field))
         .map(({ field, value }) => ({
             label: t(`cases.fields.${field}`),
@@ -27,12 +27,12 @@ export function fieldsBlock(record, language, fields, expected = []) {
 
 export const textBlock = (...paragraphs) => ({ type: 'text', paragraphs });
 
-export function hazardsBlock(record, language) {
+export function hazardsBlock(wasteCase, language) {
     const t = translatorFor(language);
-    const declared = declaredHazards(record, language);
+    const declared = declaredHazards(wasteCase, language);
     return {
         type: 'hazards',
-        boxes: HP_CODES.map((code) => ({ code, ticked: record.declaredHps.includes(code) })),
+        boxes: HP_CODES.map((code) => ({ code, ticked: wasteCase.declaredHps.includes(code) })),
         declared,
         none: declared.length > 0 ? null : t('documents.noHazardDeclared'),
     };
@@ -47,9 +47,9 @@ export const sectionsOf = (language, blocksByKey) =>
         }))
         .filter(({ blocks }) => blocks.length > 0);
 
-function codeBanner(record, language) {
+function codeBanner(wasteCase, language) {
     const t = translatorFor(language);
-    const entry = findEntry(record.code);
+    const entry = findEntry(wasteCase.code);
     const label = t('cases.fields.code');
     if (!entry) return { label, code: '– – –', wording: t('documents.notStated'), hazardous: false, remarks: [] };
     return {
@@ -67,28 +67,29 @@ function codeBanner(record, language) {
 }
 
 /** All that the sheet and the report share. `company` is `{ name, details, logoPath }`. */
-export function documentFrame(kind, record, company, language) {
+export function documentFrame(kind, wasteCase, company, language) {
     const t = translatorFor(language);
-    const revision = currentRevision(record);
+    const revision = currentRevision(wasteCase);
     const edition = revision ? t('documents.revision', { number: revision.number }) : t('documents.draft');
     return {
         language,
         title: t(`documents.${kind}.title`),
-        nameParts: [t(`documents.${kind}.file`), record.code ?? '', record.client, record.reference, edition],
-        identity: `${t('documents.number', { reference: record.reference })} · ${edition}`,
-        dateLine: t('documents.caseOf', { date: fieldText(record, 'date', language) }),
+        nameParts: [t(`documents.${kind}.file`), wasteCase.code ?? '', wasteCase.client, wasteCase.reference, edition],
+        identity: `${t('documents.number', { reference: wasteCase.reference })} · ${edition}`,
+        dateLine: t('documents.caseOf', { date: fieldText(wasteCase, 'date', language) }),
         draftMark: revision ? null : t('documents.draftMark'),
         company: { name: company.name.trim(), details: company.details.trim(), logoPath: company.logoPath },
-        banner: codeBanner(record, language),
+        banner: codeBanner(wasteCase, language),
         photosTitle: t('documents.sections.photos'),
-        photos: record.photos.map(({ path, caption }, index) => ({
+        photos: wasteCase.photos.map(({ path, caption }, index) => ({
             path,
             label: t('cases.photos.numbered', { number: index + 1 }),
             caption: caption.trim(),
         })),
         dataVersions: [
             t('documents.catalogueVersion', { version: versions.catalogue }),
-            record.assessment && t('documents.thresholdsVersion', { version: record.assessment.thresholdsVersion }),
+            wasteCase.assessment &&
+                t('documents.thresholdsVersion', { version: wasteCase.assessment.thresholdsVersion }),
         ]
             .filter(Boolean)
             .join(' '),

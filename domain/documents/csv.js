@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { translatorFor } from '../../locales/index.js';
 import { OPTIONAL_GROUPS } from '../cases/fields.js';
-import { currentRevision } from '../cases/record.js';
+import { declaredGrounds } from '../cases/hazardGrounds.js';
+import { currentRevision } from '../cases/wasteCase.js';
 import { EXACT, fieldText } from '../cases/values.js';
 import { displayCode, findEntry } from '../catalogue/entries.js';
 import { displayMoment } from '../dates.js';
@@ -15,14 +16,14 @@ const READ_AS_NUMBER = /^\d[\d\s.,/:%e-]*$/i;
 
 const typed = (field) => ({
     title: `cases.fields.${field}`,
-    value(record, { language }) {
-        const text = fieldText(record, field, language);
+    value(wasteCase, { language }) {
+        const text = fieldText(wasteCase, field, language);
         return READ_AS_NUMBER.test(text) ? `'${text}` : text;
     },
 });
 const plain = (field) => ({
     title: `cases.fields.${field}`,
-    value: (record, { language }) => fieldText(record, field, language),
+    value: (wasteCase, { language }) => fieldText(wasteCase, field, language),
 });
 const derived = (key, value) => ({ title: `documents.csv.${key}`, value });
 
@@ -34,14 +35,14 @@ function quantityCell({ quantity }, { t }) {
 }
 
 const COLUMNS = [
-    derived('reference', (record) => record.reference),
+    derived('reference', (wasteCase) => wasteCase.reference),
     plain('date'),
-    derived('status', (record, { t }) => t(`cases.status.${record.status}`)),
+    derived('status', (wasteCase, { t }) => t(`cases.status.${wasteCase.status}`)),
     ...['client', 'job', 'site'].map(typed),
     { title: 'cases.fields.code', value: ({ code }) => (code ? displayCode(code) : '') },
     derived('wording', ({ code }, { language }) => findEntry(code)?.description[language]),
     derived('hazardous', ({ code }, { t }) => code && t(`documents.csv.${findEntry(code)?.hazardous ? 'yes' : 'no'}`)),
-    derived('hps', ({ declaredHps, popGround }) => [...declaredHps, ...(popGround ? ['POP'] : [])].join(' ')),
+    derived('hps', (wasteCase) => declaredGrounds(wasteCase).join(' ')),
     typed('description'),
     plain('physicalState'),
     { title: 'cases.fields.quantity', value: quantityCell },
@@ -50,22 +51,25 @@ const COLUMNS = [
     plain('testReportDate'),
     ...['laboratory', ...OPTIONAL_GROUPS.producer, ...OPTIONAL_GROUPS.waste, ...OPTIONAL_GROUPS.landfill].map(typed),
     typed('notes'),
-    derived('photos', (record) => record.photos.length),
-    derived('revision', (record) => currentRevision(record)?.number),
-    derived('signer', (record) => currentRevision(record)?.signerName),
-    derived('signedAt', (record) => currentRevision(record) && displayMoment(currentRevision(record).signedAt)),
+    derived('photos', (wasteCase) => wasteCase.photos.length),
+    derived('revision', (wasteCase) => currentRevision(wasteCase)?.number),
+    derived('signer', (wasteCase) => currentRevision(wasteCase)?.signerName),
+    derived(
+        'signedAt',
+        (wasteCase) => currentRevision(wasteCase) && displayMoment(currentRevision(wasteCase).signedAt),
+    ),
 ];
 
 const linesOf = (rows) => `${Papa.unparse(rows, { delimiter: ';', escapeFormulae: FORMULA })}\r\n`;
 
 /** One row a case. `onProgress(done, total)` is awaited between steps, so that the screen can redraw. */
-export async function archiveCsv(records, language, onProgress) {
+export async function archiveCsv(cases, language, onProgress) {
     const context = { language, t: translatorFor(language) };
     const parts = [BOM, linesOf([COLUMNS.map(({ title }) => context.t(title))])];
-    for (let done = 0; done < records.length; done += ROWS_PER_STEP) {
-        await onProgress?.(done, records.length);
-        const step = records.slice(done, done + ROWS_PER_STEP);
-        parts.push(linesOf(step.map((record) => COLUMNS.map(({ value }) => value(record, context)))));
+    for (let done = 0; done < cases.length; done += ROWS_PER_STEP) {
+        await onProgress?.(done, cases.length);
+        const step = cases.slice(done, done + ROWS_PER_STEP);
+        parts.push(linesOf(step.map((wasteCase) => COLUMNS.map(({ value }) => value(wasteCase, context)))));
     }
     return parts.join('');
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../../locales/index.js';
-import { caseFolder, isDraft } from '../cases/record.js';
+import { caseFolder, isDraft } from '../cases/wasteCase.js';
 import { canSign } from '../cases/signing.js';
 import { reportContent } from './report.js';
 import { sheetContent } from './sheet.js';
@@ -8,7 +8,9 @@ import { sheetContent } from './sheet.js';
 export const CONTENT_BUILDERS = { sheet: sheetContent, report: reportContent };
 
 const inEachLanguage = (valueFor) => Object.fromEntries(LANGUAGES.map((language) => [language, valueFor(language)]));
-const documentsSchema = v.object(inEachLanguage(() => v.object({ title: v.string(), sections: v.array(v.any()) })));
+const documentsSchema = v.object(
+    inEachLanguage(() => v.looseObject({ title: v.string(), sections: v.array(v.any()) })),
+);
 
 export const frozenSchema = v.object({
     signature: v.object({ width: v.number(), height: v.number(), path: v.string() }),
@@ -17,7 +19,7 @@ export const frozenSchema = v.object({
 });
 
 /**
- * Signs a case. Returns the signed `record`, its new `revision`, the `frozen` documents to store at the revision's
+ * Signs a case. Returns the signed `wasteCase`, its new `revision`, the `frozen` documents to store at the revision's
  * path, and `logoCopy`, where the profile's logo must be copied.
  */
 export function issueRevision(draft, profile, { signerName, signerRole, signature }, now = new Date()) {
@@ -33,9 +35,9 @@ export function issueRevision(draft, profile, { signerName, signerRole, signatur
         path: `${folder}/revision-${number}.json`,
         imagePaths: [logoCopy, ...draft.photos.map(({ path }) => path)].filter(Boolean),
     };
-    const record = { ...draft, status: 'signed', revisions: [...draft.revisions, revision] };
+    const wasteCase = { ...draft, status: 'signed', revisions: [...draft.revisions, revision] };
     const company = { ...profile, logoPath: logoCopy };
-    const freeze = (build) => inEachLanguage((language) => build(record, company, language));
+    const freeze = (build) => inEachLanguage((language) => build(wasteCase, company, language));
     const frozen = { signature, sheet: freeze(sheetContent), report: freeze(reportContent) };
-    return { record, revision, frozen, logoCopy };
+    return { wasteCase, revision, frozen, logoCopy };
 }

@@ -1,6 +1,6 @@
 import { translatorFor } from '../../locales/index.js';
 import { OPTIONAL_GROUPS } from '../cases/fields.js';
-import { currentRevision } from '../cases/record.js';
+import { currentRevision } from '../cases/wasteCase.js';
 import { headingLine } from '../catalogue/codeSheet.js';
 import { analysesFor, displayCode, findEntry, isResidual } from '../catalogue/entries.js';
 import { displayMoment } from '../dates.js';
@@ -65,14 +65,14 @@ function calculationBlocks(assessment, language, t) {
 }
 
 /** The case report: how the code and the hazard properties were reached. It carries no signature of its own. */
-export function reportContent(record, company, language) {
+export function reportContent(wasteCase, company, language) {
     const t = translatorFor(language);
-    const fields = (...names) => fieldsBlock(record, language, names);
-    const entry = findEntry(record.code);
-    const revision = currentRevision(record);
+    const fields = (...names) => fieldsBlock(wasteCase, language, names);
+    const entry = findEntry(wasteCase.code);
+    const revision = currentRevision(wasteCase);
     const signed = revision && t('documents.report.signed', { ...revision, moment: displayMoment(revision.signedAt) });
     return {
-        ...documentFrame('report', record, company, language),
+        ...documentFrame('report', wasteCase, company, language),
         sections: sectionsOf(language, {
             summary: [
                 fields(...OPTIONAL_GROUPS.producer, 'client', 'job', 'site'),
@@ -80,9 +80,9 @@ export function reportContent(record, company, language) {
                 fields('physicalState', 'quantity', ...OPTIONAL_GROUPS.waste, 'destinationFacility', 'notes'),
             ],
             codePath: entry ? codePathBlocks(entry, language, t) : [],
-            classifier: classifierBlocks(record, language, t),
-            hazards: [hazardsBlock(record, language), fields('hazardBasis', ...OPTIONAL_GROUPS.analysis)],
-            calculation: calculationBlocks(record.assessment, language, t),
+            classifier: classifierBlocks(wasteCase, language, t),
+            hazards: [hazardsBlock(wasteCase, language), fields('hazardBasis', ...OPTIONAL_GROUPS.analysis)],
+            calculation: calculationBlocks(wasteCase.assessment, language, t),
         }),
         signing: null,
         notice: [signed, t('documents.responsibility'), t('documents.report.notice')].filter(Boolean).join(' '),

@@ -1,6 +1,6 @@
 import { translatorFor } from '../../locales/index.js';
 import { OPTIONAL_GROUPS } from '../cases/fields.js';
-import { currentRevision } from '../cases/record.js';
+import { currentRevision } from '../cases/wasteCase.js';
 import { calculationSummary } from '../cases/values.js';
 import { displayMoment } from '../dates.js';
 import { describeAssessment } from '../hazard/describe.js';
@@ -22,8 +22,8 @@ const EXPECTED = [
 const calculationBlock = ({ assessment }, language) =>
     textBlock(calculationSummary(assessment, language), ...describeAssessment(assessment, language).warnings);
 
-function signingOf(record, t) {
-    const revision = currentRevision(record);
+function signingOf(wasteCase, t) {
+    const revision = currentRevision(wasteCase);
     return {
         title: t('documents.sections.declaration'),
         declaration: t('documents.declaration'),
@@ -38,26 +38,26 @@ function signingOf(record, t) {
 }
 
 /** The characterisation sheet of a case as it stands, in one language. */
-export function sheetContent(record, company, language) {
+export function sheetContent(wasteCase, company, language) {
     const t = translatorFor(language);
-    const fields = (names, expected = EXPECTED) => fieldsBlock(record, language, names, expected);
+    const fields = (names, expected = EXPECTED) => fieldsBlock(wasteCase, language, names, expected);
     // One landfill answer shows the whole list, so that an unanswered item is seen.
     const landfill = fields(OPTIONAL_GROUPS.landfill) && fields(OPTIONAL_GROUPS.landfill, OPTIONAL_GROUPS.landfill);
     return {
-        ...documentFrame('sheet', record, company, language),
+        ...documentFrame('sheet', wasteCase, company, language),
         sections: sectionsOf(language, {
             producer: [fields([...OPTIONAL_GROUPS.producer, 'client', 'job', 'site'])],
             identification: [fields(['description']), fields(['physicalState', 'quantity', ...OPTIONAL_GROUPS.waste])],
             origin: [fields(['originProcess'])],
             hazards: [
-                hazardsBlock(record, language),
-                record.assessment && calculationBlock(record, language),
+                hazardsBlock(wasteCase, language),
+                wasteCase.assessment && calculationBlock(wasteCase, language),
                 fields(['hazardBasis', ...OPTIONAL_GROUPS.analysis]),
             ],
             destination: [fields(['destinationFacility', 'notes'])],
             landfill: landfill ? [landfill, textBlock(t('documents.landfillValidity'))] : [],
         }),
-        signing: signingOf(record, t),
+        signing: signingOf(wasteCase, t),
         notice: `${t('documents.responsibility')} ${t('documents.sheet.notice')}`,
     };
 }

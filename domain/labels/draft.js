@@ -1,7 +1,7 @@
+import { declarationOf, declaredGrounds, hazardGrounds } from '../cases/hazardGrounds.js';
 import { codeProblem } from '../cases/signing.js';
 import { fieldText } from '../cases/values.js';
 import { findEntry } from '../catalogue/entries.js';
-import { hpsWith } from '../hazard/properties.js';
 
 export const PICTOGRAMS = Array.from({ length: 9 }, (_, index) => `GHS0${index + 1}`);
 export const TEXT_LIMITS = { description: 160, producer: 200 };
@@ -58,33 +58,32 @@ export function withHps(draft, declaredHps) {
 export const withCode = (draft, code) => ({ ...draft, code, asbestos: hasBan(code, 'asbestos'), sharps: false });
 
 /** The label of a case's waste, dated today. */
-export function labelOfCase(record, today) {
-    const entry = findEntry(record.code);
+export function labelOfCase(wasteCase, today) {
+    const entry = findEntry(wasteCase.code);
     // On a non-hazardous mirror code the calculation comes along too, so that its contradiction stops the label.
-    const assessment = entry?.mirror && !entry.hazardous ? record.assessment : null;
-    const hps = [...new Set([...record.declaredHps, ...hpsWith(assessment?.results ?? [], 'triggered')])];
+    const grounds = entry?.mirror && !entry.hazardous ? hazardGrounds(wasteCase) : declaredGrounds(wasteCase);
+    const { declaredHps, popGround } = declarationOf(grounds);
     return {
-        ...withHps(withCode(emptyLabel(today), record.code), hps),
-        popGround: record.popGround || Boolean(assessment?.popExceeded),
-        description: tidy(record.description),
-        producer: fieldText(record, 'producerName'),
+        ...withHps(withCode(emptyLabel(today), wasteCase.code), declaredHps),
+        popGround,
+        description: tidy(wasteCase.description),
+        producer: fieldText(wasteCase, 'producerName'),
     };
 }
 
-export const declaresHazard = ({ declaredHps, popGround, pictograms }) =>
-    declaredHps.length > 0 || popGround || pictograms.length > 0;
+export const declaresHazard = (draft) => declaredGrounds(draft).length > 0 || draft.pictograms.length > 0;
 
-/** Why a label cannot be printed, by field in the form's order, as `{ key, ...values }`. Empty when it can. */
+/** Why a label cannot be printed, by field in the form's order, as `{ error, ...values }`. Empty when it can. */
 export function labelProblems(draft) {
     const entry = findEntry(draft.code);
     const tooLong = (field) =>
-        tidy(draft[field]).length > TEXT_LIMITS[field] && { key: 'tooLong', limit: TEXT_LIMITS[field] };
+        tidy(draft[field]).length > TEXT_LIMITS[field] && { error: 'tooLong', limit: TEXT_LIMITS[field] };
     const problems = {
         code: codeProblem(entry),
         description: tooLong('description'),
-        producer: tidy(draft.producer) ? tooLong('producer') : { key: 'producerMissing' },
-        date: !draft.date && { key: 'dateMissing' },
-        declaredHps: entry && !entry.hazardous && declaresHazard(draft) && { key: 'notHazardous' },
+        producer: tidy(draft.producer) ? tooLong('producer') : { error: 'producerMissing' },
+        date: !draft.date && { error: 'dateMissing' },
+        declaredHps: entry && !entry.hazardous && declaresHazard(draft) && { error: 'notHazardous' },
     };
     return Object.fromEntries(Object.entries(problems).filter(([, problem]) => problem));
 }

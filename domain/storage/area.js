@@ -60,15 +60,15 @@ export function formOfArea(area, language) {
 }
 
 function startProblem(startDate, today) {
-    if (!startDate) return { refusal: 'startMissing' };
-    return startDate < FIRST_START || startDate > addMonths(today, 12) ? { refusal: 'startRange' } : null;
+    if (!startDate) return { error: 'startMissing' };
+    return startDate < FIRST_START || startDate > addMonths(today, 12) ? { error: 'startRange' } : null;
 }
 
 function readQuantity(field, text) {
     const parsed = parseNumber(text);
-    if (parsed.value > MAX_QUANTITY) return { refusal: 'quantityTooLarge' };
+    if (parsed.value > MAX_QUANTITY) return { error: 'quantityTooLarge' };
     // Zero would pass for "under 200 litres", and turn 5 days into 30.
-    return field === 'litres' && parsed.value === 0 ? { refusal: 'litresZero' } : parsed;
+    return field === 'litres' && parsed.value === 0 ? { error: 'litresZero' } : parsed;
 }
 
 function volumesOf({ litres, totalM3 = 0, hazardousM3 = 0 }) {
@@ -78,19 +78,19 @@ function volumesOf({ litres, totalM3 = 0, hazardousM3 = 0 }) {
 }
 
 /**
- * `{ area }`, or `{ problems }` by field, each an error of `parseNumber` or a `{ refusal }`.
+ * `{ area }`, or `{ problems }` by field, each an `{ error }`.
  * The area gets new reminder ids each time, so that an edit leaves none of the old reminders in place.
  */
 export function readAreaForm(form, today) {
     const name = form.name.trim().replace(/\s+/g, ' ');
-    const problems = { name: name ? null : { refusal: 'nameMissing' }, startDate: startProblem(form.startDate, today) };
+    const problems = { name: name ? null : { error: 'nameMissing' }, startDate: startProblem(form.startDate, today) };
     const quantities = {};
     for (const field of quantityFields(form)) {
         const read = readQuantity(field, form[field]);
         if (read.value === undefined) problems[field] = read;
         else quantities[field] = read.value;
     }
-    if (quantities.hazardousM3 > quantities.totalM3) problems.hazardousM3 = { refusal: 'hazardousOverTotal' };
+    if (quantities.hazardousM3 > quantities.totalM3) problems.hazardousM3 = { error: 'hazardousOverTotal' };
     if (Object.values(problems).some(Boolean)) return { problems };
 
     const { id, kind, startDate } = form;

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
-import { withAssessment } from '../../domain/cases/record.js';
+import { withAssessment } from '../../domain/cases/wasteCase.js';
 import { assessmentOf, caseRecords, completeCase, PROFILE } from '../support/cases.js';
 import { drawSignature, photoFiles, pickFiles, printShared, signaturePad } from './caseSteps.js';
 import { button, expect, field, openApp, openTab, PHONE, shown, TABLET, test } from './fixtures.js';

@@ -1,5 +1,5 @@
 import { EMPTY_PROFILE } from '../../domain/cases/profile.js';
-import { newCase } from '../../domain/cases/record.js';
+import { newCase } from '../../domain/cases/wasteCase.js';
 import { assessDraft, EMPTY_DRAFT, rowFor } from '../../domain/hazard/draft.js';
 import { BUNDLED_SUBSTANCES } from '../../domain/hazard/library.js';
 

@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import { newPhoto } from '../../../domain/cases/record';
+import { newPhoto } from '../../../domain/cases/wasteCase';
 import { caseRecords, completeCase } from '../../support/cases';
 import { press, renderApp, type } from '../../support/renderApp';
 import { openCase, refuseNextWrite, signFromEditor, storedCases } from './steps';
@@ -15,7 +15,7 @@ jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSe
 beforeEach(wipeDevice);
 
 describe('a draft', () => {
-    test('is stored at its first change, with all that the classifier knew', async () => {
+    test('is stored as it opens, with all that the classifier knew', async () => {
         const classification = {
             text: 'eternit',
             code: '170605',
@@ -24,7 +24,7 @@ describe('a draft', () => {
         };
         const seed = { code: '170605', description: 'eternit', physicalState: 'solid', classification };
         await renderApp({ route: 'CaseEditor', params: { seed } });
-        expect(await storedCases()).toEqual([]);
+        expect(await storedCases()).toMatchObject([seed]);
         await type('Estimated quantity *', '1.250');
         expect(await storedCases()).toMatchObject([{ ...seed, quantity: '1.250', declaredHps: [] }]);
         await press('Sign');
@@ -60,6 +60,7 @@ describe('photos', () => {
         expect(Object.values(archivedFiles())).toEqual(['upright 960x1280 jpeg', 'small 640x480 jpeg']);
         expect(filesUnder(Paths.cache)).toEqual({});
         expect(screen.getByText(/could not be added/)).toBeOnTheScreen();
+        await press('Close');
 
         await press('Remove photo 1');
         await press('Remove');

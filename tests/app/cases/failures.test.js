@@ -1,47 +1,24 @@
 import { archivedFiles, pickerResult, sharedFiles, wipeDevice } from '../../support/device';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { createArchive } from '../../../domain/cases/archive';
-import { reopened } from '../../../domain/cases/record';
+import { createCaseStore } from '../../../domain/cases/store';
 import { shareIssued } from '../../../services/caseExports';
 import { addPhotos, removePhoto } from '../../../services/casePhotos';
-import { clearRemains, readCases, signCase, writeCase } from '../../../services/caseStore';
+import * as caseStorage from '../../../services/caseStorage';
 import { writeText } from '../../../services/files';
 import { sharePdf } from '../../../services/share';
 import { completeCase, PROFILE, SIGNING } from '../../support/cases';
+import { FAILURES, withRefusals } from '../../support/refusals';
 
-const DEVICE_CALLS = [
-    [AsyncStorage, ['getItem', 'setItem', 'removeItem', 'multiGet', 'getAllKeys']],
-    [File.prototype, ['write', 'move', 'copy', 'delete']],
-    [Directory.prototype, ['create', 'delete']],
-];
 const profile = { ...PROFILE, logoPath: 'profile/logo.png' };
 const pictureUris = (name) => pickerResult(`${name} 4000x3000 GPS`).assets.map(({ uri }) => uri);
 
-/** Runs `work` while the device refuses the calls whose number `isRefused`. Resolves to how many calls it made. */
-async function withRefusals(isRefused, work) {
-    let count = 0;
-    const originals = DEVICE_CALLS.flatMap(([owner, names]) => names.map((name) => [owner, name, owner[name]]));
-    for (const [owner, name, original] of originals) {
-        owner[name] = function (...args) {
-            if (isRefused(count++)) throw new Error('No space left on device');
-            return original.apply(this, args);
-        };
-    }
-    await Promise.allSettled([work()]);
-    originals.forEach(([owner, name, original]) => (owner[name] = original));
-    return count;
-}
-
 async function relaunch() {
-    const { records, buriedIds, damagedCount } = await readCases();
-    expect(damagedCount).toBe(0);
-    await Promise.all(buriedIds.map(clearRemains));
-    const archive = createArchive(writeCase);
-    archive.fill(records);
-    return archive;
+    const store = createCaseStore(caseStorage);
+    await store.load();
+    expect(store.getState()).toMatchObject({ status: 'ready', damagedCount: 0 });
+    return store;
 }
 
 /** Case A was signed with one photo, then reopened and given another. Case B stands by. */
@@ -49,15 +26,13 @@ async function prepareDevice() {
     await AsyncStorage.clear();
     wipeDevice();
     await writeText(profile.logoPath, 'logo');
-    const archive = createArchive(writeCase);
-    for (const id of ['A', 'B']) {
-        await archive.saveDraft(completeCase({ id }));
-        await addPhotos(archive, id, pictureUris('first'));
-    }
-    await signCase(archive, 'A', profile, SIGNING);
-    await archive.commit('A', reopened);
-    await addPhotos(archive, 'A', pictureUris('second'));
-    return archive;
+    for (const id of ['A', 'B']) await caseStorage.writeCase(completeCase({ id }));
+    const store = await relaunch();
+    for (const id of ['A', 'B']) await addPhotos(store, id, pictureUris('first'));
+    await store.sign('A', profile, SIGNING);
+    await store.reopen('A');
+    await addPhotos(store, 'A', pictureUris('second'));
+    return store;
 }
 
 async function expectWhole(record) {
@@ -72,37 +47,33 @@ async function expectWhole(record) {
 // `isDone` tells the finished change from the untouched case. No state between the two is allowed.
 const OPERATIONS = {
     save: {
-        run: (archive) => archive.saveDraft({ ...archive.get('A'), notes: 'typed' }),
+        run: (store) => store.edit('A', { notes: 'typed' }),
         isDone: (record) => record.notes === 'typed',
     },
     'add a photo': {
         prepare: () => pictureUris('third'),
-        run: (archive, uris) => addPhotos(archive, 'A', uris),
+        run: (store, uris) => addPhotos(store, 'A', uris),
         isDone: (record) => record.photos.length === 3,
     },
     'remove a photo': {
-        run: (archive) => removePhoto(archive, 'A', archive.get('A').photos[1]),
+        run: (store) => removePhoto(store, 'A', store.get('A').photos[1]),
         isDone: (record) => record.photos.length === 1,
     },
     sign: {
-        run: (archive) => signCase(archive, 'A', profile, SIGNING),
+        run: (store) => store.sign('A', profile, SIGNING),
         isDone: (record) => record.status === 'signed' && record.revisions.length === 2,
     },
     delete: {
-        run: (archive) => archive.bury('A').then(() => clearRemains('A')),
+        run: (store) => store.delete('A').then(() => store.purge('A')),
         isDone: (record) => record === null,
     },
-};
-const FAILURES = {
-    'one call fails': (failing) => (call) => call === failing,
-    'the app dies': (failing) => (call) => call >= failing,
 };
 
 describe.each(Object.entries(OPERATIONS))('%s', (_name, { prepare, run, isDone }) => {
     async function attempt(isRefused) {
-        const archive = await prepareDevice();
-        const [before, bystander, input] = [archive.get('A'), archive.get('B'), prepare?.()];
-        const calls = await withRefusals(isRefused, () => run(archive, input));
+        const store = await prepareDevice();
+        const [before, bystander, input] = [store.get('A'), store.get('B'), prepare?.()];
+        const calls = await withRefusals(isRefused, () => run(store, input));
         const stored = await relaunch();
         const after = stored.get('A');
 
@@ -113,9 +84,9 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, { prepare, run, isDone }
         await expectWhole(bystander);
 
         // What the screen shows either is stored, or is flagged and gets stored by Retry.
-        if (isDone(archive.get('A')) !== isDone(after)) {
-            expect(archive.saveFault()).not.toBeNull();
-            await archive.flush();
+        if (isDone(store.get('A')) !== isDone(after)) {
+            expect(store.getState().saveFault).not.toBeNull();
+            await store.flush();
             expect(isDone((await relaunch()).get('A'))).toBe(true);
         }
         return { calls, wasDone: isDone(after) };
@@ -134,10 +105,21 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, { prepare, run, isDone }
 });
 
 test('a case whose photo has gone is not signed', async () => {
-    const archive = await prepareDevice();
+    const store = await prepareDevice();
     wipeDevice();
-    await expect(signCase(archive, 'B', PROFILE, SIGNING)).rejects.toMatchObject({ reason: 'missingImage' });
-    expect(archive.get('B').status).toBe('draft');
+    await expect(store.sign('B', PROFILE, SIGNING)).rejects.toMatchObject({ reason: 'missingImage' });
+    expect(store.get('B').status).toBe('draft');
+});
+
+test('a window that has not seen a revision can overwrite neither it nor its case', async () => {
+    const first = await prepareDevice();
+    const second = await relaunch();
+    await first.sign('B', PROFILE, SIGNING);
+    const files = archivedFiles();
+    expect(await second.edit('B', { quantity: '9' })).toBe(false);
+    await expect(second.sign('B', PROFILE, SIGNING)).rejects.toMatchObject({ reason: 'signedElsewhere' });
+    expect(archivedFiles()).toEqual(files);
+    expect((await relaunch()).get('B')).toEqual(first.get('B'));
 });
 
 test('a damaged revision is refused, never rebuilt from the case', async () => {
@@ -148,9 +130,9 @@ test('a damaged revision is refused, never rebuilt from the case', async () => {
 });
 
 test('a case that could not be read back never replaces the stored one', async () => {
-    const archive = await prepareDevice();
-    const before = archive.get('B');
-    expect(await archive.saveDraft({ ...before, testReportDate: '20277-01-04' })).toBe(false);
+    const store = await prepareDevice();
+    const before = store.get('B');
+    expect(await store.edit('B', { testReportDate: '20277-01-04' })).toBe(false);
     expect((await relaunch()).get('B')).toEqual(before);
 });
 

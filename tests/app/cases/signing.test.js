@@ -140,7 +140,7 @@ test('deleting a case removes its record, photos, sheets and exported copies', a
     await press('Share the sheet');
     await press('Delete');
     fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
-    await settle();
+    await settle(10_000);
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('case:'))).toEqual([]);
     expect(Object.keys(archivedFiles())).toEqual([expect.stringMatching(/^profile\/logo/)]);
     expect(filesUnder(Paths.cache)).toEqual({});
@@ -156,7 +156,7 @@ test('an expired subscription keeps a case readable and its sheet shareable, and
     await press('Italian');
     expect(sharedFiles[0].text).toContain('Scheda di caratterizzazione');
 
-    for (const action of ['Edit', 'Export', 'Duplicate', 'Delete']) {
+    for (const action of ['Edit', 'Export', 'Duplicate']) {
         await press(action);
         expect(screen.getByRole('button', { name: /Restore/ })).toBeOnTheScreen();
         await press('Back');

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { readCases } from '../../../services/caseStore';
+import { readCases } from '../../../services/caseStorage';
 import { caseRecords, completeCase, PROFILE } from '../../support/cases';
 import { press, renderApp, settle } from '../../support/renderApp';
 
-export const storedCases = async () => (await readCases()).records;
+export const storedCases = async () => (await readCases()).cases;
 
 export const base64Of = (text) => Buffer.from(text).toString('base64');
 

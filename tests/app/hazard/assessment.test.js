@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { newCase, storedCaseSchema } from '../../../domain/cases/record';
+import { newCase } from '../../../domain/cases/wasteCase';
 import { readRecord } from '../../../services/records';
 import { assess, row } from '../../rules/hazard/mixtures';
 import { press, renderApp, type } from '../../support/renderApp';
@@ -14,7 +14,7 @@ const soilCase = (fields) => ({
     client: 'Edil Nord',
     ...fields,
 });
-const stored = ({ id }) => readRecord(`case:${id}`, storedCaseSchema);
+const stored = ({ id }) => readRecord(`case:${id}`);
 const openWith = (record, params) =>
     renderApp({ route: 'HpAssessment', params, records: { [`case:${record.id}`]: record } });
 

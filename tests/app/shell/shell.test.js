@@ -3,7 +3,6 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen } from '@testing-library/react-native';
 import { addSpotlightItemTappedListener, indexItems } from 'expo-spotlight';
 import { Linking, Platform, Settings, Text } from 'react-native';
-import { number } from 'valibot';
 import { FaultBoundary } from '../../../components/common';
 import '../../../services/connection';
 import { readRecords, writeRecord } from '../../../services/records';
@@ -99,10 +98,10 @@ test('a screen that crashes offers to try again', async () => {
 });
 
 test('many records are read whole and in order, a few hundred at a time', async () => {
-    const keys = Array.from({ length: 601 }, (_, index) => `many:${index}`);
+    const keys = Array.from({ length: 601 }, (_, index) => `work:${index}`);
     await Promise.all(keys.map((key, index) => writeRecord(key, index)));
     AsyncStorage.multiGet.mockClear();
 
-    expect(await readRecords(keys, number())).toEqual(keys.map((key, data) => ({ key, data })));
+    expect(await readRecords(keys)).toEqual(keys.map((key, data) => ({ key, data })));
     expect(AsyncStorage.multiGet.mock.calls.map(([batch]) => batch.length)).toEqual([250, 250, 101]);
 });

@@ -7,7 +7,6 @@ import { act, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { AppState, Platform } from 'react-native';
 import { dayOf } from '../../../domain/dates';
-import { areasSchema } from '../../../domain/storage/area';
 import { addDays } from '../../../domain/storage/calendar';
 import { readRecord, writeRecord } from '../../../services/records';
 import { areaFrom } from '../../support/areas';
@@ -68,9 +67,7 @@ test('acceptance check 12: with notifications denied, the banner shows and the a
     expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(screen.getByText('Due: 06/04/2027')).toBeOnTheScreen();
-    expect(await readRecord('storageAreas', areasSchema)).toMatchObject([
-        { name: 'North yard', startDate: '2027-01-06' },
-    ]);
+    expect(await readRecord('storageAreas')).toMatchObject([{ name: 'North yard', startDate: '2027-01-06' }]);
     expect(pending.size).toBe(0);
 
     await press('Open settings');
@@ -91,7 +88,7 @@ test('a permission granted long after the first save still sets its reminders', 
     answer();
     await settle();
 
-    const [area] = await readRecord('storageAreas', areasSchema);
+    const [area] = await readRecord('storageAreas');
     expect([...pending.keys()]).toEqual(area.notificationIds);
     const { title } = pending.get(area.notificationIds[0]).notification;
     expect(title).toBe(Platform.OS === 'android' ? 'Rossi &amp; &lt;b&gt;' : 'Rossi & <b>');

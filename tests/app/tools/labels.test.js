@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_PROFILE } from '../../../domain/cases/profile';
-import { newCase } from '../../../domain/cases/record';
+import { newCase } from '../../../domain/cases/wasteCase';
 import { readDataUri } from '../../../services/files';
 import { sharePdf } from '../../../services/share';
 import { LOGO_URI } from '../../support/labels';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { TEXT_FIELDS } from '../../../domain/cases/fields.js';
-import { newCase, withAssessment } from '../../../domain/cases/record.js';
+import { newCase, withAssessment } from '../../../domain/cases/wasteCase.js';
 import { archiveCsv } from '../../../domain/documents/csv.js';
 import { fileNameOf } from '../../../domain/documents/fileName.js';
 import { CONTENT_BUILDERS, issueRevision } from '../../../domain/documents/issue.js';

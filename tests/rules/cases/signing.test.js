@@ -1,4 +1,4 @@
-import { duplicateOf, newCase, withAssessment } from '../../../domain/cases/record.js';
+import { duplicateOf, newCase, withAssessment } from '../../../domain/cases/wasteCase.js';
 import { hazardWarning, signingProblems } from '../../../domain/cases/signing.js';
 import { ENTRIES } from '../../../domain/catalogue/entries.js';
 import { issueRevision } from '../../../domain/documents/issue.js';
@@ -20,13 +20,13 @@ describe('signing rules', () => {
         [{ client: ' \n ' }, 'client', 'clientMissing'],
         [{ destinationFacility: ' ' }, 'destinationFacility', 'destinationMissing'],
         [{ quantity: '0,0' }, 'quantity', 'quantityMissing'],
-        [{ quantity: '-3' }, 'quantity', 'number'],
-        [{ quantity: '1.250' }, 'quantity', 'number'],
+        [{ quantity: '-3' }, 'quantity', 'negative'],
+        [{ quantity: '1.250' }, 'quantity', 'ambiguous'],
         [{ code: '999999' }, 'code', 'codeMissing'],
         [{ declaredHps: [] }, 'declaredHps', 'hpMissing'],
         [{ declaredHps: [], assessment: LEAD }, 'declaredHps', 'hpMissing'],
-    ])('refuses case %# at its field', (changes, field, key) => {
-        expect(problemsOf(changes)).toEqual({ [field]: expect.objectContaining({ key }) });
+    ])('refuses case %# at its field', (changes, field, error) => {
+        expect(problemsOf(changes)).toEqual({ [field]: expect.objectContaining({ error }) });
     });
 
     test('POPs above their limit are ground enough for a hazardous code', () => {
@@ -38,7 +38,7 @@ describe('signing rules', () => {
         expect(withdrawn).toHaveLength(4);
         withdrawn.forEach(({ code }) =>
             expect(problemsOf({ code }).code).toEqual({
-                key: 'codeWithdrawn',
+                error: 'codeWithdrawn',
                 successors: expect.stringMatching(/\d\d \d\d/),
             }),
         );
@@ -51,7 +51,7 @@ describe('signing rules', () => {
         [{ popGround: true }, 'POP'],
     ])('a non-hazardous mirror code is refused on ground %#', (changes, grounds) => {
         expect(signingProblems(cleanSoil(changes))).toEqual({
-            declaredHps: { key: 'mirrorHazardous', grounds, partners: '17 05 03*' },
+            declaredHps: { error: 'mirrorHazardous', grounds, partners: '17 05 03*' },
         });
     });
 
@@ -63,10 +63,10 @@ describe('signing rules', () => {
     });
 
     test.each([
-        [completeCase({ assessment: LEAD }), { key: 'calculatedNotDeclared', grounds: 'HP10, HP14' }],
-        [completeCase({ code: '010101' }), { key: 'absoluteWithHps', grounds: 'HP7' }],
-        [cleanSoil({ assessment: assessmentOf({ benzene: '1' }) }), { key: 'calculationOpen' }],
-        [cleanSoil({ assessment: CLEAN, physicalState: 'liquid' }), { key: 'calculationOtherState' }],
+        [completeCase({ assessment: LEAD }), { error: 'calculatedNotDeclared', grounds: 'HP10, HP14' }],
+        [completeCase({ code: '010101' }), { error: 'absoluteWithHps', grounds: 'HP7' }],
+        [cleanSoil({ assessment: assessmentOf({ benzene: '1' }) }), { error: 'calculationOpen' }],
+        [cleanSoil({ assessment: CLEAN, physicalState: 'liquid' }), { error: 'calculationOtherState' }],
         [cleanSoil({ assessment: CLEAN }), null],
     ])('doubt %# is a warning, not a refusal', (record, warning) => {
         expect(signingProblems(record)).toEqual({});
@@ -75,7 +75,7 @@ describe('signing rules', () => {
 
     test('neither an incomplete case nor a signed one can be issued', () => {
         expect(() => issueRevision(newCase(), PROFILE, SIGNING)).toThrow('signing rules');
-        const { record } = issueRevision(completeCase(), PROFILE, SIGNING);
+        const { wasteCase: record } = issueRevision(completeCase(), PROFILE, SIGNING);
         expect(() => issueRevision(record, PROFILE, SIGNING)).toThrow('signing rules');
     });
 });
@@ -95,7 +95,7 @@ describe('a case', () => {
 
     test('is duplicated without signature or photos, under the local date', () => {
         const photos = [{ id: 'P', path: 'photo.jpg', caption: '', takenAt: '' }];
-        const { record } = issueRevision(completeCase({ photos }), PROFILE, SIGNING);
+        const { wasteCase: record } = issueRevision(completeCase({ photos }), PROFILE, SIGNING);
         const copy = duplicateOf(record, new Date('2027-12-31T23:30:00Z'));
         expect(copy).toMatchObject({
             client: record.client,

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { newCase } from '../../../domain/cases/record.js';
+import { newCase } from '../../../domain/cases/wasteCase.js';
 import { ENTRIES } from '../../../domain/catalogue/entries.js';
 import { labelContent } from '../../../domain/labels/content.js';
 import { labelDocument } from '../../../domain/labels/document.js';
@@ -65,8 +65,8 @@ test.each([
     [labelFor('170504', [], { description: 'x'.repeat(161) }), 'description', 'tooLong'],
     [labelFor('170504', [], { date: null }), 'date', 'dateMissing'],
     [labelFor('170504', ['HP7']), 'declaredHps', 'notHazardous'],
-])('refusal %#: at its field', (draft, field, key) => {
-    expect(labelProblems(draft)).toEqual({ [field]: expect.objectContaining({ key }) });
+])('refusal %#: at its field', (draft, field, error) => {
+    expect(labelProblems(draft)).toEqual({ [field]: expect.objectContaining({ error }) });
 });
 
 test("a case fills the label, and its calculation stops a mirror code's non-hazardous label", () => {

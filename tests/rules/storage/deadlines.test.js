@@ -89,15 +89,15 @@ describe('reminders', () => {
 
 describe('the form', () => {
     test.each([
-        [{ name: '  ' }, 'name', { refusal: 'nameMissing' }],
-        [{ startDate: null }, 'startDate', { refusal: 'startMissing' }],
-        [{ startDate: '0027-01-06' }, 'startDate', { refusal: 'startRange' }],
-        [{ startDate: '2072-01-06' }, 'startDate', { refusal: 'startRange' }],
+        [{ name: '  ' }, 'name', { error: 'nameMissing' }],
+        [{ startDate: null }, 'startDate', { error: 'startMissing' }],
+        [{ startDate: '0027-01-06' }, 'startDate', { error: 'startRange' }],
+        [{ startDate: '2072-01-06' }, 'startDate', { error: 'startRange' }],
         [{ ...VOLUME, totalM3: '' }, 'totalM3', { error: 'empty' }],
         [{ ...VOLUME, hazardousM3: '-1' }, 'hazardousM3', { error: 'negative' }],
-        [{ ...VOLUME, hazardousM3: '12,6' }, 'hazardousM3', { refusal: 'hazardousOverTotal' }],
-        [{ ...VOLUME, totalM3: '1000001' }, 'totalM3', { refusal: 'quantityTooLarge' }],
-        [infectious('0'), 'litres', { refusal: 'litresZero' }],
+        [{ ...VOLUME, hazardousM3: '12,6' }, 'hazardousM3', { error: 'hazardousOverTotal' }],
+        [{ ...VOLUME, totalM3: '1000001' }, 'totalM3', { error: 'quantityTooLarge' }],
+        [infectious('0'), 'litres', { error: 'litresZero' }],
         [infectious('molti'), 'litres', { error: 'notANumber' }],
     ])('%j is refused at %s', (form, field, problem) => {
         const { area, problems } = readAreaForm(

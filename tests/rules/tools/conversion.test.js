@@ -25,9 +25,9 @@ describe('concentrations', () => {
         ['percent', '-1', { error: 'negative' }],
         ['ppm', '1e3', { error: 'notANumber' }],
         ['mgKg', '5.000', { error: 'ambiguous', readings: ['5000', '5'] }],
-        ['percent', '100,0001', { refusal: 'overWhole' }],
-        ['mgKg', '1000001', { refusal: 'overWhole' }],
-        ['mgKg', '0,00000000001', { refusal: 'tooPrecise' }],
+        ['percent', '100,0001', { error: 'overWhole' }],
+        ['mgKg', '1000001', { error: 'overWhole' }],
+        ['mgKg', '0,00000000001', { error: 'tooPrecise' }],
     ])('%s "%s" is refused', (unit, text, problem) => {
         expect(convertConcentration({ unit, text }, 'it')).toEqual(problem);
     });
@@ -65,9 +65,9 @@ describe('weight and volume', () => {
 
     test.each([
         ['', { error: 'empty' }],
-        ['0', { refusal: 'densityZero' }],
+        ['0', { error: 'densityZero' }],
         ['-1', { error: 'negative' }],
-        ['1600', { refusal: 'densityRange' }],
+        ['1600', { error: 'densityRange' }],
     ])('density "%s" gives no volume', (density, problem) => {
         const { amounts, problems } = convertLoad({ unit: 'tonnes', text: '20', density });
         expect(amounts.m3).toBeUndefined();
@@ -77,7 +77,7 @@ describe('weight and volume', () => {
     test.each(['1000001', '0,00001', '900000'])('%s t at 0.5 is out of range', (text) => {
         expect(convertLoad({ unit: 'tonnes', text, density: '0.5' })).toEqual({
             amounts: {},
-            problems: { quantity: { refusal: 'quantityRange' } },
+            problems: { quantity: { error: 'quantityRange' } },
         });
     });
 

@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useReducer } from 'react';
 const CountContext = createContext(0);
 const AddContext = createContext(null);
 
-export const SheetsProvider = ({ children }) => {
+export const OverlaysProvider = ({ children }) => {
     const [count, add] = useReducer((open, change) => open + change, 0);
     return (
         <AddContext value={add}>
@@ -12,8 +12,8 @@ export const SheetsProvider = ({ children }) => {
     );
 };
 
-/** Counts a sheet as open for as long as it is `visible`. */
-export function useCountedSheet(visible) {
+/** Counts an overlay as open for as long as it is `visible`. */
+export function useCountedOverlay(visible) {
     const add = useContext(AddContext);
     useEffect(() => {
         if (!visible) return undefined;
@@ -22,4 +22,4 @@ export function useCountedSheet(visible) {
     }, [visible, add]);
 }
 
-export const useHasOpenSheet = () => useContext(CountContext) > 0;
+export const useHasOpenOverlay = () => useContext(CountContext) > 0;

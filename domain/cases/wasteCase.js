@@ -2,9 +2,10 @@ import { customAlphabet } from 'nanoid/non-secure';
 import * as v from 'valibot';
 import { dayOf } from '../dates.js';
 import { assessmentSchema } from '../hazard/assessment.js';
-import { HP_CODES, hpsWith } from '../hazard/properties.js';
+import { HP_CODES } from '../hazard/properties.js';
 import { PHYSICAL_STATES } from '../physicalStates.js';
 import { TEXT_FIELDS, UNITS } from './fields.js';
+import { calculatedGrounds, declarationOf, declaredGrounds } from './hazardGrounds.js';
 
 export const MAX_PHOTOS = 30;
 export const MAX_CAPTION_LENGTH = 200;
@@ -17,9 +18,12 @@ const idSchema = v.pipe(v.string(), v.regex(/^[0-9A-Z]+$/));
 const codeSchema = v.pipe(v.string(), v.regex(/^\d{6}$/));
 const daySchema = v.pipe(v.string(), v.isoDate());
 
-const caseSchema = v.object({
+// A new field is one line: `v.optional(schema, fallback)`. Stored cases and new ones then take the fallback.
+const fieldsSchema = v.object({
     id: idSchema,
     reference: v.string(),
+    /** The reference of the case that this one was duplicated from. */
+    copyOf: v.optional(v.nullable(v.string()), null),
     status: v.picklist(['draft', 'signed', 'exported']),
     createdAt: v.string(),
     updatedAt: v.string(),
@@ -27,7 +31,7 @@ const caseSchema = v.object({
     code: v.nullable(codeSchema),
     physicalState: v.nullable(v.picklist(PHYSICAL_STATES)),
     unit: v.picklist(UNITS),
-    ...eachTextField(v.string()),
+    ...eachTextField(v.optional(v.string(), '')),
     testReportDate: v.nullable(daySchema),
     declaredHps: v.array(v.picklist(HP_CODES)),
     popGround: v.boolean(),
@@ -53,8 +57,15 @@ const caseSchema = v.object({
     ),
 });
 
+const caseSchema = v.pipe(
+    fieldsSchema,
+    v.check(({ status, revisions }) => status === 'draft' || revisions.length > 0),
+);
+
 /** What stands in a case's place from the moment it is deleted until its files are gone. */
 const tombstoneSchema = v.object({ id: idSchema, deleted: v.literal(true) });
+
+export const tombstoneOf = (id) => ({ id, deleted: true });
 
 export const storedCaseSchema = v.union([caseSchema, tombstoneSchema]);
 
@@ -76,8 +87,8 @@ function freshIdentity(now) {
 }
 
 export const newCase = (seed = {}, now = new Date()) => ({
+    ...v.getDefaults(fieldsSchema),
     ...freshIdentity(now),
-    ...eachTextField(''),
     code: seed.code ?? null,
     description: seed.description ?? '',
     physicalState: seed.physicalState ?? null,
@@ -90,29 +101,31 @@ export const newCase = (seed = {}, now = new Date()) => ({
 });
 
 /** A new draft with the same answers. The photos show the earlier waste, so they stay behind with the signature. */
-export const duplicateOf = (record, now = new Date()) => ({ ...record, ...freshIdentity(now) });
+export const duplicateOf = (wasteCase, now = new Date()) => ({
+    ...wasteCase,
+    ...freshIdentity(now),
+    copyOf: wasteCase.reference,
+});
 
-export const isDraft = (record) => record.status === 'draft';
+export const isDraft = (wasteCase) => wasteCase.status === 'draft';
 
 /** The revision that matches the case as it stands, or null for a draft. */
-export const currentRevision = (record) => (isDraft(record) ? null : record.revisions[record.revisions.length - 1]);
+export const currentRevision = (wasteCase) =>
+    isDraft(wasteCase) ? null : wasteCase.revisions[wasteCase.revisions.length - 1];
 
-export const reopened = (record) => ({ ...record, status: 'draft' });
+export const reopened = (wasteCase) => ({ ...wasteCase, status: 'draft' });
 
-export const inHpOrder = (hps) => HP_CODES.filter((hp) => hps.includes(hp));
-
-export const triggeredHps = (assessment) => hpsWith(assessment?.results ?? [], 'triggered');
+/** Sharing the current sheet makes a signed case an exported one. */
+export const markedExported = (wasteCase, { number }) =>
+    wasteCase.status === 'signed' && currentRevision(wasteCase).number === number
+        ? { ...wasteCase, status: 'exported' }
+        : wasteCase;
 
 /** Declares what the assessment found, in place of what the previous one found. The user's own ticks stay. */
-export function withAssessment(record, assessment) {
-    const replaced = triggeredHps(record.assessment);
-    const ownHps = record.declaredHps.filter((hp) => !replaced.includes(hp));
-    return {
-        ...reopened(record),
-        assessment,
-        declaredHps: inHpOrder([...ownHps, ...triggeredHps(assessment)]),
-        popGround: assessment.popExceeded || (record.popGround && !record.assessment?.popExceeded),
-    };
+export function withAssessment(wasteCase, assessment) {
+    const replaced = calculatedGrounds(wasteCase.assessment);
+    const own = declaredGrounds(wasteCase).filter((ground) => !replaced.includes(ground));
+    return { ...reopened(wasteCase), assessment, ...declarationOf([...own, ...calculatedGrounds(assessment)]) };
 }
 
 export function newPhoto(caseId, now = new Date()) {
@@ -120,4 +133,5 @@ export function newPhoto(caseId, now = new Date()) {
     return { id, path: `${caseFolder(caseId)}/photo-${id}.jpg`, caption: '', takenAt: now.toISOString() };
 }
 
-export const isOnIssuedSheet = (record, path) => record.revisions.some(({ imagePaths }) => imagePaths.includes(path));
+export const isOnIssuedSheet = (wasteCase, path) =>
+    wasteCase.revisions.some(({ imagePaths }) => imagePaths.includes(path));

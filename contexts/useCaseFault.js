@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useFeedback } from '../contexts/FeedbackContext';
+import { useFeedback } from './FeedbackContext';
 import { CaseFault } from '../domain/cases/fault';
 import { i18n } from '../locales';
 

@@ -1,0 +1,196 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { listingRow, newestFirst } from './listing.js';
+import { duplicateOf, isDraft, markedExported, newCase, reopened, tombstoneOf, withAssessment } from './wasteCase.js';
+
+const LISTED_FIELDS = ['date', 'client', 'job'];
+
+const INITIAL_STATE = {
+    /** `loading`, `ready` or `failed`. */
+    status: 'loading',
+    damagedCount: 0,
+    // A save copies only `changed`, so it costs the same however many cases are `loaded`. Null there means deleted.
+    loaded: new Map(),
+    changed: new Map(),
+    /** A new case that nobody has touched. It is neither listed nor stored. */
+    blank: null,
+    /** Sorts when first called after a change, so that typing under a hidden list sorts nothing. */
+    listing: () => [],
+    /** Why some edits are only in memory, or null. */
+    saveFault: null,
+    /** `{ caseId, done, total }` while photos are being added. */
+    photoImport: null,
+};
+
+export function selectCase({ loaded, changed, blank }, id) {
+    if (changed.has(id)) return changed.get(id);
+    return loaded.get(id) ?? (blank?.id === id ? blank : null);
+}
+
+const stamped = (wasteCase) => ({ ...wasteCase, updatedAt: new Date().toISOString() });
+
+/**
+ * Every case, and the only way to change one: a zustand store with named operations, whose writes run one at a time.
+ * `storage` is `services/caseStorage.js`, or a stand-in for it.
+ */
+export function createCaseStore(storage) {
+    const store = createStore(() => INITIAL_STATE);
+    const { getState, setState } = store;
+    const inTurn = pLimit(1);
+    const rows = new Map();
+    const unsavedIds = new Set();
+    let loading = null;
+
+    const get = (id) => selectCase(getState(), id);
+
+    function newListing() {
+        let sorted;
+        return () => (sorted ??= newestFirst(rows.values()));
+    }
+
+    /** Puts a case, or null for none, in memory. */
+    function show(id, next) {
+        const { changed, listing, saveFault } = getState();
+        const keepsRow = next && rows.has(id) && LISTED_FIELDS.every((field) => get(id)[field] === next[field]);
+        if (!next) rows.delete(id);
+        else if (!keepsRow) rows.set(id, listingRow(next));
+        setState({
+            changed: new Map(changed).set(id, next),
+            listing: keepsRow ? listing : newListing(),
+            saveFault: unsavedIds.size > 0 ? saveFault : null,
+        });
+    }
+
+    /** An edit that storage still lacks is newer than what was read, so it stays. */
+    async function read() {
+        const { cases, deletedIds, damagedCount } = await storage.readCases();
+        const loaded = new Map(cases.map((wasteCase) => [wasteCase.id, wasteCase]));
+        const changed = new Map([...unsavedIds].map((id) => [id, get(id)]));
+        rows.clear();
+        [...cases, ...changed.values()].forEach((wasteCase) => rows.set(wasteCase.id, listingRow(wasteCase)));
+        setState({ status: 'ready', damagedCount, loaded, changed, listing: newListing() });
+        return deletedIds;
+    }
+
+    /** Removes a deleted case's files, unless the case has come back. */
+    const purge = (id) => inTurn(() => get(id) || storage.purgeCase(id, getState()));
+
+    /** Reads the cases once; after a failure, the next call tries again. Rejects only if a purge fails. */
+    function load() {
+        if (loading) return loading;
+        loading = inTurn(read).catch(() => {
+            loading = null;
+            setState({ status: 'failed' });
+            return [];
+        });
+        return loading.then((deletedIds) => Promise.all(deletedIds.map(purge)));
+    }
+
+    /** Writes every edit that storage lacks. Resolves to false, and sets `saveFault`, if one is refused. */
+    const flush = () =>
+        inTurn(async () => {
+            let saveFault = null;
+            for (const id of [...unsavedIds]) {
+                const wasteCase = get(id);
+                try {
+                    await storage.writeCase(wasteCase);
+                    if (get(id) === wasteCase) unsavedIds.delete(id);
+                } catch (error) {
+                    saveFault = error;
+                }
+            }
+            if (saveFault !== getState().saveFault) setState({ saveFault });
+            return saveFault === null;
+        });
+
+    /** Shows at once, and stays in memory if the write fails. */
+    function saveDraft(draft) {
+        unsavedIds.add(draft.id);
+        show(draft.id, stamped(draft));
+        return flush();
+    }
+
+    /** `change(case)` shows only once it is stored, and a failure changes nothing. */
+    const commit = (id, change) =>
+        inTurn(async () => {
+            let base;
+            let next;
+            // An edit that lands during the write would be lost, so the change is made again on top of it.
+            do {
+                base = get(id);
+                if (!base) throw new Error(`No case ${id}`);
+                next = await change(base);
+                if (next === base) return;
+                next = stamped(next);
+                await storage.writeCase(next);
+            } while (get(id) !== base);
+            unsavedIds.delete(id);
+            show(id, next);
+        });
+
+    const photosAdded = (id) =>
+        new Promise((resolve) => {
+            const check = () => getState().photoImport?.caseId !== id && resolve(unsubscribe());
+            const unsubscribe = store.subscribe(check);
+            check();
+        });
+
+    return {
+        ...store,
+        get,
+        load,
+        flush,
+        purge,
+        hasUnsavedEdits: () => unsavedIds.size > 0,
+        setPhotoImport: (photoImport) => setState({ photoImport }),
+
+        /** Gives the new case's id. With a `seed` it is stored at once; without, at its first edit. */
+        create(seed) {
+            const draft = newCase(seed);
+            if (seed) saveDraft(draft);
+            else setState({ blank: draft });
+            return draft.id;
+        },
+
+        /** `changes` are fields, or a function from the case to fields. A signed case is never changed this way. */
+        async edit(id, changes) {
+            const draft = get(id);
+            if (!draft || !isDraft(draft)) return false;
+            return saveDraft({ ...draft, ...(typeof changes === 'function' ? changes(draft) : changes) });
+        },
+
+        duplicate(id) {
+            const copy = duplicateOf(get(id));
+            saveDraft(copy);
+            return copy.id;
+        },
+
+        /** Waits for the photos on their way. The files go first and the case last: until then it is a whole draft. */
+        async sign(id, profile, signing) {
+            await photosAdded(id);
+            await commit(id, (draft) => storage.writeRevision(draft, profile, signing));
+        },
+
+        reopen: (id) => commit(id, reopened),
+        markExported: (id, revision) => commit(id, (wasteCase) => markedExported(wasteCase, revision)),
+        attachAssessment: (id, assessment, changes) =>
+            commit(id, (wasteCase) => ({ ...withAssessment(wasteCase, assessment), ...changes })),
+
+        /** One write, after which the case is gone. Resolves to the case, which `restore` takes until its `purge`. */
+        delete: (id) =>
+            inTurn(async () => {
+                const deleted = get(id);
+                await storage.writeCase(tombstoneOf(id));
+                unsavedIds.delete(id);
+                show(id, null);
+                return deleted;
+            }),
+
+        restore: (deleted) =>
+            inTurn(async () => {
+                if (get(deleted.id)) return;
+                await storage.writeCase(deleted);
+                show(deleted.id, deleted);
+            }),
+    };
+}

@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import { LANGUAGES } from '../locales/index.js';
+import { EMPTY_PROFILE, profileSchema } from './cases/profile.js';
+import { storedCaseSchema } from './cases/wasteCase.js';
+import { favouritesSchema, recentsSchema } from './catalogue/bookmarks.js';
+import { frozenSchema } from './documents/issue.js';
+import { customSubstancesSchema } from './hazard/customSubstance.js';
+import { areasSchema } from './storage/area.js';
+import { EMPTY_TALLY, tallySchema } from './storage/tally.js';
+import { entitlementSchema, standInAccountSchema } from './subscription.js';
+
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGES];
+
+/**
+ * Every kind of record. A record's key is its kind's name, followed by `:<id>` where there are many.
+ *
+ * schema:     reading parses with it, so `v.optional(schema, fallback)` adds a field and an unlisted field is dropped.
+ * initial:    the value before anything is stored.
+ * migrations: `{ [format]: (data) => data }` turns that format into the next. Without one, the shape did not change.
+ */
+export const RECORD_KINDS = {
+    case: { schema: storedCaseSchema },
+    // A file in its case's folder.
+    revision: { schema: frozenSchema },
+    profile: { schema: profileSchema, initial: EMPTY_PROFILE },
+    customSubstances: { schema: customSubstancesSchema, initial: [] },
+    storageAreas: { schema: areasSchema, initial: [] },
+    tally: { schema: tallySchema, initial: EMPTY_TALLY },
+    favourites: { schema: favouritesSchema, initial: [] },
+    recents: { schema: recentsSchema, initial: [] },
+    language: { schema: v.picklist(LANGUAGE_CHOICES), initial: 'system' },
+    // A screen's unfinished work, which that screen checks against its own schema.
+    work: { schema: v.unknown() },
+    awaitingPictures: { schema: v.nullable(v.string()) },
+    entitlement: { schema: entitlementSchema },
+    billingStandIn: { schema: standInAccountSchema },
+    systemSearch: { schema: v.string() },
+};
+
+export const kindOf = (key) => RECORD_KINDS[key.split(':')[0]];

@@ -1,0 +1,59 @@
+import { CaseFault } from '../domain/cases/fault.js';
+import { caseFolder } from '../domain/cases/wasteCase.js';
+import { issueRevision } from '../domain/documents/issue.js';
+import { encodeRecord } from '../domain/records.js';
+import { copyFile, fileExists, removeFolder, writeText } from './files';
+import { discardPickedPictures } from './images';
+import { readRecord, readRecords, recordKeys, removeRecord, writeRecord } from './records.js';
+import { discardExports } from './share';
+
+const KEY_START = 'case:';
+
+/** Reads keys only. */
+export const hasStoredCases = async () => (await recordKeys(KEY_START)).length > 0;
+
+/** Another browser tab may have signed the case since this one read it. */
+async function refuseIfOutdated({ id, revisions }) {
+    const stored = await readRecord(KEY_START + id);
+    if (stored?.revisions?.some(({ signedAt }, index) => signedAt !== revisions[index]?.signedAt)) {
+        throw new CaseFault('signedElsewhere');
+    }
+}
+
+/** Takes a case or a tombstone. */
+export async function writeCase(wasteCase) {
+    if (!wasteCase.deleted) await refuseIfOutdated(wasteCase);
+    await writeRecord(KEY_START + wasteCase.id, wasteCase);
+}
+
+/** Every readable case, the ids of deletions left unfinished, and how many records could not be read. */
+export async function readCases() {
+    const stored = await readRecords(await recordKeys(KEY_START));
+    const readable = stored.filter(({ fault }) => !fault).map(({ data }) => data);
+    return {
+        cases: readable.filter(({ deleted }) => !deleted),
+        deletedIds: readable.filter(({ deleted }) => deleted).map(({ id }) => id),
+        damagedCount: stored.length - readable.length,
+    };
+}
+
+/** Finishes a deletion. The tombstone goes last, so that a failure or a kill is taken up at the next load. */
+export async function purgeCase(caseId, { photoImport }) {
+    if (!(await readRecord(KEY_START + caseId))?.deleted) return;
+    await removeFolder(caseFolder(caseId));
+    await discardExports();
+    if (!photoImport) await discardPickedPictures();
+    const workKeys = (await recordKeys('work:')).filter((key) => key.endsWith(`:${caseId}`));
+    for (const key of [...workKeys, KEY_START + caseId]) await removeRecord(key);
+}
+
+/** Writes the files of a draft's next revision, and gives the signed case that names them. */
+export async function writeRevision(draft, profile, signing) {
+    await refuseIfOutdated(draft);
+    const { wasteCase, revision, frozen, logoCopy } = issueRevision(draft, profile, signing);
+    const images = [profile.logoPath, ...draft.photos.map(({ path }) => path)].filter(Boolean);
+    if ((await Promise.all(images.map(fileExists))).includes(false)) throw new CaseFault('missingImage');
+    if (logoCopy) await copyFile(profile.logoPath, logoCopy);
+    await writeText(revision.path, encodeRecord(frozen));
+    return wasteCase;
+}

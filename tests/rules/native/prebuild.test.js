@@ -62,3 +62,14 @@ test('iOS asks for the camera and photos in both languages, and never for the mi
     expect(strings('en')).toMatch(/NSPhotoLibraryUsageDescription.*Choose site photos/);
     expect(generated('ios/CodiciRifiuti/Info.plist')).not.toContain('NSMicrophoneUsageDescription');
 });
+
+test('iOS adopts the scene life cycle, without which a build with the iOS 27 SDK stops at launch', () => {
+    expect(generated('ios/CodiciRifiuti/Info.plist')).toContain('EXExpoAppSceneDelegate');
+    expect(generated('ios/CodiciRifiuti/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+});
+
+test("Gradle looks for Notifee's core only in the folder that holds it", () => {
+    const exclusive = /exclusiveContent {\s+forRepository.*"\$rootDir(.+)".*\s+filter { includeGroup "app.notifee" }/;
+    const [, folder] = exclusive.exec(generated('android/build.gradle'));
+    expect(generated(`android${folder}/app/notifee/core/maven-metadata.xml`)).toContain('<artifactId>core');
+});

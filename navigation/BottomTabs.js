@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/common';
 import { useText } from '../hooks/useText';
@@ -27,22 +27,26 @@ const TabBar = ({ state, navigation, insets }) => (
     </View>
 );
 
+/** A browser keeps the other tabs in the page, where the keyboard could otherwise reach them. */
+const Scene = ({ children }) => (
+    <View inert={!useIsFocused()} style={styles.scene}>
+        {children}
+    </View>
+);
+
 /** On a tablet the frame shows a split tab's list, and this place waits for a detail. */
 const TabContent = ({ route }) => {
     const { t } = useText();
     const { name } = route;
     const hasListPane = useHasListPane(name);
-    const isActive = useNavigationState(({ routes, index }) => routes[index].name === name);
-
-    // A browser keeps the other tabs in the page, where the keyboard could otherwise reach them.
     return (
-        <View inert={!isActive} style={styles.scene}>
+        <Scene>
             {hasListPane ? (
                 <EmptyState icon={`${ROUTES[name].icon}-outline`} title={t(`common.pickFromList.${name}`)} />
             ) : (
                 <RouteScreen name={name} pane="tab" />
             )}
-        </View>
+        </Scene>
     );
 };
 

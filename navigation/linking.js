@@ -1,5 +1,6 @@
 import app from '../app.json';
 import { codeInLink } from '../domain/catalogue/links';
+import { launchLink } from '../services/links';
 import { TABS_ROUTE } from './routes';
 
 /**
@@ -9,6 +10,8 @@ import { TABS_ROUTE } from './routes';
 export const linking = {
     prefixes: [`${app.expo.scheme}://`],
     config: { initialRouteName: TABS_ROUTE, screens: {} },
+    // React Navigation's own gives up after 150 ms, which a cold start can take.
+    getInitialURL: launchLink,
 
     getStateFromPath(path) {
         const code = codeInLink(path);

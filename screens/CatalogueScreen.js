@@ -1,8 +1,8 @@
 import { useCallback, useDeferredValue, useMemo } from 'react';
-import { Chip, ChipStrip } from '../components/buttons';
+import { ActionButton, Chip, ChipStrip } from '../components/buttons';
 import { LinkRow, RowCard } from '../components/cards';
 import { CodeRow, HeadingRow } from '../components/catalogue';
-import { Column, Copy, EmptyState, Page, PageList, RecordNotice } from '../components/common';
+import { Announced, Column, Copy, EmptyState, Page, PageList, RecordNotice } from '../components/common';
 import { SearchField } from '../components/inputs';
 import { useBookmarks, useBrowsing } from '../contexts/CatalogueContext';
 import { useOpenDetail } from '../contexts/PaneContext';
@@ -49,6 +49,27 @@ const WaysIn = ({ section, onSection, record }) => {
     );
 };
 
+const NoMatch = ({ searched }) => {
+    const { t } = useText();
+    const open = useOpen();
+    return (
+        <Announced text={t('catalogue.noMatch')}>
+            <EmptyState icon="search-outline" title={t('catalogue.noMatch')} message={t('catalogue.noMatchHint')} />
+            <ActionButton
+                icon="sparkles"
+                label={t('catalogue.askClassifier')}
+                onPress={() => open('Classifier', { text: searched })}
+            />
+            <ActionButton
+                variant="secondary"
+                icon="git-branch-outline"
+                label={t('catalogue.openGuide')}
+                onPress={() => open('ChoiceGuide')}
+            />
+        </Announced>
+    );
+};
+
 export default function CatalogueScreen() {
     const { t } = useText();
     const open = useOpen();
@@ -76,22 +97,13 @@ export default function CatalogueScreen() {
             <HeadingRow heading={item} expanded={expanded.includes(item.code)} onPress={toggleHeading} />
         );
 
+    const countText = t('catalogue.matches', { count: rows.length });
     const matchCount = rows.length > 0 && (
-        <Copy variant="label" color="muted">
-            {t('catalogue.matches', { count: rows.length })}
-        </Copy>
-    );
-    const noMatch = (
-        <EmptyState
-            icon="search-outline"
-            title={t('catalogue.noMatch')}
-            message={t('catalogue.noMatchHint')}
-            action={{
-                label: t('catalogue.askClassifier'),
-                icon: 'sparkles',
-                onPress: () => open('Classifier', { text: searched }),
-            }}
-        />
+        <Announced text={countText}>
+            <Copy variant="label" color="muted">
+                {countText}
+            </Copy>
+        </Announced>
     );
     const noBookmark = record && !record.fault && (
         <EmptyState
@@ -110,15 +122,15 @@ export default function CatalogueScreen() {
             scroll={false}
         >
             <PageList
-                // Results start at the top, wherever the tree was scrolled to.
-                key={searched ? 'results' : 'sections'}
+                name="catalogue"
+                showing={searched}
                 data={rows}
                 keyExtractor={(row) => row.code}
                 renderItem={renderRow}
                 ListHeaderComponent={
                     searched ? matchCount || null : <WaysIn section={section} onSection={setSection} record={record} />
                 }
-                ListEmptyComponent={searched ? noMatch : noBookmark || null}
+                ListEmptyComponent={searched ? <NoMatch searched={searched} /> : noBookmark || null}
             />
         </Page>
     );

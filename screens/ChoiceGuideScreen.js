@@ -1,20 +1,21 @@
-import { useState } from 'react';
-import { ActionButton } from '../components/buttons';
+import { useCallback, useState } from 'react';
+import { ActionButton, IconAction } from '../components/buttons';
 import { Card } from '../components/cards';
 import { CodeRow, HeadingRow } from '../components/catalogue';
 import { Column, Copy, Fact, Notice, Page, ResponsibilityNotice, Row } from '../components/common';
 import { headingLine } from '../domain/catalogue/codeSheet';
 import { GUIDE_STAGES, guideEntries, guideHeadings } from '../domain/catalogue/guide';
 import { useOpen } from '../hooks/useOpen';
+import { useStepBack } from '../hooks/useStepBack';
 import { useText } from '../hooks/useText';
 
-const CodeChoice = ({ subchapter, isLastStage }) => {
+const CodeChoice = ({ subchapter, isLastStage, seed }) => {
     const { t } = useText();
     const open = useOpen();
     const { specific, residual } = guideEntries(subchapter);
     const rowsOf = (entries) =>
         entries.map((entry) => (
-            <CodeRow key={entry.code} entry={entry} onPress={(code) => open('CodeDetail', { code })} />
+            <CodeRow key={entry.code} entry={entry} onPress={(code) => open('CodeDetail', { code, seed })} />
         ));
 
     return (
@@ -26,7 +27,8 @@ const CodeChoice = ({ subchapter, isLastStage }) => {
     );
 };
 
-export default function ChoiceGuideScreen() {
+/** `seed` is what is already known of the waste; it travels on to the case. */
+export default function ChoiceGuideScreen({ route, navigation }) {
     const { t, language } = useText();
     const [steps, setSteps] = useState([{ stageIndex: 0 }]);
     const step = steps.at(-1);
@@ -34,6 +36,8 @@ export default function ChoiceGuideScreen() {
     const stage = GUIDE_STAGES[stageIndex];
     const isLastStage = stageIndex === GUIDE_STAGES.length - 1;
 
+    const stepBack = useCallback(() => setSteps((taken) => taken.slice(0, Math.max(1, taken.length - 1))), []);
+    const onBack = useStepBack(steps.length > 1, stepBack);
     const goTo = (next) => setSteps([...steps, next]);
     const chooseHeading = (code) => goTo({ ...step, [chapter ? 'subchapter' : 'chapter']: code });
     const question = (subchapter && 'pickCode') || (chapter && 'pickSubchapter') || `${stage}.question`;
@@ -41,12 +45,7 @@ export default function ChoiceGuideScreen() {
     const footer = (
         <Row>
             {steps.length > 1 && (
-                <ActionButton
-                    grow
-                    variant="plain"
-                    label={t('catalogue.guide.previous')}
-                    onPress={() => setSteps(steps.slice(0, -1))}
-                />
+                <ActionButton grow variant="plain" label={t('catalogue.guide.previous')} onPress={stepBack} />
             )}
             {!isLastStage && (
                 <ActionButton
@@ -65,6 +64,17 @@ export default function ChoiceGuideScreen() {
             key={steps.length}
             title={t('catalogue.guide.title')}
             subtitle={t('catalogue.guide.stage', { number: stageIndex + 1, total: GUIDE_STAGES.length })}
+            onBack={onBack}
+            actions={
+                onBack && (
+                    <IconAction
+                        icon="close"
+                        label={t('catalogue.guide.leave')}
+                        onPress={() => navigation.goBack()}
+                        onDark
+                    />
+                )
+            }
             footer={footer}
         >
             <Card>
@@ -75,7 +85,7 @@ export default function ChoiceGuideScreen() {
             </Card>
             <Column gap="sm">
                 {subchapter ? (
-                    <CodeChoice subchapter={subchapter} isLastStage={isLastStage} />
+                    <CodeChoice subchapter={subchapter} isLastStage={isLastStage} seed={route.params.seed} />
                 ) : (
                     guideHeadings(stage, chapter).map((heading) => (
                         <HeadingRow key={heading.code} heading={heading} onPress={chooseHeading} />

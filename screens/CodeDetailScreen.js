@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect } from 'react';
 import { ActionButton, IconAction } from '../components/buttons';
 import { Card } from '../components/cards';
@@ -23,6 +22,7 @@ import { codeSheetText, headingLine } from '../domain/catalogue/codeSheet';
 import { analysesFor, findEntry, isResidual } from '../domain/catalogue/entries';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
+import { copyText } from '../services/clipboard';
 
 const RelatedCodes = ({ title, note, codes = [], onPress }) =>
     codes.length > 0 && (
@@ -55,7 +55,7 @@ const EntryPage = ({ entry, seed }) => {
 
     const showRelated = (other) => open('CodeDetail', { code: other, seed });
     const copySheet = () =>
-        setStringAsync(codeSheetText(entry, language)).then(
+        copyText(codeSheetText(entry, language)).then(
             (copied) => notify(t(copied ? 'catalogue.copied' : 'catalogue.notCopied')),
             showFault,
         );
@@ -99,7 +99,7 @@ const EntryPage = ({ entry, seed }) => {
                     variant="secondary"
                     icon={active ? 'git-compare-outline' : 'lock-closed'}
                     label={t('catalogue.compare')}
-                    onPress={() => open('Compare', { code })}
+                    onPress={() => open('Compare', { code, seed })}
                 />
             </Row>
             {entry.withdrawn && <Notice tone="danger">{t('catalogue.withdrawnNote')}</Notice>}

@@ -73,7 +73,7 @@ export default function CompareScreen({ route }) {
                                 grow
                                 variant="secondary"
                                 label={t('tools.compare.open', { code: displayCode(code) })}
-                                onPress={() => open('CodeDetail', { code })}
+                                onPress={() => open('CodeDetail', { code, seed: route.params.seed })}
                             />
                         ))}
                     </Row>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActionButton } from '../components/buttons';
 import { Card } from '../components/cards';
-import { Copy, Notice, Page, ResponsibilityNotice } from '../components/common';
+import { Announced, Copy, Notice, Page, ResponsibilityNotice } from '../components/common';
 import { NumberField, problemText } from '../components/inputs';
 import { CONCENTRATION_UNITS, convertConcentration } from '../domain/conversion/concentration';
 import { useText } from '../hooks/useText';
@@ -27,9 +27,11 @@ export default function ConverterScreen() {
                     />
                 ))}
                 {result.equation ? (
-                    <Copy variant="heading" color="primary" selectable aria-live="polite">
-                        {result.equation}
-                    </Copy>
+                    <Announced text={result.equation}>
+                        <Copy variant="heading" color="primary" selectable>
+                            {result.equation}
+                        </Copy>
+                    </Announced>
                 ) : null}
                 {typed.unit ? (
                     <ActionButton

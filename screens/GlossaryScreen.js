@@ -41,8 +41,7 @@ export default function GlossaryScreen() {
             scroll={false}
         >
             <PageList
-                // New results start at the top.
-                key={searched}
+                showing={searched}
                 data={entries}
                 keyExtractor={(entry) => entry.term.it}
                 renderItem={({ item }) => <TermCard entry={item} />}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Chip, IconAction } from '../components/buttons';
-import { Column, Copy, EmptyState, Page, ResponsibilityNotice } from '../components/common';
+import { Column, EmptyState, Notice, Page, ResponsibilityNotice } from '../components/common';
 import { TextBox } from '../components/inputs';
 import { Exchange, LawDisclaimer } from '../components/laws';
 import { useFeedback } from '../contexts/FeedbackContext';
@@ -9,6 +9,7 @@ import { useConversation } from '../contexts/LawsContext';
 import { LONGEST_QUESTION, prepareAssistant } from '../domain/laws/assistant';
 import { useScrollTarget } from '../hooks/useScrollTarget';
 import { useText } from '../hooks/useText';
+import { announce } from '../services/announce';
 import { LocalModel } from '../services/LocalModel';
 
 const EXAMPLES = ['storage', 'code', 'form'];
@@ -56,11 +57,7 @@ const Composer = ({ onAsk }) => {
                     <IconAction icon="send" label={t('laws.assistant.send')} disabled={!canSend} onPress={send} />
                 }
             />
-            {isTooLong && (
-                <Copy variant="caption" color="danger" role="alert">
-                    {t('laws.assistant.tooLong', { count: LONGEST_QUESTION })}
-                </Copy>
-            )}
+            {isTooLong && <Notice tone="danger">{t('laws.assistant.tooLong', { count: LONGEST_QUESTION })}</Notice>}
         </>
     );
 };
@@ -83,7 +80,7 @@ export default function LawAssistantScreen() {
                 [...earlier, { id: (earlier.at(-1)?.id ?? 0) + 1, question, answer }].slice(-KEPT_EXCHANGES),
             );
             Keyboard.dismiss();
-            AccessibilityInfo.announceForAccessibility(answer?.citations[0].text ?? t('laws.assistant.noAnswer'));
+            announce(answer?.citations[0].text ?? t('laws.assistant.noAnswer'));
             return true;
         } catch (error) {
             showFault(error);
@@ -96,7 +93,13 @@ export default function LawAssistantScreen() {
     );
 
     return (
-        <Page title={t('laws.assistant.title')} actions={clear} scrollRef={scrollRef} footer={<Composer onAsk={ask} />}>
+        <Page
+            title={t('laws.assistant.title')}
+            actions={clear}
+            scrollRef={scrollRef}
+            footer={<Composer onAsk={ask} />}
+            footerHoldsField
+        >
             {exchanges.length === 0 && <Examples onAsk={ask} />}
             {exchanges.map(({ id, question, answer }, index) => (
                 <Exchange

@@ -1,11 +1,17 @@
+import { useDeferredValue, useState } from 'react';
 import { Card } from '../components/cards';
 import { Column, Copy, EmptyState, Fact, Notice, Page, PageList } from '../components/common';
+import { SearchField } from '../components/inputs';
 import { ActTags, KeyPointCard, LawDisclaimer, OfficialLink } from '../components/laws';
 import versions from '../data/versions.json';
 import { displayDay } from '../domain/dates';
+import { searchPoints } from '../domain/laws/actSearch';
 import { findAct } from '../domain/laws/library';
 import { readingFor } from '../domain/laws/reading';
 import { useText } from '../hooks/useText';
+
+// Fewer points than this are read more quickly than searched.
+const FEWEST_SEARCHED = 6;
 
 const Overview = ({ act }) => {
     const { t, language } = useText();
@@ -27,6 +33,8 @@ const Overview = ({ act }) => {
 
 export default function LawDetailScreen({ route }) {
     const { t, language } = useText();
+    const [query, setQuery] = useState('');
+    const searched = useDeferredValue(query).trim();
     const act = findAct(route.params.lawId);
     if (!act) {
         return (
@@ -58,14 +66,25 @@ export default function LawDetailScreen({ route }) {
         <Page
             title={act.name[language]}
             subtitle={act.title[language]}
+            headerContent={
+                points.length >= FEWEST_SEARCHED && (
+                    <SearchField label={t('laws.searchAct')} value={query} onChangeText={setQuery} />
+                )
+            }
             scroll={false}
             footer={<OfficialLink url={act.url} />}
         >
             <PageList
-                data={points.filter((point) => point !== cited)}
+                showing={searched}
+                data={searched ? searchPoints(points, searched) : points.filter((point) => point !== cited)}
                 keyExtractor={(point) => `${point.article} ${point.paragraph} ${point.title.en}`}
                 renderItem={({ item }) => <KeyPointCard lawId={act.id} point={item} />}
-                ListHeaderComponent={header}
+                ListHeaderComponent={searched ? null : header}
+                ListEmptyComponent={
+                    searched ? (
+                        <EmptyState icon="search-outline" title={t('laws.noPoint')} message={t('laws.noPointHint')} />
+                    ) : null
+                }
                 ListFooterComponent={LawDisclaimer}
             />
         </Page>

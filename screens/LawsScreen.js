@@ -56,6 +56,7 @@ export default function LawsScreen() {
             scroll={false}
         >
             <PageList
+                name="laws"
                 data={actsAbout(topic)}
                 renderItem={({ item }) => (
                     <ActRow

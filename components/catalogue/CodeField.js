@@ -26,6 +26,7 @@ const CodeChooser = ({ current, onPick }) => {
         <>
             <SearchField label={t('catalogue.search')} value={query} onChangeText={setQuery} />
             <SheetList
+                showing={searched}
                 data={entries}
                 keyExtractor={(entry) => entry.code}
                 renderItem={({ item }) => <CodeRow entry={item} onPress={onPick} />}

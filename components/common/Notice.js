@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useText } from '../../hooks/useText';
 import { radii, space, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons/ActionButton';
@@ -9,6 +10,7 @@ import { Column, Row } from './Layout';
 /** A tinted banner. `actions` is a list of `{ label, onPress }`. */
 export const Notice = ({ tone = 'info', icon, title, actions = [], children }) => {
     const { ink, fill, icon: toneIcon } = tones[tone];
+    useAnnouncement(tone === 'danger' && [title, children].filter((part) => typeof part === 'string').join('. '));
     return (
         <View style={[styles.notice, { backgroundColor: fill }]} role={tone === 'danger' ? 'alert' : undefined}>
             <Glyph name={icon ?? toneIcon} color={ink} />

@@ -1,6 +1,8 @@
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '../../contexts/PaneContext';
+import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
+import { useListPlace } from '../../hooks/useListPlace';
 import { useWideLayout } from '../../hooks/useWideLayout';
 import { colors, sizes, space } from '../../utils/tokens';
 import { PageHeader } from './PageHeader';
@@ -22,14 +24,20 @@ function useScrollProps() {
     };
 }
 
-/** A screen: gradient header, a body of reading width, and an optional pinned footer. */
-export const Page = ({ headerContent, footer, scroll = true, scrollRef, children, ...header }) => {
+/**
+ * A screen: gradient header, a body of reading width, and an optional pinned footer.
+ * The title and footer give way to a keyboard that crowds the screen, unless the `footerHoldsField`.
+ */
+export const Page = ({ headerContent, footer, footerHoldsField, scroll = true, scrollRef, children, ...header }) => {
     const scrollProps = useScrollProps();
     const bottom = useBottomInset();
+    const isCrowded = useKeyboardCrowding();
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
-            <PageHeader {...header}>{headerContent}</PageHeader>
+            <PageHeader {...header} hidesTitle={isCrowded}>
+                {headerContent}
+            </PageHeader>
             {scroll ? (
                 <ScrollView ref={scrollRef} {...scrollProps}>
                     {children}
@@ -37,7 +45,7 @@ export const Page = ({ headerContent, footer, scroll = true, scrollRef, children
             ) : (
                 <View style={styles.body}>{children}</View>
             )}
-            {footer ? (
+            {footer && (footerHoldsField || !isCrowded) ? (
                 <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
                     <View style={[styles.bounded, styles.footerContent]}>{footer}</View>
                 </View>
@@ -48,12 +56,14 @@ export const Page = ({ headerContent, footer, scroll = true, scrollRef, children
 
 const RowGap = () => <View style={styles.rowGap} />;
 
-/** The virtualised body of a `Page` with `scroll={false}`. */
-export const PageList = (props) => {
+/** The virtualised body of a `Page` with `scroll={false}`. `name` and `showing` are those of `useListPlace`. */
+export const PageList = ({ name, showing, ...props }) => {
+    const place = useListPlace({ name, showing, data: props.data });
     const { contentContainerStyle, ...scrollProps } = useScrollProps();
     return (
         <FlatList
             {...scrollProps}
+            {...place}
             contentContainerStyle={[contentContainerStyle, styles.list]}
             ItemSeparatorComponent={RowGap}
             ListHeaderComponentStyle={styles.listHeader}

@@ -10,16 +10,17 @@ import { Copy } from './Copy';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
 
-export const PageHeader = ({ title, subtitle, icon, actions, onBack, children }) => {
+export const PageHeader = ({ title, subtitle, icon, actions, onBack, hidesTitle, children }) => {
     const { t } = useText();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
     const isDetail = usePane() === 'detail';
 
+    if (hidesTitle && !children) return null;
     return (
         <LinearGradient colors={gradient} style={[styles.header, { paddingTop: top + space.md }]}>
             <Column style={styles.bounded}>
-                <Row gap="md">
+                <Row gap="md" style={hidesTitle && styles.hidden}>
                     {isDetail ? (
                         <IconAction
                             icon="chevron-back"
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
+    hidden: { display: 'none' },
     titles: { flex: 1 },
 });

@@ -1,9 +1,19 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, sizes, space } from '../../utils/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { Copy } from '../common/Copy';
 import { Glyph } from '../common/Glyph';
 import { Column } from '../common/Layout';
+
+const FieldError = ({ label, error }) => {
+    useAnnouncement(`${label}: ${error}`);
+    return (
+        <Copy variant="caption" color="danger" role="alert">
+            {error}
+        </Copy>
+    );
+};
 
 /** The label above a control, and its error or hint below. */
 export const FieldFrame = ({ label, hint, error, grow, children }) => (
@@ -12,11 +22,7 @@ export const FieldFrame = ({ label, hint, error, grow, children }) => (
             {label}
         </Copy>
         {children}
-        {error ? (
-            <Copy variant="caption" color="danger" role="alert">
-                {error}
-            </Copy>
-        ) : null}
+        {error ? <FieldError label={label} error={error} /> : null}
         {!error && hint ? (
             <Copy variant="caption" color="muted">
                 {hint}

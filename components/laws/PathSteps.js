@@ -3,7 +3,7 @@ import { useText } from '../../hooks/useText';
 import { colors, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons';
 import { Card, LinkRow, RowCard } from '../cards';
-import { Column, Copy, Glyph, GlyphCircle, Row, Section } from '../common';
+import { Announced, Column, Copy, Glyph, GlyphCircle, Row, Section } from '../common';
 import { CitationLink } from './CitationLink';
 
 const LegalBasis = ({ citations }) => {
@@ -23,44 +23,48 @@ const LegalBasis = ({ citations }) => {
 export const PathQuestion = ({ question, number, onAnswer }) => {
     const { t, language } = useText();
     return (
-        <Card aria-live="polite">
-            <Copy variant="label" color="primary">
-                {t('laws.paths.question', { number })}
-            </Copy>
-            <Copy variant="heading" role="heading" aria-level={2}>
-                {question.text[language]}
-            </Copy>
-            <Copy color="muted">{question.help[language]}</Copy>
-            <Row gap="md">
-                {['yes', 'no'].map((answer) => (
-                    <Column key={answer} grow>
-                        <ActionButton label={t(`common.${answer}`)} onPress={() => onAnswer(answer)} />
-                    </Column>
-                ))}
-            </Row>
-            <LegalBasis citations={question.citations} />
-        </Card>
+        <Announced text={question.text[language]}>
+            <Card>
+                <Copy variant="label" color="primary">
+                    {t('laws.paths.question', { number })}
+                </Copy>
+                <Copy variant="heading" role="heading" aria-level={2}>
+                    {question.text[language]}
+                </Copy>
+                <Copy color="muted">{question.help[language]}</Copy>
+                <Row gap="md">
+                    {['yes', 'no'].map((answer) => (
+                        <Column key={answer} grow>
+                            <ActionButton label={t(`common.${answer}`)} onPress={() => onAnswer(answer)} />
+                        </Column>
+                    ))}
+                </Row>
+                <LegalBasis citations={question.citations} />
+            </Card>
+        </Announced>
     );
 };
 
 export const PathOutcome = ({ outcome }) => {
     const { t, language } = useText();
     return (
-        <Card aria-live="polite">
-            <Row gap="md">
-                <GlyphCircle name={tones[outcome.tone].icon} tone={outcome.tone} />
-                <Column gap="xs" grow>
-                    <Copy variant="label" color="muted">
-                        {t('laws.paths.outcome')}
-                    </Copy>
-                    <Copy variant="heading" role="heading" aria-level={2}>
-                        {outcome.title[language]}
-                    </Copy>
-                </Column>
-            </Row>
-            <Copy selectable>{outcome.reasoning[language]}</Copy>
-            <LegalBasis citations={outcome.citations} />
-        </Card>
+        <Announced text={outcome.title[language]}>
+            <Card>
+                <Row gap="md">
+                    <GlyphCircle name={tones[outcome.tone].icon} tone={outcome.tone} />
+                    <Column gap="xs" grow>
+                        <Copy variant="label" color="muted">
+                            {t('laws.paths.outcome')}
+                        </Copy>
+                        <Copy variant="heading" role="heading" aria-level={2}>
+                            {outcome.title[language]}
+                        </Copy>
+                    </Column>
+                </Row>
+                <Copy selectable>{outcome.reasoning[language]}</Copy>
+                <LegalBasis citations={outcome.citations} />
+            </Card>
+        </Announced>
     );
 };
 

@@ -1,6 +1,6 @@
 import { useText } from '../../hooks/useText';
 import { Card } from '../cards';
-import { Bullets, Column, Notice } from '../common';
+import { Announced, Bullets, Notice } from '../common';
 
 const TONES = { allowed: 'success', authorisation: 'warning', prohibited: 'danger' };
 
@@ -8,7 +8,8 @@ const TONES = { allowed: 'success', authorisation: 'warning', prohibited: 'dange
 export const MixingOutcome = ({ result: { outcome, reason, bans, keepApart, notes } }) => {
     const { t } = useText();
     return (
-        <Column gap="sm" aria-live="polite">
+        // A danger notice announces itself.
+        <Announced gap="sm" text={TONES[outcome] !== 'danger' && t(`mixing.outcomes.${outcome}`)}>
             <Notice tone={TONES[outcome]} title={t(`mixing.outcomes.${outcome}`)}>
                 {t(`mixing.reasons.${reason}`)}
             </Notice>
@@ -29,6 +30,6 @@ export const MixingOutcome = ({ result: { outcome, reason, bans, keepApart, note
                     <Bullets items={notes.map((note) => t(`mixing.notes.${note}`))} />
                 </Card>
             )}
-        </Column>
+        </Announced>
     );
 };

@@ -1,6 +1,8 @@
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCountedOverlay } from '../../contexts/OverlaysContext';
+import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
+import { useListPlace } from '../../hooks/useListPlace';
 import { useText } from '../../hooks/useText';
 import { colors, radii, sizes, space } from '../../utils/tokens';
 import { IconAction } from '../buttons/IconAction';
@@ -9,25 +11,28 @@ import { Row } from '../common/Layout';
 import { Actionsheet, ActionsheetBackdrop, ActionsheetContent } from '../gluestack';
 import { BehindOverlays } from './BehindOverlays';
 
-/** Its children scroll. With `scroll={false}` it is tall instead, for a search field over a `SheetList`. */
-export const BottomSheet = ({ visible, title, onClose, scroll = true, footer, children }) => {
+const OpenSheet = ({ title, onClose, scroll = true, footer, children }) => {
     const { t } = useText();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
-    useCountedOverlay(visible);
+    const isCrowded = useKeyboardCrowding();
+    useCountedOverlay(true);
 
     return (
-        <Actionsheet isOpen={visible} onClose={onClose}>
+        <Actionsheet isOpen onClose={onClose}>
             <ActionsheetBackdrop />
             <BehindOverlays isSheet>
-                <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + space.xxxl }]}>
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    style={[styles.dock, { paddingTop: insets.top + (isCrowded ? 0 : space.xxxl) }]}
+                >
                     <ActionsheetContent
                         aria-label={title}
                         onAccessibilityEscape={onClose}
                         h="auto"
-                        style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}
+                        style={[styles.sheet, { paddingBottom: isCrowded ? 0 : insets.bottom + space.lg }]}
                     >
-                        <Row style={styles.titleRow}>
+                        <Row style={isCrowded ? styles.hidden : styles.titleRow}>
                             <Copy variant="heading" role="heading" aria-level={2} style={styles.title}>
                                 {title}
                             </Copy>
@@ -40,7 +45,7 @@ export const BottomSheet = ({ visible, title, onClose, scroll = true, footer, ch
                         ) : (
                             <View style={[styles.content, styles.shrink, { height }]}>{children}</View>
                         )}
-                        {footer ? <View style={styles.content}>{footer}</View> : null}
+                        {footer && !isCrowded ? <View style={styles.content}>{footer}</View> : null}
                     </ActionsheetContent>
                 </KeyboardAvoidingView>
             </BehindOverlays>
@@ -48,9 +53,25 @@ export const BottomSheet = ({ visible, title, onClose, scroll = true, footer, ch
     );
 };
 
-export const SheetList = (props) => (
-    <FlatList keyboardShouldPersistTaps="handled" windowSize={5} contentContainerStyle={styles.list} {...props} />
-);
+/**
+ * Its children scroll. With `scroll={false}` it is tall instead, for a search field over a `SheetList`.
+ * It goes at once when closed: gluestack's closing animation would swallow taps for half a second.
+ */
+export const BottomSheet = ({ visible, ...sheet }) => (visible ? <OpenSheet {...sheet} /> : null);
+
+/** It returns to the top when `showing`, the search, changes. */
+export const SheetList = ({ showing, ...props }) => {
+    const place = useListPlace({ showing, data: props.data });
+    return (
+        <FlatList
+            keyboardShouldPersistTaps="handled"
+            windowSize={5}
+            contentContainerStyle={styles.list}
+            {...place}
+            {...props}
+        />
+    );
+};
 
 const styles = StyleSheet.create({
     dock: {
@@ -70,6 +91,7 @@ const styles = StyleSheet.create({
         borderTopRightRadius: radii.sheet,
     },
     titleRow: { paddingLeft: space.lg, paddingRight: space.sm },
+    hidden: { display: 'none' },
     title: { flex: 1 },
     content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
     shrink: { flexShrink: 1 },

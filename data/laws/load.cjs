@@ -3,6 +3,7 @@ module.exports = {
     acts: () => require('./acts.json'),
     glossary: () => require('./glossary.json'),
     paths: () => require('./paths.json'),
+    relevance: () => require('./relevance.json'),
     vocabulary: () => require('./vocabulary.json'),
     keyPoints: () => ({
         ...require('./keyPoints/framework.json'),

@@ -1,5 +1,5 @@
 import { translatorFor } from '../../locales/index.js';
-import { analysesFor, displayCode, findHeading } from './entries.js';
+import { analysesFor, displayCode, findHeading, isResidual } from './entries.js';
 
 /** True where the wording shown is a translation made for this app, not the legal text. */
 export const isUnofficial = (entry, language) => language === 'it' && Boolean(entry.unofficialItalian);
@@ -14,6 +14,7 @@ export function codeSheetText(entry, language) {
         `${displayCode(entry.code)} ${entry.description[language]}`,
         isUnofficial(entry, language) && `(${t('catalogue.unofficial')})`,
         entry.withdrawn && t('catalogue.withdrawnNote'),
+        isResidual(entry.code) && t('catalogue.residualWarning'),
         line('successors', entry.successors?.map(displayCode)),
         line('chapter', [headingLine(entry.chapter, language)]),
         line('subchapter', [headingLine(entry.subchapter, language)]),

@@ -1,21 +1,33 @@
+import { searchLine } from '../wordSearch.js';
 import { citationLabel } from './citations.js';
+import { allTerms } from './glossary.js';
 import { openRanker } from './ranker.js';
+import { relevanceOf, relevanceSigns } from './relevance.js';
 
 export const LONGEST_QUESTION = 500;
 
 const MOST_CITATIONS = 3;
-// The less a question sounds like waste law, the better a passage must match it.
-const LEAST_CONFIDENCE = { reference: 2.5, wasteLaw: 2.5, subjects: 4.5, other: 5 };
 const LEAST_SHARE_OF_BEST = 0.45;
 
 let ranker;
+let termNames;
 
 /** Builds the index, once. The chat calls it on opening, so that the first answer is as quick as the rest. */
 export const prepareAssistant = () => (ranker ??= openRanker());
 
-function isAnswerable({ matches, kinds }) {
-    const least = Math.min(...[...kinds].map((kind) => LEAST_CONFIDENCE[kind] ?? LEAST_CONFIDENCE.other));
-    return !kinds.has('uncovered') && matches.some(({ score, coverage }) => score * Math.sqrt(coverage) >= least);
+// What comes before the last comma, colon or full stop is often the asker's circumstances.
+const lastClause = (question) => question.replace(/^.*\w{2}[^\w\s]?[,;:.]\s+(?=\D.{15})/s, '');
+
+/** Too short for the signs of relevance to tell, as "miscelazione" is, but the whole name of a defined term. */
+const isTerm = (question) =>
+    (termNames ??= new Set(allTerms().flatMap(({ term }) => [searchLine(term.it), searchLine(term.en)]))).has(
+        searchLine(question),
+    );
+
+function isAnswerable(question, ranking) {
+    const isRelevant = (ranked) => relevanceOf(relevanceSigns(ranker, ranked)) > 0;
+    if (isTerm(question)) return ranking.matches.length > 0;
+    return isRelevant(ranking) || (lastClause(question) !== question && isRelevant(ranker.rank(lastClause(question))));
 }
 
 const sameArticle = (a, b) => a.lawId === b.lawId && a.article === b.article;
@@ -34,7 +46,7 @@ function bestOfEachArticle(matches) {
 export function answerQuestion(question, language) {
     const { rank, languageOf } = prepareAssistant();
     const ranking = rank(question);
-    if (!isAnswerable(ranking)) return null;
+    if (!isAnswerable(question, ranking)) return null;
 
     const spoken = language ?? languageOf(question);
     const citations = bestOfEachArticle(ranking.matches)

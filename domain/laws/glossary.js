@@ -1,19 +1,20 @@
 import load from '../../data/laws/load.cjs';
-import { foldedWords, foldText } from '../text.js';
+import { foldText } from '../text.js';
+import { formOrStartTest, searchLine, searchWords } from '../wordSearch.js';
 
 export const allTerms = load.glossary;
 
 const searchable = new Map();
-
-const wordsOf = (...texts) => ` ${foldedWords(texts.join(' ')).join(' ')}`;
 
 function searchableIn(language) {
     if (!searchable.has(language)) {
         const rows = allTerms().map((entry) => ({
             entry,
             order: foldText(entry.term[language]),
-            names: wordsOf(entry.term.it, entry.term.en, entry.aliases ?? ''),
-            definition: wordsOf(entry.definition[language]),
+            // "Comunicazione annuale (MUD)" has two titles.
+            titles: `${entry.term.it}(${entry.term.en}`.split('(').map(searchWords),
+            names: searchLine(entry.term.it, entry.term.en, entry.aliases ?? ''),
+            definition: searchLine(entry.definition[language]),
         }));
         searchable.set(
             language,
@@ -23,15 +24,17 @@ function searchableIn(language) {
     return searchable.get(language);
 }
 
-// Without its last letter a word finds its singular and plural alike: "rifiuti" finds "Rifiuto".
-const startOf = (word) => ` ${word.length > 4 ? word.replace(/[aeios]$/, '') : word}`;
-
-/** Terms in alphabetical order. Those named by the query, in either language, come before those that mention it. */
+/**
+ * The term that the query is, in either language; then those whose name holds it; then those that mention it.
+ * Each group is in alphabetical order.
+ */
 export function searchGlossary(query, language) {
-    const starts = foldedWords(query).map(startOf);
-    const holdsAll = (text) => starts.every((start) => text.includes(start));
-    const rows = searchableIn(language);
-    const named = rows.filter(({ names }) => holdsAll(names));
-    const mentioning = rows.filter(({ names, definition }) => !holdsAll(names) && holdsAll(names + definition));
-    return [...named, ...mentioning].map(({ entry }) => entry);
+    const tests = searchWords(query).map(formOrStartTest);
+    const holdsAll = (line) => tests.every((holds) => holds(line));
+    const found = searchableIn(language).filter(({ names, definition }) => holdsAll(names + definition));
+    const named = found.filter(({ names }) => holdsAll(names));
+    const exact = named.filter(({ titles }) =>
+        titles.some((title) => title.length === tests.length && holdsAll(searchLine(...title))),
+    );
+    return [...new Set([...exact, ...named, ...found])].map(({ entry }) => entry);
 }

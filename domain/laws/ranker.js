@@ -10,18 +10,17 @@ const SATURATION = 0.9;
 
 // A word that has a concept counts mostly through it. Its own stem only tells close passages apart.
 const STEM_SHARE = 0.25;
-const KIND_WEIGHTS = { reference: 2, wasteLaw: 1.3, subjects: 1.3, aspects: 1, uncovered: 1, plain: 0.7 };
+const KIND_WEIGHTS = { reference: 2, wasteLaw: 1.3, subjects: 1.3, aspects: 1, plain: 0.7 };
 const PHRASING_BONUS = 0.5;
 const UNASKED_DEFINITION = 0.65;
 const UNASKED_PENALTY = 0.8;
 const UNASKED_SUBJECT = 0.7;
 const SECONDARY = 0.9;
-const STRANGE_WORD_WEIGHT = 4;
 const SHORTLIST = 25;
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-const meaningsOf = ({ stem, concepts, inPhrase }) => (concepts.length > 0 || inPhrase ? concepts : [stem]);
+export const meaningsOf = ({ stem, concepts, inPhrase }) => (concepts.length > 0 || inPhrase ? concepts : [stem]);
 
 function indexPassage(passage, vocabulary, postings) {
     const counts = new Map();
@@ -84,7 +83,7 @@ export function openRanker() {
         );
     }
 
-    /** `matches` come best first. `coverage` is the share of the question's weight that a passage speaks of. */
+    /** The question's `units` and its `matches`, best first. `holds` tells whether a match's passage has a term. */
     function rank(question) {
         const units = vocabulary.readQuestion(question);
         const meanings = new Set(units.flatMap(meaningsOf));
@@ -99,26 +98,16 @@ export function openRanker() {
             if (!meanings.has(stem)) credit(stem, STEM_SHARE * rarity(stem));
         }
 
-        const known = [...meanings].filter((meaning) => postings.has(meaning));
-        // The first strange word may be what the question is about. Further ones are mostly the story around it.
-        const wholeWeight = sum(known.map(weightOf)) + STRANGE_WORD_WEIGHT * Math.sqrt(meanings.size - known.length);
         const matches = [...scores]
             .sort(([, a], [, b]) => b - a)
             .slice(0, SHORTLIST)
-            .map(([indexed, score]) => {
-                const shared = known.filter((meaning) => postings.get(meaning).has(indexed));
-                return {
-                    passage: indexed.passage,
-                    score: (score + PHRASING_BONUS * phrasingEcho(indexed, meanings)) * fitness(indexed, meanings),
-                    coverage: sum(shared.map(weightOf)) / wholeWeight,
-                };
-            });
-
-        return {
-            matches: matches.sort((a, b) => b.score - a.score),
-            kinds: new Set([...meanings].map(vocabulary.kindOf)),
-        };
+            .map(([indexed, score]) => ({
+                ...indexed,
+                score: (score + PHRASING_BONUS * phrasingEcho(indexed, meanings)) * fitness(indexed, meanings),
+                holds: (term) => postings.get(term)?.has(indexed) ?? false,
+            }));
+        return { units, matches: matches.sort((a, b) => b.score - a.score) };
     }
 
-    return { rank, languageOf: vocabulary.languageOf };
+    return { rank, weightOf, kindOf: vocabulary.kindOf, languageOf: vocabulary.languageOf };
 }

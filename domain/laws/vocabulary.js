@@ -1,6 +1,7 @@
-import SearchableMap from 'minisearch/SearchableMap';
 import load from '../../data/laws/load.cjs';
+import { correctSpelling, shelveWords } from '../spelling.js';
 import { foldedWords, foldText } from '../text.js';
+import { sharedForm } from '../wordSearch.js';
 
 const STEM_LENGTH = 6;
 const SHORTEST_PREFIX = 3;
@@ -9,9 +10,8 @@ const NONE = [];
 // An act, an article, a hazard property, a hazard statement, or a recovery or disposal operation.
 const REFERENCE = /^(?:act|art|hp|h|euh|r|d)\d/;
 
-// One rough stem serves both languages, because questions mix them: "who signs the formulario?".
-const stemOf = (word) =>
-    /\d/.test(word) ? word : word.replace(/(?<=.{3})(?:ing|ed|[aeio]*s?)$/, '').slice(0, STEM_LENGTH);
+// Cut short, one stem also serves a verb and its noun: "compilare" and "compilazione".
+const stemOf = (word) => (/\d/.test(word) ? word : sharedForm(word).slice(0, STEM_LENGTH));
 
 /** Folded words, with "152/2006", "art. 185-bis" and "HP 7" each made one word. */
 const wordsOf = (text) =>
@@ -25,9 +25,6 @@ const wordsOf = (text) =>
     );
 
 const fits = (pattern, word = '') => (pattern.endsWith('*') ? word.startsWith(pattern.slice(0, -1)) : pattern === word);
-
-const withNeighboursSwapped = (word) =>
-    Array.from(word.slice(1, -1), (letter, i) => word.slice(0, i + 1) + word[i + 2] + letter + word.slice(i + 3));
 
 const append = (map, key, value) => map.set(key, [...(map.get(key) ?? NONE), value]);
 
@@ -91,12 +88,10 @@ export function openVocabulary() {
     function corrected(word) {
         const { stem, concepts } = describe(word);
         if (word.length < SHORTEST_CORRECTED || !stem || concepts.length > 0 || libraryWords.has(word)) return word;
-        // Edit distance counts two swapped letters as two mistakes, which is too many for a short word.
-        const swapped = withNeighboursSwapped(word).find((near) => libraryWords.get(near)?.concepts.length > 0);
-        if (swapped) return swapped;
-        spellings ??= SearchableMap.from([...libraryWords].filter(([, unit]) => unit.concepts.length > 0));
-        const matches = [...spellings.fuzzyGet(word, word.length > 7 ? 2 : 1)].filter(([near]) => near[0] === word[0]);
-        return matches.sort(([, [, a]], [, [, b]]) => a - b)[0]?.[0] ?? word;
+        spellings ??= shelveWords(
+            [...libraryWords.keys()].filter((known) => libraryWords.get(known).concepts.length > 0),
+        );
+        return correctSpelling(word, spellings) ?? word;
     }
 
     return {

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { press, renderApp, type } from '../../support/renderApp';
+import { BackHandler } from 'react-native';
+import { press, renderApp, settle, type } from '../../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -28,7 +29,7 @@ test('acceptance check 2: "amianto" lists the asbestos codes, in English too', a
 
 test('a search with no match offers the classifier', async () => {
     await renderApp({ subscribed: false });
-    await type(SEARCH, 'eternit');
+    await type(SEARCH, 'carbonara');
 
     expect(screen.getByText('No codes match')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Ask the classifier' })).toBeVisible();
@@ -96,4 +97,43 @@ test('the Choice Guide leads from the activity to a code, with the 99 code last 
 
     await press('None of these fits');
     expect(screen.getAllByRole('button', { name: /^\d\d$/ })).toHaveLength(3);
+});
+
+test('a search with no match offers the Choice Guide too', async () => {
+    await renderApp({ subscribed: false });
+    await type(SEARCH, 'carbonara');
+    await press('Open the Choice Guide');
+    expect(screen.getByRole('button', { name: 'None of these fits' })).toBeVisible();
+});
+
+test("the header's Back and Android's undo one step of the Choice Guide, and the cross leaves it", async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const { navigationRef } = await renderApp({ route: 'ChoiceGuide' });
+    await press(/^03$/);
+    await press('03 01');
+    await press('Back');
+    await press('03 02');
+
+    act(() => void listen.mock.lastCall[1]());
+    await settle();
+    expect(screen.getByRole('button', { name: '03 01' })).toBeVisible();
+
+    await press('Leave the guide');
+    expect(navigationRef.getCurrentRoute().name).toBe('Catalogue');
+});
+
+describe('the description and state reach the code that is finally chosen', () => {
+    const seed = { description: 'Sawdust from the workshop', physicalState: 'powder' };
+
+    test('through the Choice Guide', async () => {
+        const { navigationRef } = await renderApp({ route: 'ChoiceGuide', params: { seed } });
+        for (const name of [/^03$/, '03 01', '03 01 05']) await press(name);
+        expect(navigationRef.getCurrentRoute().params).toEqual({ code: '030105', seed });
+    });
+
+    test('through Compare', async () => {
+        const { navigationRef } = await renderApp({ route: 'CodeDetail', params: { code: '030104', seed } });
+        for (const name of ['Compare', /^Second/, '03 01 05', /^Open 03 01 05/]) await press(name);
+        expect(navigationRef.getCurrentRoute().params).toEqual({ code: '030105', seed });
+    });
 });

@@ -118,3 +118,13 @@ test('a question is kept after a failed answer, and after leaving the chat', asy
     await goTo('LawAssistant');
     expect(screen.getByLabelText('Your question')).toHaveDisplayValue('who keeps the register');
 });
+
+test('a free user searches an act and jumps to an article', async () => {
+    await renderApp({ route: 'LawDetail', params: { lawId: 'dlgs-152-2006' }, subscribed: false });
+    await type('Search article or word', 'art. 259 bis');
+    expect(screen.getAllByText(/^Art\. /)).toHaveLength(1);
+    expect(screen.getByText(/rise by one third/)).toBeVisible();
+
+    await type('Search article or word', 'carbonara');
+    expect(screen.getByText('No key point matches')).toBeVisible();
+});

@@ -50,6 +50,14 @@ test('a link opens its code, at launch and while the app runs', async () => {
     expect(screen.getByText('other engine, gear and lubricating oils')).toBeVisible();
 });
 
+test('a link opens its code even when a slow start delivers it late', async () => {
+    Linking.getInitialURL.mockImplementationOnce(
+        () => new Promise((resolve) => setTimeout(resolve, 600, 'wastecode://code/170605')),
+    );
+    await renderApp();
+    expect(screen.getByText(ASBESTOS_WORDING)).toBeVisible();
+});
+
 test('a link to a paid screen leads nowhere', async () => {
     Linking.getInitialURL.mockResolvedValueOnce('wastecode://Classifier');
     const { navigationRef } = await renderApp({ subscribed: false });

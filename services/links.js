@@ -1,0 +1,1 @@
+export { getInitialURL as launchLink, openSettings as openAppSettings } from 'expo-linking';

@@ -1,7 +1,8 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayOf } from '../domain/dates';
+import { dayAtHour, dayOf } from '../domain/dates';
 import { withArea, withoutArea } from '../domain/storage/area';
+import { addDays } from '../domain/storage/calendar';
 import { plannedReminders } from '../domain/storage/reminders';
 import { useForeground } from './useForeground';
 import { useStoredRecord } from './RecordsContext';
@@ -30,6 +31,12 @@ export const StorageAreasProvider = ({ children }) => {
         );
     }, [areas, language, channelName]);
     useForeground(refreshReminders);
+
+    useEffect(() => {
+        const untilMidnight = dayAtHour(addDays(today, 1), 0) - Date.now();
+        const timer = setTimeout(() => setToday(dayOf(Date.now())), untilMidnight + 1000);
+        return () => clearTimeout(timer);
+    }, [today]);
 
     // The user may answer the system's question long after the save that raised it.
     const latestRefresh = useRef(refreshReminders);

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { isEntitled } from '../domain/subscription';
 import { useForeground } from './useForeground';
 import { Billing } from '../services/Billing';
@@ -20,29 +20,40 @@ export const SubscriptionProvider = ({ children }) => {
             .then((stored) => setState((current) => (current?.entitlement ? current : standing(stored))));
     }, []);
 
-    const adopt = useCallback(async (answer) => {
-        const entitlement = await answer;
+    // The store's answers can arrive out of order, so each is numbered by the moment that it speaks of.
+    const answers = useRef({ count: 0, latest: { number: 0 } });
+    const adopt = useCallback(async (entitlement, number = ++answers.current.count) => {
+        if (number < answers.current.latest.number) return answers.current.latest.entitlement;
+        answers.current.latest = { number, entitlement };
         setState(standing(entitlement));
         await writeRecord(KEY, entitlement);
         return entitlement;
     }, []);
+    const ask = useCallback(
+        async (question) => {
+            const number = ++answers.current.count;
+            return adopt(await question(), number);
+        },
+        [adopt],
+    );
 
     // With no answer from the store, the last entitlement stays in force until its own expiry.
     const refresh = useCallback(() => {
         const keepLast = () => setState((current) => current && standing(current.entitlement));
         keepLast();
-        return adopt(Billing.getEntitlement()).catch(keepLast);
-    }, [adopt]);
+        return ask(() => Billing.getEntitlement()).catch(keepLast);
+    }, [ask]);
     useForeground(refresh);
 
     const value = useMemo(
         () => ({
             ...state,
             refresh,
-            purchase: () => adopt(Billing.purchase()),
-            restore: () => adopt(Billing.restore()),
+            // A purchase speaks of the moment that it ends: whatever was asked meanwhile is older.
+            purchase: async () => adopt(await Billing.purchase()),
+            restore: () => ask(() => Billing.restore()),
         }),
-        [state, refresh, adopt],
+        [state, refresh, adopt, ask],
     );
 
     return <SubscriptionContext value={value}>{state && children}</SubscriptionContext>;

@@ -5,7 +5,7 @@ import { storedCaseSchema } from './cases/wasteCase.js';
 import { favouritesSchema, recentsSchema } from './catalogue/bookmarks.js';
 import { frozenSchema } from './documents/issue.js';
 import { customSubstancesSchema } from './hazard/customSubstance.js';
-import { areasSchema } from './storage/area.js';
+import { areasSchema, withDueDayReminders } from './storage/area.js';
 import { EMPTY_TALLY, tallySchema } from './storage/tally.js';
 import { entitlementSchema, standInAccountSchema } from './subscription.js';
 
@@ -24,7 +24,7 @@ export const RECORD_KINDS = {
     revision: { schema: frozenSchema },
     profile: { schema: profileSchema, initial: EMPTY_PROFILE },
     customSubstances: { schema: customSubstancesSchema, initial: [] },
-    storageAreas: { schema: areasSchema, initial: [] },
+    storageAreas: { schema: areasSchema, initial: [], migrations: { 1: withDueDayReminders } },
     tally: { schema: tallySchema, initial: EMPTY_TALLY },
     favourites: { schema: favouritesSchema, initial: [] },
     recents: { schema: recentsSchema, initial: [] },

@@ -9,6 +9,7 @@ import { useFeedback } from '../contexts/FeedbackContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
 import { isDraft } from '../domain/cases/wasteCase';
 import { findEntry } from '../domain/catalogue/entries';
+import { useAfterPaywall } from '../hooks/useAfterPaywall';
 import { useCase } from '../hooks/useCase';
 import { useCaseActions } from '../hooks/useCaseActions';
 import { useOpen } from '../hooks/useOpen';
@@ -18,6 +19,7 @@ import { useText } from '../hooks/useText';
 function useRowActions(wasteCase, navigation) {
     const { t } = useText();
     const open = useOpen();
+    const afterPaywall = useAfterPaywall();
     const { notify } = useFeedback();
     const { active } = useSubscription();
     const store = useCaseStore();
@@ -39,7 +41,9 @@ function useRowActions(wasteCase, navigation) {
         },
     };
     return (name) =>
-        active || name === 'delete' ? { onPress: actions[name] } : { isLocked: true, onPress: () => open('Paywall') };
+        active || name === 'delete'
+            ? { onPress: actions[name] }
+            : { isLocked: true, onPress: () => afterPaywall(actions[name]) };
 }
 
 const CasePage = ({ wasteCase, navigation }) => {

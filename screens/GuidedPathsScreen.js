@@ -1,12 +1,15 @@
-import { useRef, useState } from 'react';
-import { ActionButton } from '../components/buttons';
+import { useCallback, useEffect, useRef } from 'react';
+import { ActionButton, IconAction } from '../components/buttons';
 import { LinkRow, RowCard } from '../components/cards';
 import { Copy, Page, ResponsibilityNotice, Row } from '../components/common';
 import { LawDisclaimer, PathOutcome, PathQuestion, PathTrail } from '../components/laws';
-import { allPaths, followPath } from '../domain/laws/paths';
+import { allPaths, answersSchema, followPath } from '../domain/laws/paths';
+import { useKeptWork } from '../hooks/useKeptWork';
 import { useOpen } from '../hooks/useOpen';
+import { useStepBack } from '../hooks/useStepBack';
 import { useText } from '../hooks/useText';
 
+const NO_ANSWERS = [];
 const PATH_ICONS = { byProduct: 'sync-outline', temporaryStorage: 'cube-outline', mirrorEntry: 'git-compare-outline' };
 
 const PathChoice = () => {
@@ -31,30 +34,43 @@ const PathChoice = () => {
     );
 };
 
-const PathWalk = ({ path }) => {
+const PathWalk = ({ path, onLeave }) => {
     const { t, language } = useText();
     const scrollRef = useRef(null);
-    const [answers, setAnswers] = useState([]);
+    const {
+        value: answers,
+        setValue: setAnswers,
+        loaded,
+    } = useKeptWork(`guidedPath.${path.id}`, answersSchema, NO_ANSWERS);
     const { answered, question, outcome } = followPath(path, answers);
+    const step = answered.length;
 
-    function goTo(nextAnswers) {
-        setAnswers(nextAnswers);
+    const returnTo = (index) => setAnswers(answers.slice(0, index));
+    const stepBack = useCallback(() => setAnswers((given) => given.slice(0, step - 1)), [setAnswers, step]);
+    const onBack = useStepBack(step > 0, stepBack);
+
+    useEffect(() => {
         scrollRef.current?.scrollTo({ y: 0, animated: false });
-    }
-    const returnTo = (index) => goTo(answers.slice(0, index));
+    }, [step]);
 
+    if (!loaded) return <Page title={path.title[language]} />;
     return (
-        <Page title={path.title[language]} scrollRef={scrollRef}>
+        <Page
+            title={path.title[language]}
+            scrollRef={scrollRef}
+            onBack={onBack}
+            actions={onBack && <IconAction icon="close" label={t('laws.paths.leave')} onPress={onLeave} onDark />}
+        >
             {outcome ? (
                 <PathOutcome outcome={outcome} />
             ) : (
                 <PathQuestion
                     question={question}
-                    number={answers.length + 1}
-                    onAnswer={(answer) => goTo([...answers, answer])}
+                    number={step + 1}
+                    onAnswer={(answer) => setAnswers([...answers, answer])}
                 />
             )}
-            {answers.length > 0 && (
+            {step > 0 && (
                 <>
                     <Row wrap>
                         <ActionButton
@@ -62,17 +78,15 @@ const PathWalk = ({ path }) => {
                             variant="secondary"
                             icon="arrow-undo-outline"
                             label={t('laws.paths.previous')}
-                            onPress={() => returnTo(answers.length - 1)}
+                            onPress={stepBack}
                         />
-                        {outcome ? (
-                            <ActionButton
-                                grow
-                                variant="secondary"
-                                icon="refresh-outline"
-                                label={t('laws.paths.restart')}
-                                onPress={() => returnTo(0)}
-                            />
-                        ) : null}
+                        <ActionButton
+                            grow
+                            variant="secondary"
+                            icon="refresh-outline"
+                            label={t('laws.paths.restart')}
+                            onPress={() => returnTo(0)}
+                        />
                     </Row>
                     <PathTrail answered={answered} onReturnTo={returnTo} />
                 </>
@@ -83,7 +97,7 @@ const PathWalk = ({ path }) => {
     );
 };
 
-export default function GuidedPathsScreen({ route }) {
+export default function GuidedPathsScreen({ route, navigation }) {
     const path = allPaths().find(({ id }) => id === route.params.pathId);
-    return path ? <PathWalk path={path} /> : <PathChoice />;
+    return path ? <PathWalk path={path} onLeave={() => navigation.goBack()} /> : <PathChoice />;
 }

@@ -10,15 +10,22 @@ import { useFeedback } from '../contexts/FeedbackContext';
 import { quantityText } from '../domain/conversion/quantity';
 import { isOtherThanSoil } from '../domain/conversion/weightVolume';
 import { breachedLimits, VOLUME_LIMITS } from '../domain/storage/limits';
-import { MAX_LOADS, tallyVolumes, withLoad, withoutLoad } from '../domain/storage/tally';
+import { MAX_LOADS, tallyVolumes, withLoad, withLoadBack, withoutLoad } from '../domain/storage/tally';
 import { useFieldAnchors } from '../hooks/useFieldAnchors';
 import { useStoredRecord } from '../contexts/RecordsContext';
 import { useText } from '../hooks/useText';
 
 const Tally = ({ record: { value: tally, update } }) => {
     const { t } = useText();
-    const { confirm } = useFeedback();
-    const remove = useCallback((id) => update((stored) => withoutLoad(stored, id)), [update]);
+    const { confirm, offerUndo } = useFeedback();
+
+    const remove = useCallback(
+        async (load, index) => {
+            if (!(await update((stored) => withoutLoad(stored, load.id)))) return;
+            if (await offerUndo(t('tools.tally.removed'))) await update((stored) => withLoadBack(stored, load, index));
+        },
+        [update, offerUndo, t],
+    );
 
     async function clear() {
         const isAgreed = await confirm({

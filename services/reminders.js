@@ -55,3 +55,6 @@ export const askToNotify = () => notifee.requestPermission();
 
 /** Notifee expects a handler for events that arrive with the app closed. A tap only has to open the app. */
 export const acceptBackgroundEvents = () => notifee.onBackgroundEvent(async () => undefined);
+
+/** From version 12, Android stops the reminders of an app that has not been opened for a few months. */
+export const pausesUnusedApps = () => Platform.OS === 'android' && Platform.Version >= 31;

@@ -4,3 +4,5 @@ export const syncReminders = async () => 'unsupported';
 export const askToNotify = async () => undefined;
 
 export const acceptBackgroundEvents = () => undefined;
+
+export const pausesUnusedApps = () => false;

@@ -91,7 +91,7 @@ export const AreaEditor = ({ area, onClose }) => {
     const [initial] = useState(() => (area ? formOfArea(area, language) : emptyAreaForm(today)));
     const [form, setForm] = useState(initial);
     const [wasRefused, setRefused] = useState(false);
-    const read = readAreaForm(form, today);
+    const read = readAreaForm(form, today, language);
 
     async function save() {
         Keyboard.dismiss();

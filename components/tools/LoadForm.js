@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { editableQuantity } from '../../domain/conversion/quantity';
+import { editableQuantity, quantityText } from '../../domain/conversion/quantity';
 import { convertLoad, findMaterial, QUANTITY_SYMBOLS } from '../../domain/conversion/weightVolume';
 import { editableNumber } from '../../domain/numbers';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons';
 import { Card } from '../cards';
@@ -19,7 +20,7 @@ export const LoadForm = ({ onAdd }) => {
     const [isAdding, setAdding] = useState(false);
     const change = (changes) => setForm((current) => ({ ...current, ...changes }));
 
-    const { amounts, problems } = convertLoad(form);
+    const { amounts, problems } = convertLoad(form, language);
     const material = findMaterial(form.materialId);
     const hazardous = form.hazardous || Boolean(material?.hazardous);
     const listedDensity = (listed) => (listed ? editableNumber(listed.density, language) : '');
@@ -31,13 +32,21 @@ export const LoadForm = ({ onAdd }) => {
     let densityHint = form.density === '' ? t('tools.weight.densityHint') : undefined;
     if (material && form.density === listedDensity(material)) densityHint = t('tools.weight.indicative');
 
+    // The tick belongs to its material. One that was made before any material is meant for the first.
+    function pickMaterial(picked) {
+        const materialId = picked?.id ?? null;
+        const keepsTick = materialId === form.materialId || (form.materialId === null && form.density === '');
+        change({ materialId, density: listedDensity(picked), hazardous: form.hazardous && keepsTick });
+    }
+
     async function add() {
         const isLoad = Boolean(amounts.m3?.gt(0));
         setRefused(!isLoad);
         if (!isLoad) return;
         Keyboard.dismiss();
         setAdding(true);
-        if (await onAdd({ materialId: form.materialId, m3: amounts.m3, hazardous })) change({ text: '' });
+        if (await onAdd({ materialId: form.materialId, m3: amounts.m3, hazardous }))
+            change({ text: '', hazardous: form.hazardous && form.materialId !== null });
         setAdding(false);
     }
 
@@ -56,12 +65,12 @@ export const LoadForm = ({ onAdd }) => {
         );
     };
 
+    const otherUnit = Object.keys(QUANTITY_SYMBOLS).find((unit) => unit !== form.unit);
+    useAnnouncement(amounts[otherUnit] && quantityText(amounts[otherUnit], QUANTITY_SYMBOLS[otherUnit], language));
+
     return (
         <Card>
-            <MaterialField
-                value={form.materialId}
-                onPick={(picked) => change({ materialId: picked?.id ?? null, density: listedDensity(picked) })}
-            />
+            <MaterialField value={form.materialId} onPick={pickMaterial} />
             <NumberField
                 label={t('tools.weight.density')}
                 suffix="t/m³"

@@ -6,7 +6,8 @@ import { RowCard } from '../cards';
 import { Column, Copy, Row, Tag } from '../common';
 import { materialName } from './MaterialField';
 
-const LoadRow = memo(function LoadRow({ id, materialId, m3, hazardous, onRemove }) {
+const LoadRow = memo(function LoadRow({ load, index, onRemove }) {
+    const { materialId, m3, hazardous } = load;
     const { t, language } = useText();
     const volume = quantityText(m3, 'm³', language);
     const name = materialName(materialId, { t, language });
@@ -25,7 +26,7 @@ const LoadRow = memo(function LoadRow({ id, materialId, m3, hazardous, onRemove 
                 icon="trash-outline"
                 color="danger"
                 label={t('tools.tally.remove', { load: `${volume}, ${name}` })}
-                onPress={() => onRemove(id)}
+                onPress={() => onRemove(load, index)}
             />
         </Row>
     );
@@ -33,8 +34,8 @@ const LoadRow = memo(function LoadRow({ id, materialId, m3, hazardous, onRemove 
 
 export const TallyLoads = ({ loads, onRemove }) => (
     <RowCard>
-        {loads.map((load) => (
-            <LoadRow key={load.id} {...load} onRemove={onRemove} />
+        {loads.map((load, index) => (
+            <LoadRow key={load.id} load={load} index={index} onRemove={onRemove} />
         ))}
     </RowCard>
 );

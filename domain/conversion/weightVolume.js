@@ -16,8 +16,8 @@ export const findMaterial = (id) => MATERIALS.find((material) => material.id ===
 /** False for a custom material, of which nothing is known. */
 export const isOtherThanSoil = (id) => MATERIALS.some((material) => material.id === id && !material.soil);
 
-function readDensity(text) {
-    const parsed = parseNumber(text);
+function readDensity(text, language) {
+    const parsed = parseNumber(text, language);
     if (parsed.error) return parsed;
     if (parsed.value === 0) return { error: 'densityZero' };
     return isOutside(Big(parsed.value), DENSITY_RANGE) ? { error: 'densityRange' } : parsed;
@@ -28,9 +28,9 @@ function readDensity(text) {
  * `amounts` holds a Big for each unit that is known: a typed volume needs no density.
  * `problems` holds, for `quantity` and `density`, an `{ error }`.
  */
-export function convertLoad({ unit, text, density: densityText }) {
-    const quantity = parseNumber(text);
-    const density = readDensity(densityText);
+export function convertLoad({ unit, text, density: densityText }, language) {
+    const quantity = parseNumber(text, language);
+    const density = readDensity(densityText, language);
     const problems = density.value ? {} : { density };
     if (quantity.error) return { amounts: {}, problems: { ...problems, quantity } };
 

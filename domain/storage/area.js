@@ -32,6 +32,15 @@ export const areasSchema = v.array(
     ),
 );
 
+/** Format 1 had no reminder on a due date that falls after day 90. */
+export const withDueDayReminders = (areas) =>
+    areas.map((area) => {
+        const ids = area.notificationIds;
+        return ids.length === 3 && scheduleOf(area).reminderDays.length === 4
+            ? { ...area, notificationIds: [...ids, `${ids[2]}-due`] }
+            : area;
+    });
+
 /** The quantities that an area's rule depends on. Time mode has no volume limit, so it asks for none. */
 export function quantityFields({ kind, mode }) {
     if (kind === 'infectious') return ['litres'];
@@ -64,8 +73,9 @@ function startProblem(startDate, today) {
     return startDate < FIRST_START || startDate > addMonths(today, 12) ? { error: 'startRange' } : null;
 }
 
-function readQuantity(field, text) {
-    const parsed = parseNumber(text);
+function readQuantity(field, text, language) {
+    if (field === 'hazardousM3' && text.trim() === '') return { value: 0 };
+    const parsed = parseNumber(text, language);
     if (parsed.value > MAX_QUANTITY) return { error: 'quantityTooLarge' };
     // Zero would pass for "under 200 litres", and turn 5 days into 30.
     return field === 'litres' && parsed.value === 0 ? { error: 'litresZero' } : parsed;
@@ -81,12 +91,12 @@ function volumesOf({ litres, totalM3 = 0, hazardousM3 = 0 }) {
  * `{ area }`, or `{ problems }` by field, each an `{ error }`.
  * The area gets new reminder ids each time, so that an edit leaves none of the old reminders in place.
  */
-export function readAreaForm(form, today) {
+export function readAreaForm(form, today, language) {
     const name = form.name.trim().replace(/\s+/g, ' ');
     const problems = { name: name ? null : { error: 'nameMissing' }, startDate: startProblem(form.startDate, today) };
     const quantities = {};
     for (const field of quantityFields(form)) {
-        const read = readQuantity(field, form[field]);
+        const read = readQuantity(field, form[field], language);
         if (read.value === undefined) problems[field] = read;
         else quantities[field] = read.value;
     }

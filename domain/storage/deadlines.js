@@ -3,7 +3,6 @@ import { breachedLimits } from './limits.js';
 
 const SMALL_INFECTIOUS_M3 = 0.2;
 
-const earlier = (a, b) => (a < b ? a : b);
 const daysBefore =
     (...counts) =>
     ({ due }) =>
@@ -13,8 +12,11 @@ const daysBefore =
 const RULES = {
     quarterly: {
         due: (start) => addMonths(start, 3),
-        // Three months can be 89 days, and a reminder after the due date is no use.
-        remind: ({ start, due }) => [60, 80, 90].map((count) => earlier(addDays(start, count), due)),
+        // Three months are 89 to 92 days, so day 90 can be the due date, or fall after it.
+        remind: ({ start, due }) => [
+            ...[60, 80, 90].map((count) => addDays(start, count)).filter((day) => day < due),
+            due,
+        ],
         soon: 14,
     },
     yearly: { due: (start) => addMonths(start, 12), remind: daysBefore(30, 0), soon: 30 },

@@ -1,11 +1,18 @@
 import { translatorFor } from '../../locales/index.js';
 import { dayAtHour, dayOf, displayDay } from '../dates.js';
+import { daysBetween } from './calendar.js';
 import { scheduleOf } from './deadlines.js';
 
 const REMINDER_HOUR = 9;
 
 /** Android holds 50 pending reminders and iOS 64. */
 export const MAX_PENDING = 50;
+
+const DISTANT_DAYS = 60;
+
+/** Whether a reminder is so far off that the app may go unused for months before it. */
+export const hasDistantReminder = (areas, today) =>
+    areas.some((area) => daysBetween(today, scheduleOf(area).due) > DISTANT_DAYS);
 
 /**
  * The nearest reminders from today on, as `{ id, timestamp, title, body }`. They show on a locked screen, so they

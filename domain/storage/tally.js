@@ -30,6 +30,12 @@ export const withLoad = (tally, { materialId, m3, hazardous }) => ({
 
 export const withoutLoad = (tally, id) => ({ ...tally, loads: tally.loads.filter((load) => load.id !== id) });
 
+/** Undoes `withoutLoad`. */
+export function withLoadBack(tally, load, index) {
+    const { loads } = withoutLoad(tally, load.id);
+    return { ...tally, loads: [...loads.slice(0, index), load, ...loads.slice(index)] };
+}
+
 const sumOf = (loads) => loads.reduce((sum, load) => sum.plus(load.m3), Big(0)).round(SUM_DECIMALS);
 
 /** Hazardous waste is part of the total. */

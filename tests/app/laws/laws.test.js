@@ -128,3 +128,17 @@ test('a free user searches an act and jumps to an article', async () => {
     await type('Search article or word', 'carbonara');
     expect(screen.getByText('No key point matches')).toBeVisible();
 });
+
+test('a guided path keeps its answers through leaving and a restart, and Back undoes one', async () => {
+    const openPath = (options) => renderApp({ route: 'GuidedPaths', params: { pathId: 'byProduct' }, ...options });
+    const { navigationRef } = await openPath();
+    for (const answer of ['No', 'Yes']) await press(answer);
+    await press('Leave the path');
+    expect(navigationRef.getCurrentRoute().name).toBe('Catalogue');
+
+    screen.unmount();
+    await openPath({ keepStorage: true });
+    expect(screen.getByText('Question 3')).toBeVisible();
+    await press('Back');
+    expect(screen.getByText('Question 2')).toBeVisible();
+});

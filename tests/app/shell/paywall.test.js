@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../navigation/routes';
-import { standInAccount } from '../../../services/Billing';
+import { Billing, standInAccount } from '../../../services/Billing';
+import { readRecord } from '../../../services/records';
+import { caseRecords, completeCase } from '../../support/cases';
 import { press, renderApp, settle } from '../../support/renderApp';
 import { subscriptionUntil } from '../../support/stored';
 
@@ -90,4 +92,49 @@ test('restoring finds a purchase that the store knows', async () => {
     await standInAccount.change({ expiresAt: FUTURE });
     await press('Restore purchases');
     expect(screen.getByText('Active until 01/01/2099')).toBeVisible();
+});
+
+test('an answer that was asked for before a purchase does not undo it', async () => {
+    const lapsed = { active: false, productId: 'monthly', expiresAt: null, lastChecked: PAST };
+    jest.spyOn(Billing, 'getEntitlement').mockImplementationOnce(
+        () => new Promise((resolve) => setTimeout(resolve, 20_000, lapsed)),
+    );
+    await renderApp({ route: 'Converter', subscribed: false });
+    await press('Subscribe');
+    await settle(20_000);
+
+    expect(screen.getByRole('heading', { name: /Converter/ })).toBeVisible();
+    expect(await readRecord('entitlement')).toMatchObject({ active: true });
+});
+
+describe("subscribing from a case's button", () => {
+    const wasteCase = completeCase();
+    const openCase = () =>
+        renderApp({
+            route: 'CaseDetail',
+            params: { caseId: wasteCase.id },
+            subscribed: false,
+            records: caseRecords(wasteCase),
+        });
+    const stackOf = (navigationRef) => navigationRef.getRootState().routes.map(({ name }) => name);
+
+    test.each([
+        [/^Export/, 'Export'],
+        [/^Duplicate/, 'CaseEditor'],
+        [/^Complete and sign/, 'CaseEditor'],
+    ])('%s goes on to %s', async (button, route) => {
+        const { navigationRef } = await openCase();
+        await press(button);
+        await press('Subscribe');
+        expect(stackOf(navigationRef)).toEqual(['Tabs', 'CaseDetail', route]);
+    });
+
+    test('does nothing later if the user turned back', async () => {
+        const { navigationRef, goTo } = await openCase();
+        await press(/^Duplicate/);
+        await press('Back');
+        await goTo('Converter');
+        await press('Subscribe');
+        expect(stackOf(navigationRef)).toEqual(['Tabs', 'CaseDetail', 'Converter']);
+    });
 });

@@ -98,11 +98,10 @@ test('an edit replaces the reminders, and a deletion cancels them', async () => 
     await openWith([areaFrom('2027-01-06')]);
     await press(/^North yard/);
     await press('By volume', 'radio');
-    await type('Total volume', '30');
     await press('Save');
     expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
-    expect(screen.getByText('Not saved. Check: Of which hazardous.')).toBeOnTheScreen();
-    await type('Of which hazardous', '0');
+    expect(screen.getByText('Not saved. Check: Total volume.')).toBeOnTheScreen();
+    await type('Total volume', '30');
     await press('Save');
     expect(screen.getByText('The 30 m³ total limit is reached')).toBeOnTheScreen();
     expect(pendingDays()).toEqual(['2027-12-07', '2028-01-06']);
@@ -116,7 +115,7 @@ test('an edit replaces the reminders, and a deletion cancels them', async () => 
 
 test("a back-dated area skips its past reminders, this morning's included", async () => {
     await openWith([areaFrom(addDays('2027-01-06', -80))]);
-    expect(pendingDays()).toEqual(['2027-01-16']);
+    expect(pendingDays()).toEqual(['2027-01-16', '2027-01-18']);
     expect(screen.queryByText('Reminders could not be set')).toBeNull();
 });
 
@@ -164,4 +163,34 @@ test('a failed save keeps what was typed', async () => {
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Area name', { includeHiddenElements: true }).props.value).toBe('North yard');
     expect(pending.size).toBe(0);
+});
+
+test('"due today" becomes overdue at midnight, with the app open', async () => {
+    await launch({
+        route: 'Deadlines',
+        now: new Date(2027, 0, 6, 23, 59),
+        records: { storageAreas: [areaFrom('2026-10-06')] },
+    });
+    expect(screen.getByText(/^Due today/)).toBeOnTheScreen();
+    await settle(70_000);
+    expect(screen.queryByText(/^Due today/)).toBeNull();
+    expect(screen.getByText(/overdue/i)).toBeOnTheScreen();
+});
+
+test('an area of format 1 that is due on day 92 gains a reminder on that day', async () => {
+    const area = { ...areaFrom('2026-10-20'), notificationIds: ['a', 'b', 'c'] };
+    await AsyncStorage.clear();
+    await AsyncStorage.setItem('waste:storageAreas', JSON.stringify({ format: 1, data: [area] }));
+    await launch({ keepStorage: true });
+    expect(pendingDays()).toEqual(['2027-01-08', '2027-01-18', '2027-01-20']);
+});
+
+test('Android 12 and later lead to the setting that keeps a distant reminder alive', async () => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    await openWith([areaFrom('2026-10-20')]);
+    expect(screen.queryByText('Android may stop distant reminders')).toBeNull();
+
+    await addArea('Yard');
+    expect(screen.queryAllByRole('button', { name: 'Open settings' })).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+    version.mockRestore();
 });

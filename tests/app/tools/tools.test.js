@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { readRecord } from '../../../services/records';
 import { press, renderApp, type } from '../../support/renderApp';
 
 const valueOf = (label) => screen.getByLabelText(label).props.value;
@@ -86,4 +87,32 @@ test('Compare opens from a code and offers its mirror partner', async () => {
     await press(/^17 05 04/);
     expect(screen.getByText('soil and stones other than those mentioned in 17 05 03')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open 17 05 03*' })).toBeOnTheScreen();
+});
+
+test('the hazardous tick does not pass to another material', async () => {
+    await renderApp({ route: 'WeightVolume' });
+    await press('Hazardous waste', 'checkbox');
+    await press(/^Material/);
+    await press(/^Broken concrete/);
+    expect(screen.getByRole('checkbox', { name: 'Hazardous waste' })).toBeChecked();
+
+    await press(/^Material/);
+    await press(/^Bricks/);
+    expect(screen.getByRole('checkbox', { name: 'Hazardous waste' })).not.toBeChecked();
+});
+
+test('a removed load can be put back where it was', async () => {
+    const loads = ['3', '2', '1'].map((m3) => ({ id: m3, materialId: null, m3, hazardous: false }));
+    await renderApp({ route: 'WeightVolume', records: { tally: { kind: 'ordinary', loads } } });
+    await press(/^Remove 2 m³/);
+    expect(screen.getByText('4 m³ of 30 m³')).toBeOnTheScreen();
+    await press('Undo');
+    expect((await readRecord('tally')).loads).toEqual(loads);
+});
+
+test('in Italian a comma is the decimal mark of a weight', async () => {
+    await renderApp({ route: 'WeightVolume', language: 'it' });
+    await type('Densità', '1,600');
+    await type('Peso', '12,480');
+    expect(valueOf('Volume')).toBe('7,8');
 });

@@ -18,8 +18,8 @@ describe('due dates', () => {
         ['2027-02-01', TIME, '2027-05-01', ['2027-04-02', '2027-04-22', '2027-05-01']],
         ['2027-01-31', TIME, '2027-04-30', ['2027-04-01', '2027-04-21', '2027-04-30']],
         ['2026-11-30', TIME, '2027-02-28', ['2027-01-29', '2027-02-18', '2027-02-28']],
-        ['2027-11-30', TIME, '2028-02-29', ['2028-01-29', '2028-02-18', '2028-02-28']],
-        ['2027-07-01', { kind: 'soil' }, '2027-10-01', ['2027-08-30', '2027-09-19', '2027-09-29']],
+        ['2027-11-30', TIME, '2028-02-29', ['2028-01-29', '2028-02-18', '2028-02-28', '2028-02-29']],
+        ['2027-07-01', { kind: 'soil' }, '2027-10-01', ['2027-08-30', '2027-09-19', '2027-09-29', '2027-10-01']],
         ['2027-01-06', VOLUME, '2028-01-06', ['2027-12-07', '2028-01-06']],
         ['2028-02-29', VOLUME, '2029-02-28', ['2029-01-29', '2029-02-28']],
         ['2027-12-29', infectious('200'), '2028-01-03', ['2028-01-02', '2028-01-03']],
@@ -36,6 +36,7 @@ describe('due dates', () => {
                 const { due, reminderDays } = scheduleOf(area);
                 const times = plannedReminders([area], Date.parse(start), 'it').map((one) => new Date(one.timestamp));
                 expect(times.map(dayOf)).toEqual([...new Set(reminderDays)]);
+                expect(reminderDays.at(-1)).toBe(due);
                 expect(times.filter((time) => time.getHours() !== 9)).toEqual([]);
                 expect(reminderDays.filter((day) => day <= start || day > due)).toEqual([]);
             }),
@@ -114,4 +115,9 @@ describe('the form', () => {
         expect({ ...again, notificationIds: area.notificationIds }).toEqual(area);
         expect(again.notificationIds.filter((id) => area.notificationIds.includes(id))).toEqual([]);
     });
+});
+
+test('an empty "of which hazardous" is none, and in Italian a comma is the decimal mark', () => {
+    const form = { ...emptyAreaForm('2027-01-06'), name: 'Yard', mode: 'volume', totalM3: '12,480' };
+    expect(readAreaForm(form, '2027-01-06', 'it').area).toMatchObject({ totalM3: 12.48, hazardousM3: 0 });
 });

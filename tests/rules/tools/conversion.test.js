@@ -12,6 +12,8 @@ describe('concentrations', () => {
         ['percent', '0,57', { percent: '0,57', mgKg: '5700', ppm: '5700' }],
         ['percent', '0.07', { percent: '0,07', mgKg: '700', ppm: '700' }],
         ['percent', '100', { percent: '100', mgKg: '1000000', ppm: '1000000' }],
+        ['mgKg', '5.000', { percent: '0,5', mgKg: '5000', ppm: '5000' }],
+        ['mgKg', '12,480', { percent: '0,001248', mgKg: '12,48', ppm: '12,48' }],
         ['mgKg', '0', { percent: '0', mgKg: '0', ppm: '0' }],
         ['mgKg', '0,001', { percent: '0,0000001', mgKg: '0,001', ppm: '0,001' }],
         ['ppm', ' 11 250 ', { percent: '1,1250', mgKg: '11250', ppm: '11250' }],
@@ -24,12 +26,26 @@ describe('concentrations', () => {
         ['percent', '', { error: 'empty' }],
         ['percent', '-1', { error: 'negative' }],
         ['ppm', '1e3', { error: 'notANumber' }],
-        ['mgKg', '5.000', { error: 'ambiguous', readings: ['5000', '5'] }],
+        ['mgKg', '1.250', { error: 'ambiguous', readings: ['1250', '1,25'] }],
         ['percent', '100,0001', { error: 'overWhole' }],
         ['mgKg', '1000001', { error: 'overWhole' }],
         ['mgKg', '0,00000000001', { error: 'tooPrecise' }],
     ])('%s "%s" is refused', (unit, text, problem) => {
         expect(convertConcentration({ unit, text }, 'it')).toEqual(problem);
+    });
+
+    test('every figure of the equation can be typed back', () => {
+        const mgKg = fc.tuple(fc.nat(1000), fc.constantFrom(0.001, 0.125, 1, 10, 125, 1000));
+        fc.assert(
+            fc.property(mgKg, language, ([count, step], lang) => {
+                const text = editableNumber(Big(count).times(step).toNumber(), lang);
+                const { equation } = convertConcentration({ unit: 'mgKg', text }, lang);
+                equation.split(' = ').forEach((side, at) => {
+                    const typed = { unit: CONCENTRATION_UNITS[at].id, text: side.split(' ')[0] };
+                    expect(convertConcentration(typed, lang).equation).toBe(equation);
+                });
+            }),
+        );
     });
 
     test('every field that it writes reads back to the same three fields', () => {

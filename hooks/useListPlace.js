@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 const RETRY_MS = 30;
 const VIEWABILITY = { itemVisiblePercentThreshold: 50 };
@@ -25,6 +25,11 @@ export function useListPlace({ name, showing, data }) {
         return () => clearTimeout(retry.current);
     }, [name, showing]);
 
+    // The web's FlatList throws if this function ever changes.
+    const notePlace = useCallback(({ viewableItems: [first] }) => {
+        if (first && place.current && !place.current.isReturning) place.current.index = first.index;
+    }, []);
+
     function returnToPlace() {
         if (!place.current?.isReturning || data.length === 0) return;
         place.current.isReturning = false;
@@ -35,9 +40,7 @@ export function useListPlace({ name, showing, data }) {
         ref,
         viewabilityConfig: VIEWABILITY,
         onContentSizeChange: returnToPlace,
-        onViewableItemsChanged({ viewableItems: [first] }) {
-            if (first && place.current && !place.current.isReturning) place.current.index = first.index;
-        },
+        onViewableItemsChanged: notePlace,
         // Rows are drawn a few at a time, so a distant one is reached in steps.
         onScrollToIndexFailed({ index, averageItemLength }) {
             place.current.isReturning = true;

@@ -2,42 +2,62 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCaseStore } from '../contexts/CasesContext';
 import { useFeedback } from '../contexts/FeedbackContext';
+import { useWorkStore } from '../contexts/WorkContext';
+import { releaseReportFiles, reportChanges } from '../services/labReports';
 import { useCaseActions } from './useCaseActions';
+import { workNameFor } from './useHazardWork';
 import { useText } from './useText';
 
-/** Saves a draft's assessment to a case, and asks before unsaved changes are left behind. */
-export function useAssessmentSaving({ draft, assessment, openedCaseId }) {
+const BACK_ACTIONS = ['GO_BACK', 'POP'];
+
+/** Saves an assessment in progress to a case. Going back asks before it is discarded; any other way out keeps it. */
+export function useAssessmentSaving(work, { isEdited, openedCaseId }) {
     const { t } = useText();
     const navigation = useNavigation();
     const caseStore = useCaseStore();
+    const workStore = useWorkStore();
     const { attachAssessment } = useCaseActions();
-    const { confirm, notify } = useFeedback();
-    const [openedDraft] = useState(draft);
-    const [saved, setSaved] = useState({ caseId: openedCaseId, draft: null });
+    const { confirm, notify, showFault } = useFeedback();
     const [isSaving, setSaving] = useState(false);
 
-    usePreventRemove(draft !== (saved.draft ?? openedDraft), async ({ data }) => {
-        const question = { title: t('hazard.discard.assessment'), confirmLabel: t('hazard.discard.confirm') };
-        if (await confirm({ ...question, destructive: true })) navigation.dispatch(data.action);
+    function discard() {
+        releaseReportFiles(work.getState().reports).catch(showFault);
+        work.discard();
+    }
+
+    usePreventRemove(isEdited, async ({ data: { action } }) => {
+        if (BACK_ACTIONS.includes(action.type)) {
+            const question = { title: t('hazard.discard.assessment'), confirmLabel: t('hazard.discard.confirm') };
+            if (!(await confirm({ ...question, destructive: true }))) return;
+            discard();
+        }
+        navigation.dispatch(action);
     });
 
     const mayReplaceIn = (caseId) =>
-        caseId === saved.caseId ||
-        !caseStore.get(caseId)?.assessment ||
+        caseId === openedCaseId ||
+        !caseStore.get(caseId).assessment ||
         confirm({
             title: t('hazard.save.replaceTitle'),
             message: t('hazard.save.replaceMessage'),
             confirmLabel: t('hazard.save.replace'),
         });
 
-    async function saveTo(caseId) {
+    const store = async (caseId, assessment) =>
+        (await mayReplaceIn(caseId)) &&
+        attachAssessment(caseId, assessment, await reportChanges(work.getState().reports, caseStore.get(caseId)));
+
+    /** From then on the screen is that case's, so it always shows what the case holds. */
+    async function saveTo(caseId, assessment) {
         setSaving(true);
-        const isStored = (await mayReplaceIn(caseId)) && (await attachAssessment(caseId, assessment));
+        const isStored = await store(caseId, assessment).catch((error) => void showFault(error));
         setSaving(false);
         if (!isStored) return;
-        setSaved({ caseId, draft });
+        discard();
+        workStore.keep(workNameFor({ caseId }), {});
+        if (caseId !== openedCaseId) navigation.setParams({ caseId, seed: undefined, wasSavedToCase: true });
         notify(t('hazard.save.saved'));
     }
 
-    return { caseId: saved.caseId, isSaved: saved.draft === draft, isSaving, saveTo };
+    return { isSaving, saveTo };
 }

@@ -32,6 +32,7 @@ export const ROUTES = {
     Deadlines: { access: 'paid', load: () => require('../screens/DeadlinesScreen') },
 
     CaseDetail: { access: 'archive', beside: 'Cases', load: () => require('../screens/CaseDetailScreen') },
+    SavedAssessment: { access: 'archive', beside: 'Cases', load: () => require('../screens/SavedAssessmentScreen') },
     CaseEditor: { access: 'paid', beside: 'Cases', load: () => require('../screens/CaseEditorScreen') },
     Signature: { access: 'paid', fullScreen: true, load: () => require('../screens/SignatureScreen') },
     Export: { access: 'paid', beside: 'Cases', load: () => require('../screens/ExportScreen') },

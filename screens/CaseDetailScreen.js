@@ -51,7 +51,9 @@ const CasePage = ({ wasteCase, navigation }) => {
     const { active } = useSubscription();
     const { progress, shareDocument } = useExports();
     const actionFor = useRowActions(wasteCase, navigation);
+    const open = useOpen();
     const entry = findEntry(wasteCase.code);
+    const canCalculate = active && isDraft(wasteCase);
 
     const mainAction = isDraft(wasteCase)
         ? {
@@ -97,6 +99,15 @@ const CasePage = ({ wasteCase, navigation }) => {
             <RevisionList wasteCase={wasteCase} />
             <RowCard>
                 {!isDraft(wasteCase) && row('edit', 'create-outline')}
+                {(canCalculate || wasteCase.assessment) && (
+                    <LinkRow
+                        icon="flask-outline"
+                        title={t('hazard.saved.title')}
+                        onPress={() =>
+                            open(canCalculate ? 'HpAssessment' : 'SavedAssessment', { caseId: wasteCase.id })
+                        }
+                    />
+                )}
                 {row('export', 'download-outline')}
                 {row('labels', 'pricetag-outline')}
                 {row('duplicate', 'copy-outline')}

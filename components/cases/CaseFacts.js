@@ -19,6 +19,7 @@ export const CaseFacts = ({ wasteCase }) => {
         [t('cases.fields.declaredHps'), hazards.join('\n')],
         [t('cases.calculation.title'), wasteCase.assessment && calculationSummary(wasteCase.assessment, language)],
         ...FIELDS.map((field) => [t(`cases.fields.${field}`), fieldText(wasteCase, field, language)]),
+        [t('hazard.report.attachments'), wasteCase.attachments.map(({ name }) => name).join('\n')],
     ].filter(([, value]) => value);
 
     return (

@@ -1,73 +1,75 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { readCondition } from '../../domain/hazard/draft';
+import { isTyped } from '../../domain/hazard/edits';
 import { mayBeFluid } from '../../domain/hazard/engine';
-import { HP_CODES, HP_OPTIONS } from '../../domain/hazard/properties';
 import { PHYSICAL_STATES } from '../../domain/physicalStates';
+import { useDraftValue } from '../../hooks/useHazardWork';
 import { useText } from '../../hooks/useText';
 import { Fold } from '../cards';
-import { Copy, Section } from '../common';
+import { Row } from '../common';
 import { ChoiceField, NumberField, problemText } from '../inputs';
 
-const TestedHps = ({ found, testResults, onTest }) => {
-    const { t } = useText();
-    const chosen = HP_CODES.filter((hp) => testResults[hp] === found);
-    const change = (next) => {
-        const tapped = HP_CODES.find((hp) => chosen.includes(hp) !== next.includes(hp));
-        onTest(tapped, next.includes(tapped) ? found : null);
-    };
+const ConditionField = ({ work, name, ...props }) => {
+    const { t, language } = useText();
+    const text = useDraftValue(work, (draft) => draft[name]);
     return (
-        <ChoiceField
-            multiple
-            label={t(found ? 'hazard.tests.present' : 'hazard.tests.absent')}
-            options={HP_OPTIONS}
-            value={chosen}
-            onChange={change}
+        <NumberField
+            label={t(`hazard.conditions.${name}`)}
+            value={text}
+            error={problemText(t, readCondition(name, text, language), 'hazard.errors')}
+            onChangeText={(typed) => work.type.set({ [name]: typed })}
+            {...props}
         />
     );
 };
 
-/** What is known about the waste as a whole: its state, pH, viscosity and test results. */
-export const ConditionFields = ({ draft, reading, edit }) => {
+/** What is known about the waste as a whole. It opens by itself while the outcome is `waiting` for one of its fields. */
+export const ConditionFields = memo(function ConditionFields({ work, draft, isWaiting }) {
     const { t } = useText();
-    const tested = HP_CODES.filter((hp) => hp in draft.testResults);
-    const numberProps = (name) => ({
-        label: t(`hazard.conditions.${name}`),
-        value: draft[name],
-        error: problemText(t, reading[name], 'hazard.errors'),
-        onChangeText: (text) => edit.set({ [name]: text }),
-    });
-
+    const { physicalState, dryMatter, ph } = draft;
+    const summary = [
+        physicalState ? t(`common.states.${physicalState}`) : t('hazard.conditions.noState'),
+        dryMatter ? `${t('hazard.conditions.dryMatter')} ${dryMatter} %` : t('hazard.conditions.noDryMatter'),
+        ph && `pH ${ph}`,
+    ];
     return (
-        <Section title={t('hazard.sections.waste')}>
+        <Fold
+            icon="cube-outline"
+            title={t('hazard.sections.waste')}
+            subtitle={summary.filter(Boolean).join(' · ')}
+            reveal={isWaiting}
+        >
             <ChoiceField
                 clearable
                 label={t('hazard.conditions.state')}
                 options={PHYSICAL_STATES.map((state) => ({ value: state, label: t(`common.states.${state}`) }))}
-                value={draft.physicalState}
-                onChange={(physicalState) => edit.set({ physicalState })}
+                value={physicalState}
+                onChange={(state) => work.edit.set({ physicalState: state })}
             />
-            <Fold
-                icon="speedometer-outline"
-                title={t('hazard.conditions.title')}
-                subtitle={t('hazard.optional')}
-                reveal={
-                    draft.ph !== '' ||
-                    draft.viscosity !== '' ||
-                    reading.assessment?.results.some(({ reason }) => reason === 'viscosityUnknown') === true
-                }
-            >
-                <NumberField {...numberProps('ph')} />
-                {mayBeFluid(draft.physicalState) && <NumberField {...numberProps('viscosity')} suffix="mm²/s" />}
-            </Fold>
-            <Fold
-                icon="flask-outline"
-                title={t('hazard.tests.title')}
-                subtitle={tested.join(', ') || t('hazard.optional')}
-            >
-                <Copy variant="caption" color="muted">
-                    {t('hazard.tests.hint')}
-                </Copy>
-                <TestedHps found testResults={draft.testResults} onTest={edit.test} />
-                <TestedHps found={false} testResults={draft.testResults} onTest={edit.test} />
-            </Fold>
-        </Section>
+            <Row style={styles.fields}>
+                <ConditionField work={work} name="dryMatter" suffix="%" grow />
+                <ConditionField work={work} name="ph" grow />
+            </Row>
+            {mayBeFluid(physicalState) && <ConditionField work={work} name="viscosity" suffix="mm²/s" />}
+        </Fold>
+    );
+});
+
+/** One choice for all the rows that are typed by hand, since a report gives most results on one basis. */
+export const TypedBasisField = ({ work, rows }) => {
+    const { t } = useText();
+    const bases = [...new Set(rows.filter(isTyped).map(({ basis }) => basis))];
+    if (bases.length === 0) return null;
+    return (
+        <ChoiceField
+            label={t('hazard.row.typedBasis')}
+            hint={t('hazard.row.hint')}
+            options={['asReceived', 'dry'].map((basis) => ({ value: basis, label: t(`hazard.row.bases.${basis}`) }))}
+            value={bases.length === 1 ? bases[0] : null}
+            onChange={work.edit.setTypedBasis}
+        />
     );
 };
+
+const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });

@@ -1,53 +1,34 @@
-import { StyleSheet } from 'react-native';
 import { useText } from '../../hooks/useText';
-import { space } from '../../utils/tokens';
-import { Column, Copy, Row, Tag } from '../common';
-import { ChoiceField } from '../inputs';
+import { Tag } from '../common';
+import { DetailRow } from './DetailRow';
 
 const TONES = { triggered: 'danger', testNeeded: 'warning', notTriggered: 'neutral' };
 
-/** One described result. A property that awaits a test, or has had one, takes its answer here. */
-export const ResultRow = ({ result: { hp, name, outcome, outcomeLabel, reason, checks }, tested, onTest }) => {
+/** Why a described result came out as it did: its reason, then each rule with its figure and substances. */
+export const workingOf = (t, { reason, checks }) =>
+    [
+        reason,
+        ...checks.flatMap(({ rule, figure, contributors }) => [
+            t('hazard.result.rule', { rule }),
+            figure && t('hazard.result.value', { figure }),
+            contributors && t('hazard.result.contributors', { contributors }),
+        ]),
+    ]
+        .filter(Boolean)
+        .join('\n');
+
+/** One property. Its working shows when it matters, or when there is no tap to show it. */
+export const ResultRow = ({ result, onOpen }) => {
     const { t } = useText();
+    const { hp, name, outcome, outcomeLabel } = result;
+    const showsWorking = !onOpen || (outcome !== 'notTriggered' && result.checks.length > 0);
     return (
-        <Column gap="xs" style={styles.row} testID={hp}>
-            <Row wrap style={styles.title}>
-                <Copy variant="strong">{`${hp} ${name}`}</Copy>
-                <Tag label={outcomeLabel} tone={TONES[outcome]} />
-            </Row>
-            {reason ? (
-                <Copy variant="caption" color="muted">
-                    {reason}
-                </Copy>
-            ) : null}
-            {checks.map(({ rule, figure, contributors }) => (
-                <Copy key={rule} variant="caption">
-                    {[
-                        t('hazard.result.rule', { rule }),
-                        figure && t('hazard.result.value', { figure }),
-                        contributors && t('hazard.result.contributors', { contributors }),
-                    ]
-                        .filter(Boolean)
-                        .join('\n')}
-                </Copy>
-            ))}
-            {(outcome === 'testNeeded' || tested !== undefined) && (
-                <ChoiceField
-                    clearable
-                    label={t('hazard.tests.of', { hp })}
-                    options={[
-                        { value: true, label: t('hazard.tests.yes') },
-                        { value: false, label: t('hazard.tests.no') },
-                    ]}
-                    value={tested}
-                    onChange={(found) => onTest(hp, found)}
-                />
-            )}
-        </Column>
+        <DetailRow
+            testID={hp}
+            title={`${hp} ${name}`}
+            trailing={<Tag label={outcomeLabel} tone={TONES[outcome]} />}
+            detail={showsWorking ? workingOf(t, result) : ''}
+            onPress={onOpen && (() => onOpen(hp))}
+        />
     );
 };
-
-const styles = StyleSheet.create({
-    row: { paddingVertical: space.md },
-    title: { justifyContent: 'space-between' },
-});

@@ -11,10 +11,10 @@ import { ChoiceField, FieldFrame, NumberField, PickerBox, TextField } from '../i
 import { BottomSheet } from '../modals';
 import { StatementList } from './StatementList';
 
-const Fields = ({ form, errors, onChange, onPickStatements }) => {
+const Fields = ({ form, errors, symbol, onChange, onPickStatements }) => {
     const { t } = useText();
     const propsFor = (name) => ({
-        label: t(`hazard.custom.fields.${name}`),
+        label: t(`hazard.custom.fields.${name}`, { symbol }),
         error: errors[name] && t(`hazard.custom.errors.${errors[name]}`, { max: MAX_NAME_LENGTH }),
     });
     const textProps = (name) => ({
@@ -29,6 +29,7 @@ const Fields = ({ form, errors, onChange, onPickStatements }) => {
         <>
             <TextField {...textProps('name')} />
             <TextField {...textProps('cas')} autoCorrect={false} keyboardType="numbers-and-punctuation" />
+            {symbol && <NumberField {...textProps('factor')} hint={t('hazard.custom.factorHint')} />}
             <FieldFrame {...statements}>
                 <PickerBox
                     label={`${statements.label}: ${chosen}`}
@@ -56,10 +57,13 @@ const Fields = ({ form, errors, onChange, onPickStatements }) => {
 };
 
 /** Makes a custom substance: new, edited, or copied from the bundled `source`. Mounted only while it is open. */
-export const SubstanceEditor = ({ source, onSave, onDelete, onClose }) => {
+export const SubstanceEditor = ({ source, name: rowName, onSave, onDelete, onClose }) => {
     const { t, language } = useText();
     const { confirm } = useFeedback();
-    const [opened] = useState(() => substanceFormOf(source, language));
+    const [opened] = useState(() => ({
+        ...substanceFormOf(source, language),
+        ...(!source && rowName && { name: rowName }),
+    }));
     const [form, setForm] = useState(opened);
     const [errors, setErrors] = useState({});
     const [isPicking, setPicking] = useState(false);
@@ -120,7 +124,13 @@ export const SubstanceEditor = ({ source, onSave, onDelete, onClose }) => {
             onClose={leave}
             footer={<ActionButton label={t('hazard.custom.save')} busy={isSaving} onPress={save} />}
         >
-            <Fields form={form} errors={errors} onChange={change} onPickStatements={() => setPicking(true)} />
+            <Fields
+                form={form}
+                errors={errors}
+                symbol={source?.element?.symbol}
+                onChange={change}
+                onPickStatements={() => setPicking(true)}
+            />
             {source?.custom && (
                 <ActionButton
                     variant="danger"

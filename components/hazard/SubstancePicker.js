@@ -1,74 +1,65 @@
 import { useState } from 'react';
-import { searchSubstances, settledMatch } from '../../domain/hazard/library';
+import { namedChoice, searchChoices } from '../../domain/hazard/search';
 import { SUBSTANCE_GROUPS } from '../../domain/hazard/substance';
 import { useText } from '../../hooks/useText';
 import { ActionButton, Chip, ChipStrip, IconAction } from '../buttons';
-import { Column, Row } from '../common';
+import { Column, Copy, Row } from '../common';
 import { CheckField } from '../inputs';
 import { BottomSheet } from '../modals';
 import { TickList } from './TickList';
 
-// A report lists these families whole. Metals are left out: each needs one compound chosen for it.
-const WHOLE_GROUPS = ['pah', 'chlorinatedSolvent', 'btex'];
+// A report lists these families whole.
+const WHOLE_GROUPS = ['pah', 'btex'];
 
-const Choices = ({ known, chosenIds, onAdd, onRemove, onEdit }) => {
+const Choices = ({ customs, chosenIds, onAdd, onRemove, onEdit, isSingle }) => {
     const { t, language } = useText();
     const [query, setQuery] = useState('');
     const [group, setGroup] = useState(null);
-    const found = searchSubstances(known, query, language).filter((substance) => !group || substance.group === group);
-    const unchosen = found.filter(({ id }) => !chosenIds.includes(id));
+    const [isUnmatched, setUnmatched] = useState(false);
+    const found = searchChoices(customs, query).filter((choice) => !group || choice.group === group);
+    const unchosen = found.filter(({ id, kind }) => kind === 'substance' && !chosenIds.includes(id));
 
-    const search = (text) => {
+    const look = (text, inGroup) => {
         setQuery(text);
-        setGroup(null);
-    };
-    const filter = (tapped) => {
-        setQuery('');
-        setGroup(tapped === group ? null : tapped);
+        setGroup(inGroup);
+        setUnmatched(false);
     };
 
-    // Among several compounds of an element, the choice is the technician's.
-    const takeSettledMatch = () => {
-        const match = settledMatch(found, query);
-        if (!match) return;
-        onAdd([match]);
-        setQuery('');
+    const takeNamedChoice = () => {
+        const choice = namedChoice(customs, query);
+        if (!choice) return setUnmatched(query.trim() !== '');
+        onAdd([choice.fields]);
+        return look('', null);
     };
 
-    const renderSubstance = ({ item: substance }) => {
-        const name = substance.name[language];
-        const facts = [
-            substance.custom && t('hazard.custom.tag'),
-            substance.cas && `CAS ${substance.cas}`,
-            substance.classification.map(({ h }) => h).join(' '),
-        ];
-        return (
-            <Row>
-                <Column grow>
-                    <CheckField
-                        label={name}
-                        hint={facts.filter(Boolean).join(' · ')}
-                        value={chosenIds.includes(substance.id)}
-                        onChange={(isTicked) => (isTicked ? onAdd([substance]) : onRemove(substance.id))}
-                    />
-                </Column>
-                {substance.custom && (
-                    <IconAction
-                        icon="create-outline"
-                        label={t('hazard.custom.edit', { name })}
-                        onPress={() => onEdit(substance)}
-                    />
-                )}
-            </Row>
-        );
-    };
+    const renderChoice = ({ item: { id, name, cas, kind, fields } }) => (
+        <Row>
+            <Column grow>
+                <CheckField
+                    label={name[language]}
+                    hint={[kind === 'custom' && t('hazard.custom.tag'), cas && `CAS ${cas}`]
+                        .filter(Boolean)
+                        .join(' · ')}
+                    value={chosenIds.includes(id)}
+                    onChange={(isTicked) => (isTicked ? onAdd([fields]) : onRemove(id))}
+                />
+            </Column>
+            {kind === 'custom' && (
+                <IconAction
+                    icon="create-outline"
+                    label={t('hazard.custom.edit', { name: name[language] })}
+                    onPress={() => onEdit(fields.substance)}
+                />
+            )}
+        </Row>
+    );
 
     return (
         <TickList
             label={t('hazard.picker.search')}
             query={query}
-            onQuery={search}
-            onSubmit={takeSettledMatch}
+            onQuery={(text) => look(text, null)}
+            onSubmit={takeNamedChoice}
             filters={
                 <Column>
                     <ChipStrip>
@@ -78,29 +69,35 @@ const Choices = ({ known, chosenIds, onAdd, onRemove, onEdit }) => {
                                 role="checkbox"
                                 label={t(`hazard.groups.${id}`)}
                                 selected={id === group}
-                                onPress={() => filter(id)}
+                                onPress={() => look('', id === group ? null : id)}
                             />
                         ))}
                     </ChipStrip>
-                    {WHOLE_GROUPS.includes(group) && unchosen.length > 1 && (
+                    {isUnmatched && (
+                        <Copy variant="caption" color="warning" role="alert">
+                            {t('hazard.picker.noExactMatch')}
+                        </Copy>
+                    )}
+                    {!isSingle && WHOLE_GROUPS.includes(group) && unchosen.length > 1 && (
                         <ActionButton
                             variant="secondary"
                             compact
                             icon="checkmark-done"
                             label={t('hazard.picker.addAll', { total: unchosen.length })}
-                            onPress={() => onAdd(unchosen)}
+                            onPress={() => onAdd(unchosen.map(({ fields }) => fields))}
                         />
                     )}
                 </Column>
             }
             data={found}
             keyExtractor={({ id }) => id}
-            renderItem={renderSubstance}
+            renderItem={renderChoice}
         />
     );
 };
 
-export const SubstancePicker = ({ visible, onClose, onCreate, ...choices }) => {
+/** Ticks parameters and custom substances in and out of the table. With `isSingle` it picks one, for an existing row. */
+export const SubstancePicker = ({ onClose, onCreate, ...choices }) => {
     const { t } = useText();
     const footer = (
         <Row>
@@ -110,11 +107,11 @@ export const SubstancePicker = ({ visible, onClose, onCreate, ...choices }) => {
     );
     return (
         <BottomSheet
-            visible={visible}
-            title={t('hazard.picker.title')}
+            visible
+            title={t(choices.isSingle ? 'hazard.row.reassign' : 'hazard.picker.title')}
             onClose={onClose}
             scroll={false}
-            footer={footer}
+            footer={choices.isSingle ? null : footer}
         >
             <Choices {...choices} />
         </BottomSheet>

@@ -55,7 +55,9 @@ function declarationDoubt(wasteCase) {
         return omitted.length > 0 ? { error: 'calculatedNotDeclared', grounds: omitted.join(', ') } : null;
     }
     if (entry?.mirror)
-        return wasteCase.assessment && verdictOf(wasteCase.assessment) === 'open' ? { error: 'calculationOpen' } : null;
+        return wasteCase.assessment && verdictOf(wasteCase.assessment, entry.code) === 'open'
+            ? { error: 'calculationOpen' }
+            : null;
     const grounds = hazardGrounds(wasteCase).join(', ');
     return entry && grounds ? { error: 'absoluteWithHps', grounds } : null;
 }

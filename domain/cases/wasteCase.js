@@ -4,6 +4,7 @@ import { dayOf } from '../dates.js';
 import { assessmentSchema } from '../hazard/assessment.js';
 import { HP_CODES } from '../hazard/properties.js';
 import { PHYSICAL_STATES } from '../physicalStates.js';
+import { attachmentSchema } from './attachments.js';
 import { TEXT_FIELDS, UNITS } from './fields.js';
 import { calculatedGrounds, declarationOf, declaredGrounds } from './hazardGrounds.js';
 
@@ -44,6 +45,9 @@ const fieldsSchema = v.object({
         }),
     ),
     assessment: v.nullable(assessmentSchema),
+    /** The grounds that the assessment found and the user had already ticked. */
+    ownGrounds: v.optional(v.array(v.string()), []),
+    attachments: v.optional(v.array(attachmentSchema), []),
     photos: v.array(v.object({ id: v.string(), path: v.string(), caption: v.string(), takenAt: v.string() })),
     revisions: v.array(
         v.object({
@@ -82,6 +86,7 @@ function freshIdentity(now) {
         updatedAt: now.toISOString(),
         date,
         photos: [],
+        attachments: [],
         revisions: [],
     };
 }
@@ -123,9 +128,15 @@ export const markedExported = (wasteCase, { number }) =>
 
 /** Declares what the assessment found, in place of what the previous one found. The user's own ticks stay. */
 export function withAssessment(wasteCase, assessment) {
-    const replaced = calculatedGrounds(wasteCase.assessment);
+    const replaced = calculatedGrounds(wasteCase.assessment).filter((ground) => !wasteCase.ownGrounds.includes(ground));
+    const found = calculatedGrounds(assessment);
     const own = declaredGrounds(wasteCase).filter((ground) => !replaced.includes(ground));
-    return { ...reopened(wasteCase), assessment, ...declarationOf([...own, ...calculatedGrounds(assessment)]) };
+    return {
+        ...reopened(wasteCase),
+        assessment,
+        ownGrounds: own.filter((ground) => found.includes(ground)),
+        ...declarationOf([...own, ...found]),
+    };
 }
 
 export function newPhoto(caseId, now = new Date()) {

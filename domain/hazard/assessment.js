@@ -1,98 +1,84 @@
+import { Big } from 'big.js';
 import { nanoid } from 'nanoid/non-secure';
-import * as v from 'valibot';
 import versions from '../../data/versions.json' with { type: 'json' };
-import { PHYSICAL_STATES } from '../physicalStates.js';
-import { isBelowLimit, UNIT_SYMBOLS } from './concentration.js';
-import { evaluateHazards } from './engine.js';
+import { unreportedAnalyses } from './analyses.js';
+import { inCurrentShape } from './formatOne.js';
+import { compoundFactor, defaultSubstance } from './library.js';
 import { storedAmount } from './measure.js';
-import { NOTICE_KINDS, noticesFor } from './notices.js';
-import { HP_CODES, hpsWith, OUTCOMES } from './properties.js';
-import { substanceSchema } from './substance.js';
+import { noticesFor } from './notices.js';
+import { groundsKeptOpen } from './points.js';
+import { hpsWith } from './properties.js';
+import { roleOf } from './roles.js';
+import { measuredId } from './totals.js';
 
-const ids = v.array(v.string());
-const optionalNumber = v.nullable(v.number());
+export { assessmentSchema } from './schema.js';
 
-const entrySchema = v.object({
-    substanceId: v.string(),
-    substance: substanceSchema,
-    text: v.string(),
-    value: v.number(),
-    unit: v.picklist(Object.keys(UNIT_SYMBOLS)),
-    asElement: v.boolean(),
-    concentrationMgKg: v.number(),
-});
+const ROLES_WITH_SUBSTANCE = ['substance', 'assumed', 'chosen'];
 
-const checkSchema = v.object({
-    method: v.string(),
-    limitPercent: optionalNumber,
-    maxViscosity: optionalNumber,
-    terms: v.array(
-        v.object({ h: v.string(), categories: v.array(v.string()), cutOffPercent: optionalNumber, weight: v.number() }),
-    ),
-    valueMgKg: v.number(),
-    contributors: ids,
-});
-
-const resultSchema = v.object({
-    hp: v.picklist(HP_CODES),
-    outcome: v.picklist(OUTCOMES),
-    rule: v.string(),
-    reason: v.nullable(v.string()),
-    checks: v.array(checkSchema),
-    contributors: ids,
-});
-
-/** An assessment holds copies of its substances and criteria, so it prints the same after the data changes. */
-export const assessmentSchema = v.object({
-    id: v.string(),
-    createdAt: v.string(),
-    thresholdsVersion: v.string(),
-    entries: v.array(entrySchema),
-    conditions: v.object({
-        physicalState: v.nullable(v.picklist(PHYSICAL_STATES)),
-        viscosity: optionalNumber,
-        ph: optionalNumber,
-        testResults: v.record(v.picklist(HP_CODES), v.boolean()),
-    }),
-    results: v.array(resultSchema),
-    popExceeded: v.boolean(),
-    mWeighted: v.object({ acuteMgKg: v.number(), chronicMgKg: v.number() }),
-    notices: v.array(v.object({ kind: v.picklist(NOTICE_KINDS), substanceIds: ids })),
-});
-
-/** Assesses rows that `readConcentration` has accepted. Screens and tests come here through `assessDraft`. */
-export function buildAssessment(rows, conditions) {
-    const substances = rows.map(({ substance, text, mgKg }) => ({ ...substance, mgKg, below: isBelowLimit(text) }));
-    const { results, mWeighted } = evaluateHazards(substances, conditions);
-    const notices = noticesFor(substances, conditions, results);
+function storedRange(range, factor = 1) {
+    if (!range) return { lowMgKg: null, highMgKg: null };
+    const hasCeiling = !range.doubts.some(({ kind }) => kind === 'noCeiling');
     return {
-        id: nanoid(),
-        createdAt: new Date().toISOString(),
-        thresholdsVersion: versions.thresholds,
-        entries: rows.map(({ substance, text, value, unit, asElement, mgKg }) => ({
-            substanceId: substance.id,
-            substance,
-            text: text.trim(),
-            value,
-            unit,
-            asElement,
-            concentrationMgKg: storedAmount(mgKg),
-        })),
-        conditions,
-        results,
-        popExceeded: notices.some(({ kind }) => kind === 'pop'),
-        mWeighted,
-        notices,
+        lowMgKg: storedAmount(range.low.times(factor)),
+        highMgKg: hasCeiling ? range.high.times(factor).prec(15, Big.roundHalfUp).toNumber() : null,
     };
 }
 
-/** The open tests. HP9 is left out, since no calculation ever closes it. */
-export const openTests = ({ results }) => hpsWith(results, 'testNeeded').filter((hp) => hp !== 'HP9');
+function storedRow(line, totals) {
+    const { id, parameter, name, value, sign, uncertainty = null, unit, basis, reason = null } = line;
+    const parameterId = parameter?.id ?? null;
+    const chosen = line.substance ?? (line.range && totals.chosenFor(measuredId(line)));
+    const role = roleOf({ ...line, substance: chosen });
+    const substance = chosen ?? (ROLES_WITH_SUBSTANCE.includes(role) ? defaultSubstance(parameterId) : null);
+    const factor = compoundFactor(parameterId, substance);
+    return {
+        ...{ id, parameterId, name, value, sign, uncertainty, unit, basis, role, substance, reason, factor },
+        label: parameter?.name ?? substance?.name ?? { it: name, en: name },
+        cas: parameter?.cas ?? substance?.cas ?? null,
+        isChosen: Boolean(chosen),
+        ...storedRange(line.range, factor),
+    };
+}
 
-/** `hazardous`, `nonHazardous`, or `open` while a test or the marker advice could still make the waste hazardous. */
-export function verdictOf(assessment) {
+/** The names behind the ids that results give as their contributors. */
+function storedTerms({ run, results }) {
+    const named = new Set(
+        results
+            .flatMap(({ checks, highChecks }) => [...checks, ...highChecks])
+            .flatMap(({ contributors }) => contributors),
+    );
+    const terms = [...run.excesses.flatMap((excess) => excess.terms), ...run.lowTerms];
+    return [...new Map(terms.map((term) => [term.substance.id, term])).values()]
+        .filter(({ substance }) => named.has(substance.id))
+        .map(({ substance: { id, name }, isAssumed, rowIds }) => ({ id, name, isAssumed, rowIds }));
+}
+
+/** A calculation as plain data, to be shown or saved. Screens and tests come here through `assessDraft`. */
+export const buildAssessment = (calculation, conditions, setAside) => ({
+    id: nanoid(),
+    createdAt: new Date().toISOString(),
+    thresholdsVersion: versions.thresholds,
+    rows: calculation.lines.map((line) => storedRow(line, calculation.totals)),
+    conditions,
+    terms: storedTerms(calculation),
+    results: calculation.results,
+    popExceeded: calculation.popExceeded,
+    pops: calculation.pops.map(({ range, ...check }) => ({ ...check, ...storedRange(range) })),
+    points: calculation.points,
+    mWeighted: calculation.run.mWeighted,
+    notices: noticesFor(calculation),
+    setAside,
+});
+
+/** The properties, and `POP`, that are still open. HP9 is left out, since no calculation ever closes it. */
+export const openGrounds = (assessment) => groundsKeptOpen(inCurrentShape(assessment).points);
+
+/**
+ * `hazardous`, `nonHazardous`, or `open` while a point has no reason.
+ * With a `code`, it is also open while one of that code's analyses is neither reported nor set aside.
+ */
+export function verdictOf(assessment, code = null) {
     if (assessment.popExceeded || hpsWith(assessment.results, 'triggered').length) return 'hazardous';
-    const isHp7Tested = assessment.conditions.testResults.HP7 !== undefined;
-    const markersInDoubt = assessment.notices.some(({ kind }) => kind === 'markerHigh' || kind === 'markersMissing');
-    return openTests(assessment).length || (markersInDoubt && !isHp7Tested) ? 'open' : 'nonHazardous';
+    const pending = [...inCurrentShape(assessment).points, ...unreportedAnalyses(assessment, code)];
+    return pending.some(({ reason }) => !reason) ? 'open' : 'nonHazardous';
 }

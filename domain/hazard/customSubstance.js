@@ -1,10 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
 import * as v from 'valibot';
-import { parseNumber } from '../numbers.js';
+import { editableNumber, parseNumber } from '../numbers.js';
 import { substanceSchema } from './substance.js';
 
 export const MAX_NAME_LENGTH = 120;
 const MAX_M_FACTOR = 1e9;
+const MAX_ELEMENT_FACTOR = 100;
 
 export const customSubstancesSchema = v.array(substanceSchema);
 
@@ -12,7 +13,8 @@ export const customSubstancesSchema = v.array(substanceSchema);
 export const substanceFormOf = (source, language) => ({
     name: source?.name[language] ?? '',
     cas: source?.cas ?? '',
-    classification: source?.classification ?? [],
+    classification: [...(source?.classification ?? []), ...(source?.indicative ?? [])],
+    factor: source?.element ? editableNumber(source.element.factor, language) : '',
     mFactorAcute: String(source?.mFactorAcute ?? ''),
     mFactorChronic: String(source?.mFactorChronic ?? ''),
     pop: source?.pop ?? null,
@@ -36,6 +38,14 @@ function readMFactor(text) {
     return Number.isInteger(factor) && factor >= 1 && factor <= MAX_M_FACTOR ? { value: factor } : { error: 'mFactor' };
 }
 
+function readFactor(text, element) {
+    if (!element) return {};
+    const parsed = parseNumber(text);
+    // No compound weighs a thousand times its element, so "2.469" can only be a decimal.
+    const factor = parsed.readings ? parseNumber(parsed.readings[1]).value : parsed.value;
+    return factor >= 1 && factor <= MAX_ELEMENT_FACTOR ? { value: factor } : { error: 'factor' };
+}
+
 function readName(text) {
     const name = text.trim().replace(/\s+/g, ' ');
     if (name === '') return { error: 'name' };
@@ -44,14 +54,17 @@ function readName(text) {
 
 /**
  * Gives `{ substance }`, or `{ errors }` by field.
- * A copy of a bundled substance keeps its element factor and its part in the hydrocarbon advice.
+ * A copy of a bundled substance keeps its element, with the factor that the form gives.
  */
 export function readSubstanceForm(form, source) {
     const fields = {
         name: readName(form.name),
         cas: readCas(form.cas),
         classification:
-            form.classification.length || form.pop ? { value: form.classification } : { error: 'statements' },
+            form.classification.length || form.pop || source?.element
+                ? { value: form.classification }
+                : { error: 'statements' },
+        factor: readFactor(form.factor, source?.element),
         mFactorAcute: readMFactor(form.mFactorAcute),
         mFactorChronic: readMFactor(form.mFactorChronic),
     };
@@ -60,15 +73,16 @@ export function readSubstanceForm(form, source) {
 
     const errors = picked('error');
     if (Object.keys(errors).length) return { errors };
+    const { factor, ...values } = picked('value');
     return {
         substance: {
             id: source?.custom ? source.id : nanoid(),
             group: source?.group ?? 'other',
-            element: source?.element,
             hydrocarbonRole: source?.hydrocarbonRole,
             pop: form.pop ?? undefined,
             custom: true,
-            ...picked('value'),
+            element: source?.element && { ...source.element, factor },
+            ...values,
         },
     };
 }

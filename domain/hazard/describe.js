@@ -1,100 +1,127 @@
 import { Big } from 'big.js';
 import { translatorFor } from '../../locales/index.js';
-import { compoundFactor, isBelowLimit, UNIT_SYMBOLS } from './concentration.js';
+import { rowNames } from './describePoints.js';
+import { rangeText } from './describeRows.js';
+import { contributorNames } from './describeVerdict.js';
+import { inCurrentShape } from './formatOne.js';
 import { MG_KG_PER_PERCENT } from './thresholds.js';
-import { classificationText, criterionText, exactNumber, mgKgText } from './wording.js';
+import { criterionText, exactNumber, mgKgText } from './wording.js';
 
-/** "2,100 mg/kg as Zn × 1.245 = 2,614.5 mg/kg". A result under a quantification limit stays as it was typed. */
-function concentrationText(entry, language) {
-    const { substance, text, value, unit, asElement, concentrationMgKg } = entry;
-    const t = translatorFor(language);
-    const reported = `${isBelowLimit(text) ? text : exactNumber(value, language)} ${UNIT_SYMBOLS[unit]}`;
-    if (!asElement || !substance.element) return reported;
+export { describePoints } from './describePoints.js';
+export { describeEntries } from './describeRows.js';
+export { describeVerdict } from './describeVerdict.js';
 
-    const factor = compoundFactor(entry);
-    return t(factor === 1 ? 'hazard.entry.asElement' : 'hazard.entry.converted', {
-        reported,
-        symbol: substance.element.symbol,
-        factor: exactNumber(factor, language),
-        compound: mgKgText(concentrationMgKg, language),
-    });
+const joined = (texts) => texts.filter(Boolean).join('; ');
+
+function outcomeKey({ hp, outcome, reason }) {
+    if (outcome !== 'testNeeded') return outcome;
+    if (hp === 'HP9') return 'judgement';
+    return reason === 'open' ? 'open' : outcome;
 }
 
-/** The substances of an assessment in words, for the report. */
-export const describeEntries = ({ entries }, language) =>
-    entries.map((entry) => ({
-        name: entry.substance.name[language],
-        concentration: concentrationText(entry, language),
-        classification: classificationText(entry.substance, language),
-    }));
-
-function describeResult({ hp, outcome, reason, checks, contributors }, namesOf, language) {
+function reasonText({ hp, reason }, { conditions, points }, language) {
     const t = translatorFor(language);
+    const closing =
+        reason === 'closed' ? points.filter(({ hps }) => hps.includes(hp)).map((point) => point.reason) : [];
+    const given = [...closing, reason === 'test' && conditions.testReasons[hp]].filter(Boolean);
+    const text = reason ? t(`hazard.reasons.${reason}`) : '';
+    return given.length ? `${text} (${joined([...new Set(given.map((one) => one[language]))])})` : text;
+}
+
+function describeResult(result, assessment, language) {
+    const t = translatorFor(language);
+    const { hp, outcome, checks, highChecks } = result;
+    const isHighCase = highChecks.length > 0;
     const figureOf = ({ valueMgKg, limitPercent }) =>
         limitPercent === null
             ? ''
-            : t('hazard.figure', {
-                  value: mgKgText(valueMgKg, language),
+            : t(isHighCase ? 'hazard.highFigure' : 'hazard.figure', {
+                  value: mgKgText(valueMgKg, language, isHighCase ? Big.roundUp : Big.roundDown),
                   limit: mgKgText(Big(limitPercent).times(MG_KG_PER_PERCENT).toNumber(), language),
               });
-    const described = checks.map((check) => ({
+    const shown = isHighCase ? highChecks : checks;
+    const described = shown.map((check) => ({
         rule: criterionText(check, language),
         figure: figureOf(check),
-        contributors: namesOf(check.contributors),
+        contributors: contributorNames(assessment, check.contributors, language),
     }));
-    const reasonText = reason ? t(`hazard.reasons.${reason}`) : '';
-    const joined = (texts) => texts.filter(Boolean).join('; ');
+    const reason = reasonText(result, assessment, language);
     return {
         hp,
         name: t(`hazard.names.${hp}`),
         outcome,
-        outcomeLabel: t(
-            hp === 'HP9' && outcome === 'testNeeded' ? 'hazard.outcomes.judgement' : `hazard.outcomes.${outcome}`,
-        ),
-        reason: reasonText,
+        outcomeLabel: t(`hazard.outcomes.${outcomeKey(result)}`),
+        reason,
         checks: described,
-        rule: joined([reasonText, ...described.map(({ rule }) => rule)]),
+        rule: joined([reason, ...described.map(({ rule }) => rule)]),
         figure: joined(described.map(({ figure }) => figure)),
-        contributors: namesOf(contributors),
+        contributors: contributorNames(
+            assessment,
+            shown.flatMap(({ contributors }) => contributors),
+            language,
+        ),
     };
 }
 
-function factNotes({ entries, conditions, mWeighted, thresholdsVersion }, language) {
+function describePop(pop, language) {
     const t = translatorFor(language);
-    const { physicalState, viscosity, ph } = conditions;
-    const hasMFactor = entries.some(({ substance }) => substance.mFactorAcute || substance.mFactorChronic);
+    const { name, limitMgKg, makesHazardous, outcome } = pop;
+    return {
+        name: name[language],
+        outcome,
+        makesHazardous,
+        // This limit must be passed, so a figure just over it must not read as the limit.
+        amount: rangeText(pop, language, outcome === 'over' ? Big.roundUp : Big.roundDown),
+        limit: mgKgText(limitMgKg, language),
+        outcomeLabel: t(`hazard.pops.${outcome === 'over' && !makesHazardous ? 'restricted' : outcome}`),
+    };
+}
+
+function originNote({ substance, reason }, language) {
+    const t = translatorFor(language);
+    const origin = t(`hazard.notes.${substance ? 'product' : 'vegetable'}`, { product: substance?.name[language] });
+    return `${origin} ${t('hazardPoints.reason.given', { reason: reason[language] })}`;
+}
+
+function factNotes({ rows, conditions, mWeighted, thresholdsVersion, notices }, language) {
+    const t = translatorFor(language);
+    const { physicalState, dryMatterPercent, viscosity, ph, hydrocarbonOrigin } = conditions;
+    const hasMFactor = rows.some(({ substance }) => substance?.mFactorAcute || substance?.mFactorChronic);
+    const hasRanges = rows.some(({ sign, role }) => sign !== '=' || role === 'assumed');
     const measured = [
         physicalState && t('hazard.notes.state', { state: t(`common.states.${physicalState}`) }),
+        dryMatterPercent !== null && t('hazard.notes.dryMatter', { value: exactNumber(dryMatterPercent, language) }),
         viscosity !== null && t('hazard.notes.viscosity', { value: exactNumber(viscosity, language) }),
         ph !== null && `pH: ${exactNumber(ph, language)}.`,
     ];
     return [
         hasMFactor &&
+            mWeighted.acuteMgKg + mWeighted.chronicMgKg > 0 &&
             t('hazard.notes.mWeighted', {
                 acute: mgKgText(mWeighted.acuteMgKg, language),
                 chronic: mgKgText(mWeighted.chronicMgKg, language),
             }),
-        entries.some(({ text }) => isBelowLimit(text)) && t('hazard.notes.belowLimit'),
+        hasRanges && !notices.some(({ kind }) => kind === 'takenAtLimit') && t('hazard.notes.ranges'),
+        hydrocarbonOrigin && originNote(hydrocarbonOrigin, language),
         measured.filter(Boolean).join(' '),
         t('hazard.notes.basis', { version: thresholdsVersion }),
     ].filter(Boolean);
 }
 
 /**
- * An assessment in words, for the screen and the documents. `notes` is `warnings` followed by `facts`.
+ * An assessment's properties, POP checks and notes in words. `notes` is `warnings` followed by `facts`.
  * A result's `rule`, `figure` and `contributors` join its `reason` and `checks` into one table row.
  */
-export function describeAssessment(assessment, language) {
+export function describeAssessment(saved, language) {
     const t = translatorFor(language);
-    const names = new Map(assessment.entries.map(({ substance }) => [substance.id, substance.name[language]]));
-    // Semicolons, because names such as 1,2-dichloroethane hold commas.
-    const namesOf = (substanceIds) => substanceIds.map((id) => names.get(id)).join('; ');
-    const warnings = assessment.notices.map(({ kind, substanceIds }) =>
-        t(`hazard.notices.${kind}`, { substances: namesOf(substanceIds) }),
+    const assessment = inCurrentShape(saved);
+    const warnings = assessment.notices.map(({ kind, rowIds }) =>
+        t(`hazard.notices.${kind}`, { substances: rowNames(assessment, rowIds, language) }),
     );
     const facts = factNotes(assessment, language);
     return {
-        results: assessment.results.map((result) => describeResult(result, namesOf, language)),
+        results: assessment.results.map((result) => describeResult(result, assessment, language)),
+        pops: assessment.pops.map((pop) => describePop(pop, language)),
         warnings,
         facts,
         notes: [...warnings, ...facts],

@@ -1,63 +1,133 @@
 import { editableNumber, parseNumber } from '../numbers.js';
+import { usualParameterIds } from './analyses.js';
 import { buildAssessment } from './assessment.js';
-import { readConcentration } from './concentration.js';
+import { calculate } from './calculation.js';
 import { mayBeFluid, totalMgKg, WHOLE_MG_KG } from './engine.js';
+import { inCurrentShape } from './formatOne.js';
 import { storedAmount } from './measure.js';
+import { editableRow, isBlank, newRow, readRow } from './rows.js';
 import { MG_KG_PER_PERCENT } from './thresholds.js';
 
 const MAX_PH = 14;
 
 /** An assessment as the technician is typing it. */
-export const EMPTY_DRAFT = { rows: [], physicalState: null, viscosity: '', ph: '', testResults: {} };
+export const EMPTY_DRAFT = {
+    rows: [],
+    physicalState: null,
+    dryMatter: '',
+    ph: '',
+    viscosity: '',
+    hydrocarbonOrigin: null,
+    testResults: {},
+    testReasons: {},
+    closures: {},
+    setAside: {},
+};
 
-/** A metal starts as the element: reports give it so, and it is the cautious reading. */
-export const rowFor = (substance, text = '', unit = 'mgKg') => ({
-    substance,
-    text,
-    unit,
-    asElement: substance.group === 'metal' || substance.element?.symbol === 'CN',
-});
+const asText = (value, language) => (value === null || value === undefined ? '' : editableNumber(value, language));
 
-/** A saved assessment, ready to edit. A substance that `known` still holds takes its current classes. */
-export function draftOf({ entries, conditions }, known, language) {
-    const asText = (value) => (value === null ? '' : editableNumber(value, language));
+/** A saved assessment, ready to edit, with the substances as they were when it was saved. */
+export function draftOf(saved, language) {
+    const { rows, conditions, points, setAside } = inCurrentShape(saved);
+    const { dryMatterPercent, ph, viscosity, ...judgements } = conditions;
     return {
-        ...conditions,
-        rows: entries.map(({ substance, text, unit, asElement }) => ({
-            substance: known.find(({ id }) => id === substance.id) ?? substance,
-            text,
-            unit,
-            asElement,
+        ...judgements,
+        rows: rows.map((row) => ({
+            ...editableRow(row, language),
+            id: row.id,
+            substance: row.isChosen ? row.substance : null,
+            reason: row.reason,
         })),
-        viscosity: asText(conditions.viscosity),
-        ph: asText(conditions.ph),
+        dryMatter: asText(dryMatterPercent, language),
+        ph: asText(ph, language),
+        viscosity: asText(viscosity, language),
+        closures: Object.fromEntries(points.flatMap(({ key, reason }) => (reason ? [[key, reason]] : []))),
+        setAside,
     };
 }
 
-function readOptional(text, isInRange, error) {
+/** The draft with today's version of each chosen substance that `known` still holds. */
+export const withCurrentSubstances = (draft, known) => ({
+    ...draft,
+    rows: draft.rows.map((row) => ({
+        ...row,
+        substance: known.find(({ id }) => id === row.substance?.id) ?? row.substance,
+    })),
+});
+
+/** The code's usual analyses that the draft has no row for, as the fields of blank rows. */
+export function usualRowsFor(draft, code) {
+    const held = new Set(draft.rows.map(({ parameterId }) => parameterId));
+    return usualParameterIds(code).flatMap((parameterId) => (held.has(parameterId) ? [] : [{ parameterId }]));
+}
+
+/** A ready list to fill in. */
+export const draftForCode = (code, physicalState) => ({
+    ...EMPTY_DRAFT,
+    physicalState,
+    rows: usualRowsFor(EMPTY_DRAFT, code).map(newRow),
+});
+
+/** A draft of one report. Nothing that was typed or judged for other results is carried over. */
+export const draftOfReport = ({ rows, dryMatterPercent, ph }, physicalState, language) => ({
+    ...EMPTY_DRAFT,
+    physicalState,
+    rows: rows.map((row) => editableRow(row, language)),
+    dryMatter: asText(dryMatterPercent, language),
+    ph: asText(ph, language),
+});
+
+/** Adds a further report on the same sample. Blank rows give way, and what was already typed stays. */
+export function withReport(draft, report, language) {
+    const added = draftOfReport(report, draft.physicalState, language);
+    return {
+        ...draft,
+        rows: [...draft.rows.filter((row) => !isBlank(row)), ...added.rows],
+        dryMatter: draft.dryMatter || added.dryMatter,
+        ph: draft.ph || added.ph,
+    };
+}
+
+const CONDITION_RANGES = {
+    dryMatter: [(value) => value > 0 && value <= 100, 'dryMatterRange'],
+    ph: [(value) => value <= MAX_PH, 'phRange'],
+    viscosity: [(value) => value > 0, 'viscosityZero'],
+};
+
+/** Reads the draft's `dryMatter`, `ph` or `viscosity`: `{ value }`, null when blank, or `{ error }`. */
+export function readCondition(name, text, language) {
     if (text.trim() === '') return { value: null };
-    const parsed = parseNumber(text);
+    const [isInRange, error] = CONDITION_RANGES[name];
+    const parsed = parseNumber(text, language);
     return parsed.error || isInRange(parsed.value) ? parsed : { error };
 }
 
 /**
- * Reads every field of a draft. `rows`, `viscosity` and `ph` hold each field's reading or `error`.
- * `assessment` is null until everything is valid, and `problem` then says why: `nothing`, `fields` or `total`.
+ * Gives `{ assessment, problem }`, one of them null. `problem` is `nothing`, `total` with its `totalPercent`, `conditions`,
+ * or `rows` with the `faultyRows`. A blank row is an analysis that was not made, and is left out.
  */
-export function assessDraft(draft) {
-    const { physicalState, testResults } = draft;
-    const rows = draft.rows.map((row) => ({ ...row, ...readConcentration(row) }));
-    const viscosityText = mayBeFluid(physicalState) ? draft.viscosity : '';
-    const viscosity = readOptional(viscosityText, (value) => value > 0, 'viscosityZero');
-    const ph = readOptional(draft.ph, (value) => value <= MAX_PH, 'phRange');
-    const total = totalMgKg(rows.filter((row) => !row.error));
-    const reading = { rows, viscosity, ph, totalPercent: storedAmount(total) / MG_KG_PER_PERCENT, assessment: null };
+export function assessDraft(draft, language) {
+    const { physicalState, hydrocarbonOrigin, testResults, testReasons } = draft;
+    const refused = (problem, facts) => ({ assessment: null, problem, ...facts });
 
-    if (total.gt(WHOLE_MG_KG)) return { ...reading, problem: 'total' };
-    if ([...rows, viscosity, ph].some(({ error }) => error)) return { ...reading, problem: 'fields' };
-    if (rows.length === 0 && ph.value === null && Object.keys(testResults).length === 0) {
-        return { ...reading, problem: 'nothing' };
-    }
-    const conditions = { physicalState, viscosity: viscosity.value, ph: ph.value, testResults };
-    return { ...reading, problem: null, assessment: buildAssessment(rows, conditions) };
+    const rows = draft.rows.filter((row) => !isBlank(row)).map((row) => ({ ...row, ...readRow(row, language) }));
+    const faultyRows = rows.filter(({ error }) => error);
+    if (faultyRows.length) return refused('rows', { faultyRows });
+
+    const dryMatter = readCondition('dryMatter', draft.dryMatter, language);
+    const ph = readCondition('ph', draft.ph, language);
+    const viscosity = readCondition('viscosity', mayBeFluid(physicalState) ? draft.viscosity : '', language);
+    if (dryMatter.error || ph.error || viscosity.error) return refused('conditions');
+    if (rows.length === 0 && ph.value === null && Object.keys(testResults).length === 0) return refused('nothing');
+
+    const conditions = {
+        ...{ physicalState, hydrocarbonOrigin, testResults, testReasons },
+        dryMatterPercent: dryMatter.value,
+        ph: ph.value,
+        viscosity: viscosity.value,
+    };
+    const calculation = calculate(rows, conditions, draft.closures);
+    const total = totalMgKg(calculation.substanceAmounts);
+    if (total.gt(WHOLE_MG_KG)) return refused('total', { totalPercent: storedAmount(total) / MG_KG_PER_PERCENT });
+    return { assessment: buildAssessment(calculation, conditions, draft.setAside), problem: null };
 }

@@ -10,7 +10,7 @@ export function bearingOnCode(assessment, code) {
     const entry = findEntry(code);
     if (!entry) return null;
 
-    const verdict = verdictOf(assessment);
+    const verdict = verdictOf(assessment, code);
     const agrees = (verdict === 'hazardous') === entry.hazardous;
     if (!entry.mirror) {
         if (verdict === 'open' || agrees) return null;

@@ -3,7 +3,7 @@ import { HP_CODES } from './properties.js';
 import { LOWEST_LIMIT, unique } from './range.js';
 import { roleOf } from './roles.js';
 
-/** Why a result can stay open. Each kind has its wording, and its usual reasons to close it, under `hazard.points`. */
+/** Why a result can stay open. Each kind has its wording, and its usual reasons to close it, under `hazardPoints`. */
 export const POINT_KINDS = [
     'markerHigh',
     'markersMissing',

@@ -7,12 +7,15 @@ import { criterionSummary, usesOf } from './thresholds.js';
 export const STATEMENTS = statements;
 
 // A number, with whatever prefix and suffix a safety data sheet gives it: "H 360Df", "euh032", "41".
-const CODE_IN_QUERY = /\b(?:euh|h)?(\d{2,3})[ifd]{0,2}\b/gi;
+const CODE_IN_QUERY = /\b(?:(euh|h) ?)?(\d{2,3})[ifda]{0,2}\b/gi;
 
 /** Finds statements by a word of their text or class, or by one or more codes, as in a pasted "H302+H332, H410". */
 export function searchStatements(query) {
-    const codes = [...query.matchAll(CODE_IN_QUERY)].map(([, digits]) => digits);
-    if (codes.length) return STATEMENTS.filter(({ h }) => codes.some((digits) => h.slice(-3).startsWith(digits)));
+    const codes = [...query.matchAll(CODE_IN_QUERY)];
+    // EUH205 and H205 are different statements, so a prefix that was typed must match.
+    const isMeant = (h, [, prefix, digits]) =>
+        prefix ? h.startsWith(prefix.toUpperCase() + digits) : h.slice(-3).startsWith(digits);
+    if (codes.length) return STATEMENTS.filter(({ h }) => codes.some((code) => isMeant(h, code)));
 
     const words = foldedWords(query);
     return STATEMENTS.filter(({ h, classes, text }) => {

@@ -15,7 +15,8 @@ export const SUBSTANCE_GROUPS = [
 ];
 export const POP_KINDS = Object.keys(THRESHOLDS.popLimitsMgKg);
 
-const bilingual = v.object({ it: v.string(), en: v.string() });
+export const bilingual = v.object({ it: v.string(), en: v.string() });
+const statements = v.array(v.object({ class: v.string(), h: v.string() }));
 const mFactor = v.optional(v.pipe(v.number(), v.integer(), v.minValue(1)));
 
 /** A bundled or custom substance. */
@@ -25,7 +26,10 @@ export const substanceSchema = v.object({
     cas: v.optional(v.string()),
     clpIndex: v.optional(v.string()),
     group: v.picklist(SUBSTANCE_GROUPS),
-    classification: v.array(v.object({ class: v.string(), h: v.string() })),
+    classification: statements,
+    // Classes from outside the EU lists. They can keep a property open, never trigger it.
+    indicative: v.optional(statements),
+    classesUnknown: v.optional(v.boolean()),
     mFactorAcute: mFactor,
     mFactorChronic: mFactor,
     element: v.optional(v.object({ symbol: v.string(), factor: v.number() })),

@@ -1,18 +1,28 @@
+import { Big } from 'big.js';
 import { translatorFor } from '../../locales/index.js';
 import { formatNumber } from '../numbers.js';
 
 // Never rounded for display: 999.9999999 must not read as the limit of 1,000.
 export const exactNumber = (value, language) => formatNumber(value, language, { maxDecimals: 15 });
 
-export const mgKgText = (value, language) => `${exactNumber(value, language)} mg/kg`;
+const SHOWN_DIGITS = 4;
+
+/** A calculated figure to four digits, or whole. Rounded down by default, so that it never reads as a limit it missed. */
+export function roundedNumber(value, language, mode = Big.roundDown) {
+    const rounded = value >= 10 ** (SHOWN_DIGITS - 1) ? Big(value).round(0, mode) : Big(value).prec(SHOWN_DIGITS, mode);
+    return exactNumber(rounded.toNumber(), language);
+}
+
+export const mgKgText = (value, language, mode) => `${roundedNumber(value, language, mode)} mg/kg`;
 
 export const statementText = ({ class: hazardClass, h }) => (h.startsWith('EUH') ? h : `${hazardClass} ${h}`);
 
 /** "Aquatic Acute 1 H400; Aquatic Chronic 1 H410; acute M 100". */
-export function classificationText({ classification, mFactorAcute, mFactorChronic }, language) {
+export function classificationText({ classification, indicative, mFactorAcute, mFactorChronic }, language) {
     const t = translatorFor(language);
     return [
         ...classification.map(statementText),
+        indicative && t('hazard.indicative', { classes: indicative.map(statementText).join(', ') }),
         mFactorAcute && t('hazard.mFactor.acute', { factor: mFactorAcute }),
         mFactorChronic && t('hazard.mFactor.chronic', { factor: mFactorChronic }),
     ]

@@ -4,6 +4,7 @@ import classifier from './classifier.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import documents from './documents.json' with { type: 'json' };
 import hazard from './hazard.json' with { type: 'json' };
+import hazardPoints from './hazardPoints.json' with { type: 'json' };
 import labels from './labels.json' with { type: 'json' };
 import laws from './laws.json' with { type: 'json' };
 import mixing from './mixing.json' with { type: 'json' };
@@ -18,6 +19,7 @@ export default {
     common,
     documents,
     hazard,
+    hazardPoints,
     labels,
     laws,
     mixing,

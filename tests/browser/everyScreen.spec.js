@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { i18n, translatorFor } from '../../locales/index.js';
 import { ROUTES } from '../../navigation/routes.js';
-import { caseRecords, completeCase, PROFILE } from '../support/cases.js';
+import { assessmentOf, caseRecords, completeCase, PROFILE, SIGNING } from '../support/cases.js';
 import { button, expect, field, openApp, openTab, TABLET, test } from './fixtures.js';
 
 const VIEWS = [
@@ -11,6 +11,12 @@ const VIEWS = [
 ];
 
 const CASE = completeCase();
+const SIGNED = completeCase({
+    code: '170503',
+    status: 'signed',
+    revisions: [{ ...SIGNING, number: 1, signedAt: CASE.createdAt, path: 'revision.json', imagePaths: [] }],
+    assessment: assessmentOf({ Pb: '3500', Ni: '400', benzene: '<0,5', pcb: '2' }),
+});
 
 // The tab, then the steps to each detail screen: a button by its string's key or its text, or a search.
 const WAYS = {
@@ -26,6 +32,7 @@ const WAYS = {
     Labels: ['Tools', 'labels.title'],
     Deadlines: ['Tools', 'storage.title'],
     CaseDetail: ['Cases', /17 06 05/],
+    SavedAssessment: ['Cases', /17 05 03/, 'hazard.saved.title'],
     CaseEditor: ['Cases', /17 06 05/, 'cases.detail.continue'],
     Signature: ['Cases', /17 06 05/, 'cases.detail.continue', /^(Firma|Sign)$/],
     Export: ['Cases', /17 06 05/, /^(Esporta|Export)$/],
@@ -75,7 +82,7 @@ for (const { name, language, viewport } of VIEWS) {
 
         for (const route of Object.keys(ROUTES)) {
             test(`${route} is accessible, whole and translated`, async ({ page }) => {
-                await openApp(page, { language, records: { profile: PROFILE, ...caseRecords(CASE) } });
+                await openApp(page, { language, records: { profile: PROFILE, ...caseRecords(CASE, SIGNED) } });
                 await reach(page, route, language);
                 await page.screenshot({ path: `test-results/screens/${viewport.width}-${language}-${route}.png` });
 

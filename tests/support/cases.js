@@ -1,7 +1,10 @@
 import { EMPTY_PROFILE } from '../../domain/cases/profile.js';
 import { newCase } from '../../domain/cases/wasteCase.js';
-import { assessDraft, EMPTY_DRAFT, rowFor } from '../../domain/hazard/draft.js';
-import { BUNDLED_SUBSTANCES } from '../../domain/hazard/library.js';
+import { findEntry } from '../../domain/catalogue/entries.js';
+import { assessDraft, EMPTY_DRAFT } from '../../domain/hazard/draft.js';
+import { substanceById } from '../../domain/hazard/library.js';
+import { usualReason } from '../../domain/hazard/reasons.js';
+import { newRow } from '../../domain/hazard/rows.js';
 
 export const PROFILE = {
     ...EMPTY_PROFILE,
@@ -29,15 +32,26 @@ export const completeCase = (changes, now) => ({
     ...changes,
 });
 
-/** `mgKgById` maps ids of bundled substances to typed concentrations. */
-export function assessmentOf(mgKgById) {
-    const rows = Object.entries(mgKgById).map(([id, text]) =>
-        rowFor(
-            BUNDLED_SUBSTANCES.find((substance) => substance.id === id),
-            text,
-        ),
-    );
-    return assessDraft({ ...EMPTY_DRAFT, physicalState: 'solid', rows }).assessment;
+/** A draft's row for a parameter. A metal's compound stands for the element's result, taken as that compound. */
+export function row(id, text, unit = 'mg/kg') {
+    const substance = substanceById(id);
+    const asElement = substance?.group === 'metal' && { parameterId: substance.element.symbol, substance };
+    return newRow({ parameterId: id, text, unit, ...asElement });
+}
+
+const solidDraft = (mgKgById) => ({
+    ...EMPTY_DRAFT,
+    physicalState: 'solid',
+    rows: Object.entries(mgKgById).map(([id, text]) => row(id, text)),
+});
+
+/** `mgKgById` maps ids of parameters to typed concentrations. */
+export const assessmentOf = (mgKgById) => assessDraft(solidDraft(mgKgById), 'it').assessment;
+
+/** An assessment that supports the non-hazardous side of `code`: a trace of lead, and the rest set aside. */
+export function clearAssessment(code) {
+    const setAside = Object.fromEntries(findEntry(code).analyses.map((id) => [id, usualReason('notRelevant')]));
+    return assessDraft({ ...solidDraft({ Pb: '10' }), setAside }, 'it').assessment;
 }
 
 /** Cases as the `records` of `renderApp` and `openApp`. */

@@ -2,10 +2,10 @@ import { duplicateOf, newCase, withAssessment } from '../../../domain/cases/wast
 import { hazardWarning, signingProblems } from '../../../domain/cases/signing.js';
 import { ENTRIES } from '../../../domain/catalogue/entries.js';
 import { issueRevision } from '../../../domain/documents/issue.js';
-import { assessmentOf, completeCase, PROFILE, SIGNING } from '../../support/cases.js';
+import { assessmentOf, clearAssessment, completeCase, PROFILE, SIGNING } from '../../support/cases.js';
 
 const LEAD = assessmentOf({ 'lead-compounds': '3500' });
-const CLEAN = assessmentOf({ 'lead-compounds': '10' });
+const CLEAN = clearAssessment('170504');
 const PCB = assessmentOf({ pcb: '60' });
 const problemsOf = (changes) => signingProblems(completeCase(changes));
 const cleanSoil = (changes) => completeCase({ code: '170504', declaredHps: [], ...changes });

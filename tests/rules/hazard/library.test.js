@@ -1,11 +1,12 @@
 import { is } from 'valibot';
 import { readStatement } from '../../../domain/hazard/classification.js';
 import { readSubstanceForm, substanceFormOf } from '../../../domain/hazard/customSubstance.js';
-import { BUNDLED_SUBSTANCES, searchSubstances } from '../../../domain/hazard/library.js';
+import { BUNDLED_SUBSTANCES, substanceById } from '../../../domain/hazard/library.js';
+import { namedChoice, searchChoices } from '../../../domain/hazard/search.js';
 import { propertiesOf, searchStatements, STATEMENTS, toggleStatement } from '../../../domain/hazard/statements.js';
 import { substanceSchema } from '../../../domain/hazard/substance.js';
 import { CRITERIA } from '../../../domain/hazard/thresholds.js';
-import { bundled, classified } from './mixtures.js';
+import { classified } from './mixtures.js';
 
 test('the 273 bundled substances are valid, with CAS numbers that pass their check digit', () => {
     expect(BUNDLED_SUBSTANCES).toHaveLength(273);
@@ -24,19 +25,26 @@ test('every code in the table or on a substance can be picked', () => {
 });
 
 test.each([
-    ['PIOMBO', 'lead-compounds'],
-    ['pb', 'lead-compounds'],
-    ['As', 'arsenic-trioxide'],
-    ['cromo VI', 'chromium-trioxide'],
-    ['cromo esavalente', 'chromium-trioxide'],
-    ['nickel', 'nickel-oxide'],
+    ['PIOMBO', 'Pb'],
+    ['pb', 'Pb'],
+    ['As', 'As'],
+    ['cromo VI', 'Cr VI'],
+    ['cromo esavalente', 'Cr VI'],
+    ['Cromo', 'Cr'],
+    ['nickel', 'Ni'],
     ['benzo(a)pirene', 'benzo-a-pyrene'],
-    ['benzene', 'benzene'],
+    ['Pirene', 'pyrene'],
+    ['Solfato', 'sulphate'],
+    ['1,1-dicloroetano', 'dichloroethane-1-1'],
     ['71-43-2', 'benzene'],
     ['C10-C40', 'hydrocarbons-c10-c40'],
-    ['IPA', 'naphthalene'],
-])('"%s" finds %s first', (query, id) => {
-    expect(searchSubstances(BUNDLED_SUBSTANCES, query, 'it')[0].id).toBe(id);
+])('"%s" names %s, which comes first in the list', (query, id) => {
+    expect([namedChoice([], query).id, searchChoices([], query)[0].id]).toEqual([id, id]);
+});
+
+test('a part of a name lists its matches and settles on none, even if there is only one', () => {
+    expect(searchChoices([], 'acrilonitr')).toHaveLength(1);
+    expect(['acrilonitr', 'dicloroetano', 'pH'].map((query) => namedChoice([], query))).toEqual([null, null, null]);
 });
 
 test.each([
@@ -46,6 +54,10 @@ test.each([
     ['cancro', ['H350', 'H351']],
     ['skin corr', ['H314']],
     ['H999', []],
+    ['EUH205', []],
+    ['euh 205', []],
+    ['H032', []],
+    ['205', ['H205']],
 ])('"%s" finds the statements %j', (query, codes) => {
     expect(searchStatements(query).map(({ h }) => h)).toEqual(codes);
 });
@@ -98,11 +110,15 @@ describe('a custom substance', () => {
         expect(readSubstanceForm({ ...form, [field]: value })).toEqual({ errors: { [field]: error } });
     });
 
-    test('copied from a bundled one gets its own id and keeps the element factor', () => {
-        const source = bundled('zinc-oxide');
-        const { substance } = readSubstanceForm(form, source);
+    test('copied from a compound gets its own id, and a factor that can be set', () => {
+        const source = substanceById('zinc-oxide');
+        const copied = (factor) => readSubstanceForm({ ...form, factor }, source);
+        expect(substanceFormOf(source, 'it').factor).toBe('1,2450');
+        const { substance } = copied('2,469');
         expect(substance.id).not.toBe(source.id);
-        expect(substance.element).toEqual(source.element);
-        expect(readSubstanceForm(form, substance).substance.id).toBe(substance.id);
+        expect(substance.element).toEqual({ symbol: 'Zn', factor: 2.469 });
+        expect(copied('2.469').substance.element.factor).toBe(2.469);
+        expect(readSubstanceForm({ ...form, factor: '2' }, substance).substance.id).toBe(substance.id);
+        expect(['', '0,5', '101'].map((factor) => copied(factor).errors)).toEqual(Array(3).fill({ factor: 'factor' }));
     });
 });

@@ -1,7 +1,6 @@
 import { Big } from 'big.js';
-import { assessDraft, EMPTY_DRAFT, rowFor } from '../../../domain/hazard/draft.js';
+import { assessDraft, EMPTY_DRAFT } from '../../../domain/hazard/draft.js';
 import { evaluateHazards } from '../../../domain/hazard/engine.js';
-import { BUNDLED_SUBSTANCES } from '../../../domain/hazard/library.js';
 
 /** "Acute Tox. 2:H300;H410" as a classification. */
 export const classified = (statements) =>
@@ -20,10 +19,6 @@ export function resultsFor(pairs, conditions = {}) {
     return Object.fromEntries(evaluateHazards(substances, conditions).results.map((result) => [result.hp, result]));
 }
 
-export const bundled = (id) => BUNDLED_SUBSTANCES.find((substance) => substance.id === id);
-
-export const row = (id, text, unit) => rowFor(bundled(id), text, unit);
-
-export const assess = (rows, fields = {}) => assessDraft({ ...EMPTY_DRAFT, rows, ...fields }).assessment;
+export const assess = (rows, fields = {}) => assessDraft({ ...EMPTY_DRAFT, rows, ...fields }, 'it').assessment;
 
 export const resultOf = ({ results }, hp) => results.find((result) => result.hp === hp);

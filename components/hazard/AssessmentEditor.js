@@ -1,0 +1,130 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { usualRowsFor } from '../../domain/hazard/draft';
+import { partsPlayed } from '../../domain/hazard/saved';
+import { useText } from '../../hooks/useText';
+import { space } from '../../utils/tokens';
+import { ActionButton } from '../buttons';
+import { Column, Copy, PageList, RecordNotice, ResponsibilityNotice, Section } from '../common';
+import { AssessmentDetails } from './AssessmentDetails';
+import { ConditionFields, TypedBasisField } from './ConditionFields';
+import { EditorSheets } from './EditorSheets';
+import { PointList } from './PointList';
+import { TableRow } from './TableRow';
+
+const ELUATE_HEADING = 'eluateHeading';
+const PENDING = ['open', 'missing'];
+const CLOSED = ['closed'];
+const SETTLED_BY_CONDITIONS = ['dryMatter', 'markersOrDryMatter', 'viscosity'];
+
+// The verdict above the table changes height as results are typed, and the row being typed must stay where it is.
+const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
+
+function tableItems(rows) {
+    const idsWhere = (isEluate) => rows.filter(({ basis }) => (basis === 'eluate') === isEluate).map(({ id }) => id);
+    const eluates = idsWhere(true);
+    return [...idsWhere(false), ...(eluates.length ? [ELUATE_HEADING, ...eluates] : [])];
+}
+
+/** The body of the HP Assessment: `verdict`, then what is still to settle, the table of results and the working. */
+export const AssessmentEditor = ({
+    work,
+    draft,
+    reading,
+    verdict,
+    code,
+    caseId,
+    substances,
+    listRef,
+    onReportTaken,
+}) => {
+    const { t } = useText();
+    const { assessment, problem } = reading;
+    const [sheet, show] = useState(null);
+    const [inputs] = useState(() => new Map());
+    const openRow = useCallback((rowId) => show({ type: 'row', rowId }), []);
+    const openPoint = useCallback((point) => show({ type: 'point', point }), []);
+    const openResult = useCallback((hp) => show({ type: 'result', hp }), []);
+
+    const items = useMemo(() => tableItems(draft.rows), [draft.rows]);
+    const parts = useMemo(() => (assessment ? partsPlayed(assessment) : new Map()), [assessment]);
+    const usualRows = usualRowsFor(draft, code);
+    const awaitsCondition = assessment?.points?.some(
+        ({ kind, reason }) => !reason && SETTLED_BY_CONDITIONS.includes(kind),
+    );
+
+    const renderItem = ({ item: id, index }) =>
+        id === ELUATE_HEADING ? (
+            <Copy variant="label" color="muted" style={styles.eluates}>
+                {t('hazard.row.eluates')}
+            </Copy>
+        ) : (
+            <TableRow
+                {...{ work, id, inputs }}
+                nextId={items.slice(index + 1, index + 3).find((next) => next !== ELUATE_HEADING)}
+                grounds={parts.get(id)?.hps.join(' ')}
+                isTriggered={parts.get(id)?.isTriggered}
+                onOpen={openRow}
+            />
+        );
+
+    const header = (
+        <Column gap="lg">
+            {verdict}
+            {assessment && <PointList {...{ assessment, code }} groups={PENDING} onOpen={openPoint} />}
+            <Section title={t('hazard.sections.results')}>
+                <RecordNotice record={substances.record} title={t('hazard.custom.unreadable')} />
+                <ConditionFields
+                    work={work}
+                    draft={draft}
+                    isWaiting={problem === 'conditions' || awaitsCondition === true}
+                />
+                <TypedBasisField work={work} rows={draft.rows} />
+            </Section>
+        </Column>
+    );
+    const footer = (
+        <Column gap="lg">
+            <Column gap="xs">
+                <ActionButton
+                    variant="secondary"
+                    icon="add"
+                    label={t('hazard.picker.title')}
+                    onPress={() => show({ type: 'picker' })}
+                />
+                {usualRows.length > 0 && (
+                    <ActionButton
+                        variant="plain"
+                        label={t('hazard.row.usual')}
+                        onPress={() => work.edit.addRows(usualRows)}
+                    />
+                )}
+                <ActionButton variant="plain" label={t('hazard.tests.record')} onPress={() => openResult(null)} />
+            </Column>
+            {assessment && <PointList {...{ assessment, code }} groups={CLOSED} onOpen={openPoint} />}
+            {assessment && <AssessmentDetails assessment={assessment} onOpenResult={openResult} />}
+            <ResponsibilityNotice />
+        </Column>
+    );
+
+    return (
+        <>
+            <PageList
+                ref={listRef}
+                data={items}
+                keyExtractor={(id) => id}
+                renderItem={renderItem}
+                ItemSeparatorComponent={null}
+                ListHeaderComponent={header}
+                ListFooterComponent={footer}
+                initialNumToRender={8}
+                windowSize={3}
+                removeClippedSubviews={false}
+                maintainVisibleContentPosition={KEEP_POSITION}
+            />
+            {sheet && <EditorSheets {...{ sheet, show, work, draft, assessment, substances }} />}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({ eluates: { paddingTop: space.lg, paddingBottom: space.sm } });

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { describePoints } from '../../domain/hazard/describePoints';
+import { useText } from '../../hooks/useText';
+import { RowCard } from '../cards';
+import { Section } from '../common';
+import { DetailRow } from './DetailRow';
+
+const groupOf = ({ kind, reason }) => {
+    if (reason) return 'closed';
+    return kind === 'analysis' ? 'missing' : 'open';
+};
+
+/** The points of an assessment in the given `groups`: `open`, `missing` or `closed`. */
+export const PointList = memo(function PointList({ assessment, code, groups, onOpen }) {
+    const { t, language } = useText();
+    const points = describePoints(assessment, language, code);
+
+    const rowOf = (point) => {
+        const { kind, title, text, settledBy, reason } = point;
+        const ending = reason ? t('hazardPoints.reason.given', { reason }) : kind !== 'analysis' && settledBy;
+        return (
+            <DetailRow
+                key={point.key}
+                title={kind === 'analysis' ? text : title}
+                detail={[kind !== 'analysis' && text, ending].filter(Boolean).join(' ')}
+                onPress={onOpen && (() => onOpen(point))}
+            />
+        );
+    };
+    return groups.map((group) => {
+        const shown = points.filter((point) => groupOf(point) === group);
+        return (
+            shown.length > 0 && (
+                <Section key={group} title={t(`hazardPoints.${group}`)}>
+                    <RowCard>{shown.map(rowOf)}</RowCard>
+                </Section>
+            )
+        );
+    });
+});

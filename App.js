@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FaultBoundary, LookProvider } from './components/common';
+import { FaultBoundary, LookProvider, SingleWindow } from './components/common';
 import { BehindOverlays, FeedbackHost } from './components/modals';
 import { AppProviders } from './contexts/AppProviders';
 import { i18n } from './locales';
@@ -35,7 +35,9 @@ export default function App({ navigationRef }) {
                         >
                             <LookProvider>
                                 <StatusBar style="light" />
-                                <BehindOverlays>{(fontsLoaded || fontFault) && <RootStack />}</BehindOverlays>
+                                <BehindOverlays>
+                                    <SingleWindow>{(fontsLoaded || fontFault) && <RootStack />}</SingleWindow>
+                                </BehindOverlays>
                                 <FeedbackHost />
                             </LookProvider>
                         </NavigationContainer>

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { createCaseStore } from '../domain/cases/store';
 import { i18n } from '../locales';
+import { askBeforeClosing } from '../services/appWindow';
 import { recoverPhotos } from '../services/casePhotos';
 import * as caseStorage from '../services/caseStorage';
 import { useFeedback } from './FeedbackContext';
@@ -21,6 +22,8 @@ export const CasesProvider = ({ children }) => {
         }
         recoverPhotos(store).then(report, reportAs('picture'));
     }, [store, notify, showFault, reportAs]);
+
+    useEffect(() => askBeforeClosing(store.hasUnsavedWork), [store]);
 
     return <CasesContext value={store}>{children}</CasesContext>;
 };

@@ -2,6 +2,11 @@ import { safeParse } from 'valibot';
 
 export const STORED_FORMAT = 2;
 
+export const KEY_PREFIX = 'waste:';
+
+/** Where the text of a record that cannot be used is kept for recovery. */
+export const setAsideKey = (key) => `damaged:${key}:${Date.now()}`;
+
 /** `reason` is `read`, `damaged`, `newer` or `write`, and picks the message under `common.storage`. */
 export class StorageFault extends Error {
     constructor(reason, cause) {

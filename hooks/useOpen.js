@@ -9,6 +9,8 @@ export function useOpen() {
 
     return useCallback(
         (name, params = {}) => {
+            // A screen that has just opened another must not open a second on top of it.
+            if (!isListPane && !navigation.isFocused()) return;
             const besideList = (state) =>
                 CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] });
             navigation.dispatch(isListPane ? besideList : StackActions.push(name, params));

@@ -1,10 +1,9 @@
 import pLimit from 'p-limit';
 import { assert } from 'valibot';
 import { kindOf } from '../domain/recordKinds.js';
-import { decodeRecord, encodeRecord, StorageFault } from '../domain/records.js';
+import { decodeRecord, encodeRecord, KEY_PREFIX, setAsideKey, StorageFault } from '../domain/records.js';
 import { keyValue } from './keyValue';
 
-const PREFIX = 'waste:';
 // On a phone, multiGet's time grows with the square of its keys.
 const KEYS_A_READ = 250;
 
@@ -18,7 +17,7 @@ async function attempt(reason, call) {
 
 /** The record's data, or null when nothing was ever stored under the key. */
 export async function readRecord(key) {
-    const text = await attempt('read', () => keyValue.getItem(PREFIX + key));
+    const text = await attempt('read', () => keyValue.getItem(KEY_PREFIX + key));
     return text === null ? null : decodeRecord(text, kindOf(key));
 }
 
@@ -26,13 +25,13 @@ export async function readRecord(key) {
 export async function readRecords(keys) {
     const pairs = [];
     for (let start = 0; start < keys.length; start += KEYS_A_READ) {
-        const batch = keys.slice(start, start + KEYS_A_READ).map((key) => PREFIX + key);
+        const batch = keys.slice(start, start + KEYS_A_READ).map((key) => KEY_PREFIX + key);
         pairs.push(...(await attempt('read', () => keyValue.multiGet(batch))));
     }
     return pairs
         .filter(([, text]) => text !== null)
         .map(([storedKey, text]) => {
-            const key = storedKey.slice(PREFIX.length);
+            const key = storedKey.slice(KEY_PREFIX.length);
             try {
                 return { key, data: decodeRecord(text, kindOf(key)) };
             } catch (fault) {
@@ -44,21 +43,21 @@ export async function readRecords(keys) {
 /** Refuses data that could not be read back, rather than let it replace a good record. */
 export async function writeRecord(key, data) {
     assert(kindOf(key).schema, data);
-    await attempt('write', () => keyValue.setItem(PREFIX + key, encodeRecord(data)));
+    await attempt('write', () => keyValue.setItem(KEY_PREFIX + key, encodeRecord(data)));
 }
 
-export const removeRecord = (key) => attempt('write', () => keyValue.removeItem(PREFIX + key));
+export const removeRecord = (key) => attempt('write', () => keyValue.removeItem(KEY_PREFIX + key));
 
 export async function recordKeys(start) {
     const keys = await attempt('read', () => keyValue.getAllKeys());
-    return keys.filter((key) => key.startsWith(PREFIX + start)).map((key) => key.slice(PREFIX.length));
+    return keys.filter((key) => key.startsWith(KEY_PREFIX + start)).map((key) => key.slice(KEY_PREFIX.length));
 }
 
 /** Frees the key of a damaged record, and keeps its text under another key for recovery. */
 export async function setRecordAside(key) {
-    const text = await attempt('read', () => keyValue.getItem(PREFIX + key));
+    const text = await attempt('read', () => keyValue.getItem(KEY_PREFIX + key));
     if (text === null) return;
-    await attempt('write', () => keyValue.setItem(`${PREFIX}damaged:${key}:${Date.now()}`, text));
+    await attempt('write', () => keyValue.setItem(KEY_PREFIX + setAsideKey(key), text));
     await removeRecord(key);
 }
 

@@ -8,5 +8,6 @@ export { LookProvider } from './LookProvider';
 export { Notice, ResponsibilityNotice } from './Notice';
 export { Page, PageList } from './Page';
 export { RecordNotice } from './RecordNotice';
+export { SingleWindow } from './SingleWindow';
 export { Tag } from './Tag';
 export { ProgressBar, Waiting } from './Waiting';

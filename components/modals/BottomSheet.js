@@ -5,6 +5,7 @@ import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
 import { useListPlace } from '../../hooks/useListPlace';
 import { useText } from '../../hooks/useText';
 import { colors, radii, sizes, space } from '../../utils/tokens';
+import { isSecondTap } from '../buttons/doubleTap';
 import { IconAction } from '../buttons/IconAction';
 import { Copy } from '../common/Copy';
 import { Row } from '../common/Layout';
@@ -20,7 +21,7 @@ const OpenSheet = ({ title, onClose, scroll = true, footer, children }) => {
 
     return (
         <Actionsheet isOpen onClose={onClose}>
-            <ActionsheetBackdrop />
+            <ActionsheetBackdrop onPress={(event) => isSecondTap(event) || onClose()} />
             <BehindOverlays isSheet>
                 <KeyboardAvoidingView
                     behavior="padding"

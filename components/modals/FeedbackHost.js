@@ -4,6 +4,7 @@ import { useShownFeedback } from '../../contexts/FeedbackContext';
 import { useText } from '../../hooks/useText';
 import { colors, radii, sizes, space, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons/ActionButton';
+import { isSecondTap } from '../buttons/doubleTap';
 import { Touchable } from '../buttons/Touchable';
 import { Copy } from '../common/Copy';
 import { Headline } from '../common/EmptyState';
@@ -17,7 +18,7 @@ const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, an
     const tone = tones[destructive || isFault ? 'danger' : 'info'];
     return (
         <AlertDialog isOpen onClose={() => answer(false)}>
-            <AlertDialogBackdrop />
+            <AlertDialogBackdrop onPress={(event) => isSecondTap(event) || answer(false)} />
             <AlertDialogContent aria-label={title} style={styles.dialog}>
                 <Headline icon={tone.icon} color={tone.ink} title={title} message={message} />
                 <ActionButton

@@ -141,7 +141,7 @@ export function createCaseStore(storage) {
         load,
         flush,
         purge,
-        hasUnsavedEdits: () => unsavedIds.size > 0,
+        hasUnsavedWork: () => unsavedIds.size > 0 || getState().photoImport !== null,
         setPhotoImport: (photoImport) => setState({ photoImport }),
 
         /** Gives the new case's id. With a `seed` it is stored at once; without, at its first edit. */

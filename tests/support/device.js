@@ -1,5 +1,6 @@
 // Stand-ins for the camera, picker, image encoder, printer and share sheet, built from the libraries' sources.
 // Each leaves its files where the real one does, on Expo's own in-memory file system. Import this before the app.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -74,6 +75,13 @@ export function filesUnder(directory) {
         files.map((file) => [file.uri.slice(directory.uri.length).replace(/^\//, ''), file.textSync()]),
     );
 }
+
+/** Every way to reach the phone's storage, for `withRefusals`. */
+export const DEVICE_CALLS = [
+    [AsyncStorage, ['getItem', 'setItem', 'removeItem', 'multiGet', 'getAllKeys']],
+    [File.prototype, ['write', 'move', 'copy', 'delete', 'create', 'open']],
+    [Directory.prototype, ['create', 'delete']],
+];
 
 export const archivedFiles = () => filesUnder(new Directory(Paths.document, 'archive'));
 

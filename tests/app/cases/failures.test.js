@@ -1,4 +1,4 @@
-import { archivedFiles, pickerResult, sharedFiles, wipeDevice } from '../../support/device';
+import { archivedFiles, DEVICE_CALLS, pickerResult, sharedFiles, wipeDevice } from '../../support/device';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
@@ -73,7 +73,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, { prepare, run, isDone }
     async function attempt(isRefused) {
         const store = await prepareDevice();
         const [before, bystander, input] = [store.get('A'), store.get('B'), prepare?.()];
-        const calls = await withRefusals(isRefused, () => run(store, input));
+        const calls = await withRefusals(isRefused, () => run(store, input), DEVICE_CALLS);
         const stored = await relaunch();
         const after = stored.get('A');
 

@@ -5,7 +5,7 @@ test.use({ viewport: TABLET });
 test('a tab that is visited again takes taps', async ({ page }) => {
     await openApp(page);
     for (const tab of ['Strumenti', 'Pratiche', 'Norme', 'Strumenti']) await openTab(page, tab);
-    await button(page, /^Confronta/).click({ timeout: 5000 });
+    await button(page, /^Confronto codici/).click({ timeout: 5000 });
     await expect(button(page, 'Indietro')).toBeVisible();
 });
 

@@ -1,8 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
 import { createContext, useContext, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { StorageFault } from '../domain/records';
 import { i18n } from '../locales';
+import { announce } from '../services/announce';
 
 const TOAST_MS = 2800;
 const UNDO_MS = 8000;
@@ -41,7 +41,7 @@ export const FeedbackProvider = ({ children }) => {
                     resolve(isUndone);
                 }
                 setToasts((shown) => [...shown.filter(({ undo }) => undo), toast]);
-                AccessibilityInfo.announceForAccessibility(message);
+                announce(message);
             });
 
         return {

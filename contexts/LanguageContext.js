@@ -1,6 +1,6 @@
-import { useLocales } from 'expo-localization';
 import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { i18n, LANGUAGES } from '../locales';
+import { useDeviceLocales } from '../services/deviceLocales';
 import { useStoredRecord } from './RecordsContext';
 
 const LanguageContext = createContext(null);
@@ -8,7 +8,9 @@ const LanguageContext = createContext(null);
 /** Holds its children back until the language is set, so that no screen flashes in the wrong one. */
 export const LanguageProvider = ({ children }) => {
     const record = useStoredRecord('language');
-    const deviceLanguage = useLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode;
+    const deviceLanguage = useDeviceLocales().find(({ languageCode }) =>
+        LANGUAGES.includes(languageCode),
+    )?.languageCode;
     const language = record.value === 'system' ? (deviceLanguage ?? 'en') : record.value;
     const [isSet, setIsSet] = useState(false);
 

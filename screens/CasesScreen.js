@@ -58,6 +58,8 @@ export default function CasesScreen() {
             scroll={false}
         >
             <PageList
+                name="cases"
+                showing={list.names.join('\n')}
                 data={list.rows}
                 extraData={openCaseId}
                 renderItem={({ item }) => (

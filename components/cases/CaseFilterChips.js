@@ -20,6 +20,7 @@ const NameSearch = ({ options, onPick }) => {
         <>
             <SearchField label={t('cases.list.findName')} value={query} onChangeText={setQuery} />
             <SheetList
+                showing={typed}
                 data={options.filter(({ key }) => key.includes(typed))}
                 renderItem={({ item }) => (
                     <Card onPress={() => onPick(item.key)}>

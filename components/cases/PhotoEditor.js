@@ -1,10 +1,10 @@
-import { openSettings } from 'expo-linking';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_CAPTION_LENGTH, MAX_PHOTOS } from '../../domain/cases/wasteCase';
 import { useCaseField, useCaseState } from '../../hooks/useCase';
 import { useCasePhotos } from '../../hooks/useCasePhotos';
 import { useText } from '../../hooks/useText';
+import { openAppSettings } from '../../services/links';
 import { colors, space } from '../../utils/tokens';
 import { ActionButton, IconAction } from '../buttons';
 import { Card } from '../cards';
@@ -69,7 +69,7 @@ export const PhotoEditor = ({ draft: { caseId, change } }) => {
                     <Notice
                         tone="danger"
                         actions={
-                            problem === 'denied' ? [{ label: t('common.openSettings'), onPress: openSettings }] : []
+                            problem === 'denied' ? [{ label: t('common.openSettings'), onPress: openAppSettings }] : []
                         }
                     >
                         {t(`cases.photos.${problem}`, { max: MAX_PHOTOS })}

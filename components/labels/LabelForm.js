@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { findEntry } from '../../domain/catalogue/entries';
-import { HP_CODES } from '../../domain/hazard/properties';
+import { HP_OPTIONS } from '../../domain/hazard/properties';
 import {
     alwaysHoldsAsbestos,
     declaresHazard,
@@ -13,8 +13,6 @@ import { useText } from '../../hooks/useText';
 import { CodeField } from '../catalogue';
 import { Column, Notice } from '../common';
 import { CheckField, ChoiceField, DateField, problemText, TextField } from '../inputs';
-
-const HP_OPTIONS = HP_CODES.map((code) => ({ value: code, label: code }));
 
 const HazardChoices = ({ draft, error, onChange }) => {
     const { t } = useText();

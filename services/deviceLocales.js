@@ -1,0 +1,2 @@
+/** The device's languages in order of preference, as a hook. */
+export { useLocales as useDeviceLocales } from 'expo-localization';

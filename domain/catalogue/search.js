@@ -8,6 +8,8 @@ import { codesNamed, everydayNames } from './everydayNames.js';
 const QUERY = /^(?:(?:codice|code|cer|eer|ewc|low|c\.e\.r|e\.e\.r)[\s.:]*)*(\d[\d\s.,*/-]*)(.*)$/s;
 // One slip away from a shorter word there is usually another word.
 const SHORTEST_CORRECTED = 6;
+// A longer text was pasted, and matches only as it stands.
+const MOST_TYPED_WORDS = 12;
 
 let lines;
 let spelling;
@@ -21,6 +23,7 @@ function wordMatches(entries, text) {
     const holding = (parts) => (entry) => parts.every((part) => lineOfCode(entry.code).includes(part));
     const typed = [...new Set(foldedWords(text))];
     const literal = entries.filter(holding(typed));
+    if (typed.length > MOST_TYPED_WORDS) return literal;
     const words = searchWords(text);
     const forms = words.map(formTest);
     return [
@@ -57,7 +60,8 @@ export function searchCatalogue(query) {
     if (entries.length === 0 || (prefix === '' && words.length === 0)) return [];
 
     let matches = words.length > 0 ? wordMatches(entries, text).filter(hasPrefix) : entries;
-    if (matches.length === 0) matches = wordMatches(entries, words.map(corrected).join(' ')).filter(hasPrefix);
+    if (matches.length === 0 && words.length <= MOST_TYPED_WORDS)
+        matches = wordMatches(entries, words.map(corrected).join(' ')).filter(hasPrefix);
     const distinct = [...new Set(matches)];
     return [...distinct.filter((entry) => !entry.withdrawn), ...distinct.filter((entry) => entry.withdrawn)];
 }

@@ -99,7 +99,7 @@ for (const { name, language, viewport } of VIEWS) {
 test('turning a tablet, or narrowing it to a phone, keeps what is being typed', async ({ page }) => {
     await page.setViewportSize(TABLET);
     await openApp(page);
-    await field(page, 'Cerca codice').fill('eternit');
+    await field(page, 'Cerca codice').fill('vecchia tettoia del pollaio');
     await button(page, 'Chiedi al classificatore').click();
     await field(page, 'Descrivi il rifiuto').fill('lastre di eternit dal tetto');
 

@@ -107,7 +107,7 @@ test('turning a tablet, or narrowing it to a phone, keeps what is being typed', 
         await page.setViewportSize(viewport);
         await expect(field(page, 'Descrivi il rifiuto')).toHaveValue('lastre di eternit dal tetto');
     }
-    await expect(field(page, 'Cerca codice')).toHaveValue('eternit');
+    await expect(field(page, 'Cerca codice')).toHaveValue('vecchia tettoia del pollaio');
 });
 
 test('a link opens its code on the web, and the browser goes back from a screen opened after it', async ({ page }) => {

@@ -5,6 +5,7 @@ import common from './common.json' with { type: 'json' };
 import documents from './documents.json' with { type: 'json' };
 import hazard from './hazard.json' with { type: 'json' };
 import hazardPoints from './hazardPoints.json' with { type: 'json' };
+import lab from './lab.json' with { type: 'json' };
 import labels from './labels.json' with { type: 'json' };
 import laws from './laws.json' with { type: 'json' };
 import mixing from './mixing.json' with { type: 'json' };
@@ -20,6 +21,7 @@ export default {
     documents,
     hazard,
     hazardPoints,
+    lab,
     labels,
     laws,
     mixing,

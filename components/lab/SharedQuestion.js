@@ -1,0 +1,28 @@
+import { useText } from '../../hooks/useText';
+import { Notice } from '../common/Notice';
+import { BASES, figureText, UNITS } from './wording';
+
+/** Each answer is a label and the changes that it makes to an entry. */
+function answersTo(t, language, doubt, entries) {
+    if (doubt === 'unit') return UNITS.map((unit) => [unit, () => ({ unit })]);
+    if (doubt === 'basis') return BASES.map((basis) => [t(`lab.bases.${basis}`), () => ({ basis })]);
+    if (doubt === 'aside' || doubt === 'unread') return [[t('lab.leaveAll'), () => ({ status: 'left' })]];
+
+    // Rows with another number of figures have empty cells, so the same place may be another column.
+    const countOf = (example) => entries.filter(({ choices }) => choices.length === example.choices.length).length;
+    const example = entries.slice(0, 20).reduce((best, entry) => (countOf(entry) > countOf(best) ? entry : best));
+    return example.choices.map((choice, at) => [
+        t('lab.choice', { place: at + 1, name: example.name, figure: figureText(t, language, choice) }),
+        ({ choices }) => choices.length === example.choices.length && choices[at],
+    ]);
+}
+
+/** One question for all the lines that have the same doubt. */
+export const SharedQuestion = ({ doubt, entries, onAnswer }) => {
+    const { t, language } = useText();
+    const actions = answersTo(t, language, doubt, entries).map(([label, changesFor]) => ({
+        label,
+        onPress: () => onAnswer(changesFor),
+    }));
+    return <Notice tone="warning" title={t(`lab.shared.${doubt}`, { lines: entries.length })} actions={actions} />;
+};

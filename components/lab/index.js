@@ -1,0 +1,1 @@
+export { ReportImport } from './ReportImport';

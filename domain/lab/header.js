@@ -1,0 +1,154 @@
+import { foldText } from '../text.js';
+import { NUMERIC_ROLES, phrasesIn } from './headings.js';
+import { hasType, isSigned, overlap } from './tokens.js';
+
+const MAX_HEADER_LINES = 14;
+const TITLE = /^(?:risultati|results|analytical results|test results|esiti|analisi|prove)\b[^\t]*$/;
+const WEAK = ['other', 'filler', 'measure'];
+// When one heading holds several of these words, the first in this order tells its column: "Unità di misura del limite".
+const STRONGEST = ['loq', 'limit', 'recovery', 'result', 'uncertainty', 'unit', 'name', 'method', 'text', 'sample'];
+
+const roleOf = (phrases) => {
+    const roles = phrases.map(({ role }) => role).filter((role) => !WEAK.includes(role));
+    if (roles.length === 0) return phrases.every(({ role }) => role !== 'other') ? 'measure' : 'other';
+    if (roles.includes('sample') && roles.includes('name')) return 'text';
+    if (['method', 'text', 'unit', 'uncertainty'].includes(roles[0])) return roles[0];
+    return STRONGEST.find((role) => roles.includes(role));
+};
+
+/** The headings on one line. Outside a grid, neighbouring headings can share a cell. */
+function headingsOn(line) {
+    return line.cells.flatMap(({ text, left, right }) => {
+        const folded = foldText(text);
+        const phrases = phrasesIn(folded);
+        if (line.layout === 'grid') return [{ role: roleOf(phrases), text: folded, left, right }];
+
+        const at = (offset) => left + ((right - left) * offset) / folded.length;
+        const headings = [];
+        for (const { role, start, end } of phrases) {
+            const last = headings[headings.length - 1];
+            const isInBrackets = folded.lastIndexOf('(', start) > folded.lastIndexOf(')', start);
+            const qualifies =
+                role === 'filler' ||
+                isInBrackets ||
+                (role === 'measure' && !['name', 'method', 'measure'].includes(last?.role)) ||
+                (role === 'sample' && last?.role === 'result' && !last.text.includes('camp')) ||
+                (role === 'name' && ['name', 'method'].includes(last?.role) && headings.length === 1) ||
+                (role === 'other' && (last?.role === 'other' || line.cells.length > 2));
+            if (last && qualifies) Object.assign(last, { text: folded.slice(last.start, end), right: at(end) });
+            else headings.push({ role, start, text: folded.slice(start, end), left: at(start), right: at(end) });
+        }
+        return headings;
+    });
+}
+
+function isHeaderLine(line) {
+    if (line.name?.parameter || /[a-z]: *\S|[a-z]{5}\.$/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
+    if (line.tokens.some((token) => token.type === 'value' && /\d[.,]\d|^</.test(token.folded) && isSigned(token)))
+        return false;
+    const phrases = phrasesIn(line.folded);
+    const known = phrases.filter(({ role }) => role !== 'other');
+    const roles = new Set(known.map(({ role }) => role).filter((role) => !WEAK.includes(role)));
+    if (line.cells.length > 2 && roles.size >= 3) return true;
+    if (hasType(line.tokens, 'date') && roles.size < 3) return false;
+    if (TITLE.test(line.folded) && phrases.length > 1 && !roles.has('unit') && !roles.has('loq')) return false;
+    if (
+        /rapporto|report n|cessione|elua|^su|espress|riferit|express/.test(line.folded) &&
+        roles.size < 3 &&
+        line.cells.length < 3
+    )
+        return false;
+    if (hasType(line.tokens, 'value') && roles.size < 2 && known.length < phrases.length) return false;
+    if (roles.size === 0) return known.length === phrases.length && phrases.length > 0 && line.layout !== 'text';
+    return (
+        known.length >= phrases.length * (roles.size >= 3 ? 0.4 : 0.55) || (line.cells.length > 1 && roles.size >= 2)
+    );
+}
+
+/** Headings that stand over one another are one column, and a heading over several is shared by them. */
+function stacked(rows) {
+    const columns = [];
+    for (const headings of [...rows].sort((a, b) => b.length - a.length)) {
+        const placed = [...columns];
+        for (const heading of headings) {
+            const under = placed.filter((column) => overlap(column, heading) > 0);
+            if (under.length === 0) columns.push({ ...heading, parts: [heading] });
+            else under.forEach((column) => column.parts.push(heading));
+        }
+    }
+    return columns
+        .sort((a, b) => a.left - b.left)
+        .map(({ parts, role, left, right }) => {
+            const text = rows
+                .flatMap((row) => row.filter((heading) => parts.includes(heading)).map((part) => part.text))
+                .join(' ');
+            const keepsRole = parts.length === 1 || ['name', 'unit', 'method'].includes(role);
+            return { text, left, right, role: keepsRole ? role : roleOf(phrasesIn(text)) };
+        });
+}
+
+/** Without positions, only one line's order is known. The numeric headings of the others may stand on either side. */
+function inReadingOrder(rows) {
+    if (rows.every((row) => row.length === 1)) return { columns: rows.flat(), floating: [] };
+    const count = (row, role) => row.filter((heading) => heading.role === role).length;
+    const main = rows.find((row) => count(row, 'result') > 0) ?? rows.find((row) => count(row, 'name') > 0) ?? rows[0];
+    const floating = [...NUMERIC_ROLES, 'text', 'method'].flatMap((role) => {
+        const most = Math.max(...rows.map((row) => count(row, role)));
+        return Array(most - count(main, role)).fill({ role, text: role, isFloating: true });
+    });
+    return { columns: main, floating };
+}
+
+/** With no "Risultato", the result stands under a sample's name, under its unit, or under a heading of no known kind. */
+function withResult(columns) {
+    const has = (role) => columns.some((column) => column.role === role);
+    const first = columns.findIndex(({ role }) => role === 'name');
+    const standIn = has('result')
+        ? 'measure'
+        : ['sample', 'measure', 'other'].find((role) =>
+              columns.slice(first + 1).some((column) => column.role === role),
+          );
+    return columns.map((column, index) => {
+        if (column.role === standIn && index > first && /\w/.test(column.text)) return { ...column, role: 'result' };
+        if (column.role === 'sample') return { ...column, role: index > first ? 'other' : 'text' };
+        return ['measure', 'filler'].includes(column.role) ? { ...column, role: 'text' } : column;
+    });
+}
+
+function headerOf(lines) {
+    const rows = lines.map(headingsOn);
+    const roles = new Set(rows.flat().map(({ role }) => role));
+    const strong = [...roles].filter((role) => !['other', 'filler'].includes(role));
+    if (strong.length < 2 || !(roles.has('name') || roles.has('unit') || (roles.has('result') && roles.has('limit'))))
+        return null;
+
+    const widest = lines.reduce((a, b) => (b.cells.length > a.cells.length ? b : a));
+    const isPlaced = widest.layout !== 'text' || widest.cells.length > 2;
+    const { columns, floating } = isPlaced ? { columns: stacked(rows), floating: [] } : inReadingOrder(rows);
+    // Two tables side by side repeat their headings.
+    const again = columns.findIndex(
+        (column, index) => index > 1 && column.role === 'name' && column.text === columns[0].text,
+    );
+    return {
+        layout: widest.layout,
+        width: widest.width,
+        isPlaced,
+        isDouble: again > 0,
+        columns: withResult(again > 0 ? columns.slice(0, again) : columns),
+        floating,
+    };
+}
+
+/** Marks the lines that head a table with `isHeader`, and gives every line the `header` that it stands under. */
+export function findHeaders(lines) {
+    let header = null;
+    for (let at = 0; at < lines.length;) {
+        let end = at;
+        while (end < lines.length && end - at < MAX_HEADER_LINES && isHeaderLine(lines[end])) end++;
+        const found = end > at ? headerOf(lines.slice(at, end)) : null;
+        header = found ?? header;
+        for (const line of lines.slice(at, Math.max(end, at + 1)))
+            Object.assign(line, { header, isHeader: Boolean(found) });
+        at = Math.max(end, at + 1);
+    }
+}

@@ -1,0 +1,71 @@
+// Every source becomes lines: `{ layout, text, cells }`. Tabs part the cells in `text`, and each cell has its `left` and
+// `right` edge: a column number in a `grid`, a character in plain `text`, a point on a PDF `page`.
+import Papa from 'papaparse';
+import { findParameter } from './parameters.js';
+
+const DELIMITERS = ['\t', ';', '|', ','];
+
+const tidy = (text) =>
+    text
+        .normalize('NFC')
+        .replace(/[\u200b-\u200d\ufeff]/g, '')
+        .replace(/[\u00ad‐-―−]/g, '-')
+        .replace(/＜/g, '<')
+        .replace(/º|˚/g, '°')
+        .replace(/\s+/g, ' ')
+        .trim();
+
+export function lineOf(layout, pieces) {
+    const cells = pieces.map((piece) => ({ ...piece, text: tidy(piece.text) })).filter(({ text }) => text !== '');
+    return { layout, cells, width: pieces.length, text: cells.map(({ text }) => text).join('\t') };
+}
+
+const gridLine = (row) =>
+    lineOf(
+        'grid',
+        row.map((text, column) => ({ text: text.replace(/^(?:'|=")(.*?)"?$/, '$1'), left: column, right: column + 1 })),
+    );
+
+const spacedLine = (text) =>
+    lineOf(
+        'text',
+        [...text.matchAll(/\S+(?:\s\S+)*/g)].map(({ 0: cell, index }) => ({
+            text: cell,
+            left: index,
+            right: index + cell.length,
+        })),
+    );
+
+/** The separator that parts most lines. Commas also stand in names and numbers, so they must part a heading row too. */
+function delimiterOf(rows) {
+    const filled = rows.filter((row) => row.trim() !== '');
+    const share = (pattern) => filled.filter((row) => pattern.test(row)).length / filled.length;
+    const shares = [share(/\t/), share(/;(?! )|;.*;.*;|; *[<\d]/), share(/\|/), share(/[^\d\s],\S|\d,[^\d\s]/)];
+    const best = shares.findIndex((part) => part >= 0.5);
+    if (best === 3 && !filled.some((row) => /^[^\d]*[^\d\s],[^\d\s,]/.test(row))) return null;
+    return DELIMITERS[best] ?? null;
+}
+
+/** A sheet with a column for each parameter is turned, so that it has a row for each. */
+function upright(rows) {
+    const isName = (cell) => /^\D{4}/.test(cell) && findParameter(cell.replace(/[([].*/, ''))?.kind === 'element';
+    const at = rows.slice(0, 30).findIndex((row) => row.length > 3 && row.filter(isName).length >= 3);
+    if (at < 0) return rows;
+    return [...rows.slice(0, at), ...rows[at].map((_, column) => rows.slice(at).map((row) => row[column] ?? ''))];
+}
+
+/** The lines of pasted text or of a CSV file. */
+export function textLines(input) {
+    const text = input.replace(/\r\n?|[\f\u2028]/g, '\n').replace(/^\ufeff?sep=.\n/i, '');
+    const rows = text.split('\n');
+    const delimiter = delimiterOf(rows);
+    if (!delimiter) return rows.map((row) => (row.includes('\t') ? gridLine(row.split('\t')) : spacedLine(row)));
+
+    const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
+    // A stray quotation mark, such as a ditto, would swallow the rows after it.
+    const isSwallowed =
+        errors.length > 0 ||
+        data.some((row) => row.some((cell) => cell.includes('\n') && cell.split(delimiter).length > 3));
+    const table = isSwallowed ? rows.map((row) => row.split(delimiter)) : data;
+    return upright(table).map((row) => (row.length > 1 ? gridLine(row) : spacedLine(row[0])));
+}

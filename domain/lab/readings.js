@@ -1,0 +1,237 @@
+// Turns rows into readings: a value, a unit and a basis, with a doubt for whatever the report does not decide.
+import { foldText } from '../text.js';
+import { ELUATE, QUALITY_CONTROL } from './sections.js';
+import { hasType, ofType, overlap } from './tokens.js';
+import { basesIn, isByMass, isByVolume, readUnit, UNIT } from './unit.js';
+import { readValue } from './value.js';
+
+const TWO_READINGS = /^\D*[1-9]\d{0,2}[.,]\d{3}$/;
+const LEACHED_KINDS = ['element', 'general'];
+
+/** The decimal mark that the results, their uncertainties and their limits agree on, or null. */
+function decimalMarkOf(rows) {
+    const results = rows.map((row) => row.result.folded);
+    const beside = rows
+        .flatMap((row) => [...ofType(row.tokens, 'spread'), ...row.limits.map(({ item }) => item)])
+        .map(({ folded }) => folded);
+    const marksIn = (texts) =>
+        new Set(
+            texts
+                .filter((text) => !TWO_READINGS.test(text))
+                .flatMap(
+                    (text) =>
+                        /^\D*\d*(?:[.,]\d{3}(?=[.,]\d))?([.,])\d+(?:e.*)?\D*$/.exec(
+                            text.replace(/^\D*\d+([.,])\d{3}\1.*/, ''),
+                        )?.[1] ?? [],
+                ),
+        );
+    const marks = marksIn(results).size > 0 ? marksIn(results) : marksIn(beside);
+    return marks.size === 1 ? [...marks][0] : null;
+}
+
+const resultHeading = ({ header, result }) => {
+    const headings = header?.columns.filter(({ role }) => role === 'result') ?? [];
+    return (headings.find((heading) => overlap(heading, result) > 0) ?? headings[0])?.text ?? '';
+};
+
+function unitOf(row, doubts) {
+    const { tokens, result, header } = row;
+    const hasUnitColumn = header?.columns.some(({ role }) => role === 'unit');
+    const all = ofType(tokens, 'unit');
+    const follows = (token) =>
+        tokens
+            .slice(0, tokens.indexOf(token))
+            .filter(({ type }) => type !== 'spread' && type !== 'mark')
+            .pop();
+    const isOfOtherFigure = (token) =>
+        !token.isWrapped &&
+        follows(token)?.type === 'value' &&
+        follows(token) !== result &&
+        (token.isGlued ||
+            (follows(token).cell === token.cell && !hasUnitColumn) ||
+            (token.folded === '%' && all.length > 1));
+    const units = all.filter((token) => !isOfOtherFigure(token));
+    const token = units.find((own) => follows(own) === result && own.cell === result.cell) ?? units[0];
+    if (token) {
+        const read = (own) => readUnit(own.text) ?? { unit: own.text, basis: null };
+        const isSecond = units.some((other) => read(other).unit !== read(token).unit && other.folded !== '%');
+        if (isSecond && follows(token) !== result) doubts.add('unit');
+        return read(token);
+    }
+    const inText = (text) => readUnit(new RegExp(`(?:^|[^a-z])(${UNIT})(?![a-z])`).exec(text)?.[1] ?? '');
+    const unitHeading = header?.columns.find(({ role }) => role === 'unit')?.text ?? '';
+    const stated = inText(foldText(row.name)) ?? inText(resultHeading(row)) ?? inText(unitHeading);
+    // A unit that could not be read must not give way to the one in a heading.
+    if (
+        tokens.some(({ type, folded }) => type === 'word' && /[a-z]\/[a-z]/.test(folded)) ||
+        (all.length > 0 && !stated)
+    )
+        doubts.add('unit');
+    return { unit: stated?.unit ?? row.stated.unit ?? null, basis: null, isInherited: true };
+}
+
+function basisOf(row, own, doubts) {
+    const name = row.parameter?.kind === 'condition' || /^resid/i.test(row.name) ? '' : row.name;
+    const onRow = new Set(
+        [
+            own.basis ?? [],
+            ...[name, ...ofType(row.tokens, 'basis').map(({ text }) => text)].map((text) => basesIn(foldText(text))),
+        ].flat(),
+    );
+    const headings = [resultHeading(row), row.header?.columns.find(({ role }) => role === 'unit')?.text ?? ''];
+    const bases = onRow.size > 0 ? [...onRow] : basesIn(headings.join(' ').replace(/kg(?=[a-z])/, 'kg '));
+    if (bases.length > 1 || (bases.length === 0 && row.stated.isBasisUnclear && row.parameter?.kind !== 'condition'))
+        doubts.add('basis');
+    return bases[0] ?? row.stated.basis ?? 'asReceived';
+}
+
+function valueOf(row, { decimalMark, groupsThousands, spacesThousands }, doubts) {
+    const read = ({ folded }) => {
+        const text = folded.replace(/\t/g, ' ');
+        const value = readValue(text, decimalMark);
+        const isGrouped = TWO_READINGS.test(text) && !text.includes(decimalMark);
+        if (value.error === 'ambiguous' || (isGrouped && !groupsThousands)) doubts.add('number');
+        return value.error === 'ambiguous' ? readValue(text, ',') : value;
+    };
+    const { error, value = null, sign = '<' } = read(row.result);
+    if (error) doubts.add(error === 'undetermined' ? 'undetermined' : 'number');
+    const at = row.tokens.indexOf(row.result);
+    const pairs = [row.tokens.slice(at, at + 2), row.tokens.slice(Math.max(0, at - 1), at + 1)];
+    if (spacesThousands && pairs.some(isSpacedPair)) doubts.add('number');
+
+    const [looseSign] = ofType(row.tokens, 'sign');
+    if (looseSign && sign === '=') {
+        if (ofType(row.tokens, 'value').length > 1) doubts.add('column');
+        return { value, sign: readValue(`${looseSign.folded}1`).sign };
+    }
+    if (sign === '>' && row.parameter?.kind !== 'general') doubts.add('unbounded');
+    if (value !== null || sign !== '<') return { value, sign };
+
+    const isDetection = (text) => /l\.?o?\.?[dr]\b|d\.?l|rilev|detect/.test(text);
+    const named =
+        row.limits.length > 1
+            ? row.limits.filter(({ column }) => isDetection(column.text) === isDetection(row.result.folded))
+            : row.limits;
+    const citesLimit = /^[<i]/.test(row.result.folded);
+    const mayHaveLimit =
+        ofType(row.tokens, 'value').length > 1 &&
+        (citesLimit ||
+            !row.header ||
+            [...row.header.columns, ...row.header.floating].some(({ role }) => role === 'loq'));
+    if (named.length === 1 ? !citesLimit && (row.limits.length > 1 || /^a/.test(row.result.folded)) : mayHaveLimit)
+        doubts.add('limit');
+    return { value: named.length > 0 ? (read(named[0].item).value ?? null) : null, sign };
+}
+
+const isSpacedPair = ([a, b]) =>
+    a?.type === 'value' &&
+    b?.type === 'value' &&
+    a.cell === b.cell &&
+    /^\D*[1-9]\d{0,2}$/.test(a.folded) &&
+    /^\d{3}(?:[.,]\d+)?$/.test(b.folded);
+
+function numberStyleOf(rows) {
+    const figures = rows.flatMap((row) => ofType(row.tokens, 'value'));
+    const pairs = rows.flatMap((row) =>
+        row.tokens
+            .slice(1)
+            .map((token, at) => [row.tokens[at], token, row])
+            .filter(isSpacedPair),
+    );
+    const results = rows.map((row) => row.result.folded);
+    const printsThousandsWhole =
+        figures.some(({ folded }) => /^\D*[1-9]\d{0,2}\.\d{3}/.test(folded)) ||
+        results.some((text) => /^\D*\d{4}/.test(text));
+    return {
+        decimalMark: decimalMarkOf(rows),
+        // "1.085" beside "12400" may be a decimal from another system.
+        groupsThousands: !results.some((text) => /^\D*[1-9]\d{4}/.test(text)),
+        spacesThousands: pairs.some(
+            ([, second, row]) => second.folded[0] === '0' || (!printsThousandsWhole && row.choices),
+        ),
+    };
+}
+
+function isEluate(row, { hasEluateHeading, hasMass }, doubts) {
+    const { section, measure } = row;
+    if (ELUATE.test(foldText(row.line.isPart ? row.name : row.line.text))) return true;
+    if (isByVolume(measure.unit)) {
+        if (section.kind !== 'eluate' && hasMass && !hasEluateHeading && !/12457/.test(row.line.text))
+            doubts.add('basis');
+        return section.kind === 'eluate' || hasMass;
+    }
+    if (section.kind !== 'eluate') return /12457/.test(row.line.text);
+    if (['dry-matter', 'moisture'].includes(row.parameter?.id)) return false;
+
+    const weighed = section.rows.filter(
+        (other) => isByMass(other.measure.unit) && other.parameter?.kind !== 'condition',
+    );
+    const firstByVolume = section.rows.findIndex((other) => isByVolume(other.measure.unit));
+    // A title that announces a leaching test stands over the whole report.
+    if (section.isFirst && weighed.length > 0 && section.rows.indexOf(weighed[0]) < firstByVolume) return false;
+    if (!isByMass(measure.unit)) {
+        if (section.isUnsure && firstByVolume < 0) doubts.add('basis');
+        return true;
+    }
+    const hasOrganics = weighed.some(
+        ({ parameter }) =>
+            parameter && !LEACHED_KINDS.includes(parameter.kind) && !/phenols|cyanide/.test(parameter.id),
+    );
+    if (firstByVolume >= 0 && row.followsHeading && hasOrganics) return false;
+    const isSure = firstByVolume < 0 && !hasOrganics && !section.isUnsure && !section.isFirst;
+    if (!isSure) doubts.add('basis');
+    return isSure;
+}
+
+/** A reading for each row: `{ name, parameterId, value, sign, unit, basis, doubts, choices, isAside }`. */
+export function readingsOf(rows) {
+    const style = numberStyleOf(rows);
+    rows.forEach((row) => (row.measure = unitOf(row, row.doubts)));
+    const report = {
+        hasEluateHeading: rows.some(({ section }) => section.kind === 'eluate'),
+        hasMass: rows.some(({ measure }) => measure.unit?.endsWith('/kg')),
+    };
+    return rows.map((row) => {
+        const { parameter, measure, doubts } = row;
+        const isCondition = parameter?.kind === 'condition';
+        const figure = valueOf(row, style, doubts);
+        const basis = isEluate(row, report, doubts) ? 'eluate' : basisOf(row, measure, doubts);
+        let { unit } = measure;
+        if (isCondition && (measure.isInherited || parameter.id === 'ph')) unit = parameter.id === 'ph' ? null : '%';
+        if (parameter?.id === 'ph') doubts.delete('unit');
+        else if (unit === null && figure.value !== null) doubts.add('unit');
+        if (parameter?.id.endsWith('matter') && isCondition && measure.isInherited && figure.value <= 1)
+            doubts.add('unit');
+        if (parameter?.id === 'moisture' && measure.basis === 'dry') doubts.add('basis');
+        if (hasType(row.tokens, 'word') && row.tokens.some(({ folded }) => /^x ?10|^e[-+]\d/.test(folded)))
+            doubts.add('number');
+
+        const choiceOf = (token) => {
+            const own = { ...row, result: token };
+            const ownMeasure = unitOf(own, new Set());
+            const ownDoubts = new Set();
+            return {
+                ...valueOf(own, style, ownDoubts),
+                doubts: [...ownDoubts],
+                unit: isCondition ? unit : ownMeasure.unit,
+                basis: basis === 'eluate' ? basis : basisOf(own, ownMeasure, new Set()),
+            };
+        };
+        const printedTwice = doubts.has('number') && TWO_READINGS.test(row.result.folded);
+        const choices =
+            row.choices?.map(choiceOf) ??
+            (printedTwice ? [',', '.'].map((mark) => ({ ...readValue(row.result.folded, mark), unit, basis })) : []);
+        const isAside =
+            ['qualityControl', 'opinion'].includes(row.section.kind) || QUALITY_CONTROL.test(foldText(row.line.text));
+        return {
+            name: row.name,
+            parameterId: parameter?.id ?? null,
+            ...figure,
+            unit,
+            basis,
+            doubts: [...doubts],
+            choices,
+            isAside,
+        };
+    });
+}

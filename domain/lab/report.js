@@ -1,0 +1,109 @@
+import { foldText } from '../text.js';
+import { isCondition, isPossibleCondition } from './conditions.js';
+import { findHeaders } from './header.js';
+import { identityOf } from './identity.js';
+import { MAX_CHARACTERS } from './limits.js';
+import { textLines } from './lines.js';
+import { namesIn } from './names.js';
+import { pageLines } from './pageLines.js';
+import { parameterById } from './parameters.js';
+import { readingsOf } from './readings.js';
+import { findResults } from './resultColumn.js';
+import { findRows } from './rows.js';
+import { findSections } from './sections.js';
+import { hasType, tokensOf } from './tokens.js';
+import { toMgPerKg } from './unit.js';
+
+const MAX_LINE_LENGTH = 1000;
+const WHOLE_SAMPLE = 1e6;
+
+const shown = (lines) => lines.map(({ text }) => text.replace(/\t/g, '  ')).join('\n');
+
+function analysed(line, index) {
+    const tokens = tokensOf(line);
+    const names = namesIn(tokens);
+    const known = names.find(
+        (name) =>
+            name.parameter && (name.text.length > 2 || hasType(tokens, 'value')) && name === names[0] && name.start < 3,
+    );
+    return { ...line, index, folded: foldText(line.text), tokens, names, name: known };
+}
+
+/** Doubts that only the whole report shows: one parameter with two results, or a figure that cannot be. */
+function addCrossChecks(readings) {
+    const seen = new Map();
+    for (const reading of readings) {
+        const { parameterId, value, sign, unit, basis, doubts } = reading;
+        const isPossible = isCondition(reading)
+            ? isPossibleCondition(reading)
+            : !(toMgPerKg(value ?? 0, unit) > WHOLE_SAMPLE);
+        if (!isPossible) doubts.push('impossible');
+        if (!parameterId || basis === 'eluate') continue;
+        // Several fractions or sums share one parameter.
+        const key = parameterById(parameterId).cas || isCondition(reading) ? parameterId : foldText(reading.name);
+        const first = seen.get(key) ?? reading;
+        seen.set(key, first);
+        if (
+            first.value === value &&
+            first.sign === sign &&
+            first.unit === unit &&
+            first.basis === basis &&
+            first === reading
+        )
+            continue;
+        for (const own of [first, reading]) if (!own.doubts.includes('repeated')) own.doubts.push('repeated');
+    }
+}
+
+function readLines(given, unreadPages = []) {
+    const filled = given.filter(({ text }) => text !== '');
+    if (filled.length === 0) return { error: 'empty' };
+    const overlong = filled.filter(({ text }) => text.length > MAX_LINE_LENGTH);
+    const analysedLines = filled.filter(({ text }) => text.length <= MAX_LINE_LENGTH).map(analysed);
+    findHeaders(analysedLines);
+    const lines = analysedLines.length > 0 ? findRows(analysedLines) : [];
+    findSections(lines);
+    const allRows = lines.flatMap(({ row }) => row ?? []);
+    findResults(allRows);
+
+    const rows = allRows.filter((row) => !row.isUnread);
+    const all = readingsOf(rows).map((reading, at) => ({
+        ...reading,
+        source: shown([...rows[at].lines].sort((a, b) => a.index - b.index)),
+    }));
+    const readings = all.filter(({ isAside }) => !isAside);
+    addCrossChecks(readings);
+    const unread = [
+        ...lines
+            .filter((line) => line.isUnread || line.row?.isUnread)
+            .map((line) => ({
+                reason: 'unread',
+                source: shown([line]),
+                name: line.name?.text ?? '',
+                parameterId: line.name?.parameter?.id ?? null,
+            })),
+        ...overlong.filter(({ text }) => /\d/.test(text)).map((line) => ({ reason: 'unread', source: shown([line]) })),
+        ...all.filter(({ isAside }) => isAside).map((reading) => ({ ...reading, reason: 'aside' })),
+        ...unreadPages.map((page) => ({ reason: 'scannedPage', page, source: '' })),
+    ];
+    const bareNames = lines.filter((line) => line.isUnread && line.name?.parameter && line.rest.length === 0);
+    if (bareNames.length > 3 && bareNames.length > 2 * readings.length) return { error: 'byColumn' };
+    if (readings.length === 0 && unread.length === 0) return { error: 'noResults' };
+    return { ...identityOf(lines), readings, unread };
+}
+
+/**
+ * Reads pasted text or a CSV file's text. Returns `{ reportNumber, reportDate, readings, unread }` or `{ error }`.
+ * A reading is `{ name, parameterId, value, sign, unit, basis, source, doubts, choices }`.
+ */
+export const readReportText = (text) =>
+    text.length > MAX_CHARACTERS ? { error: 'tooLong' } : readLines(textLines(text));
+
+/** The same for a PDF, given each page's pieces of text. */
+export function readReportPages(pages) {
+    const lengths = pages.map((items) => items.reduce((sum, { text }) => sum + text.length, 0));
+    if (lengths.reduce((sum, length) => sum + length, 0) > MAX_CHARACTERS) return { error: 'tooLong' };
+    // A scanned page can still carry a stamp or a page number as text.
+    const scanned = lengths.flatMap((length, at) => (length < 30 ? [at + 1] : []));
+    return scanned.length === pages.length ? { error: 'scan' } : readLines(pages.flatMap(pageLines), scanned);
+}

@@ -1,0 +1,196 @@
+// Decides which figure of each row is the result. Where the evidence leaves a choice, the row gets a doubt.
+import { arrangements, resultIn } from './columnOrder.js';
+import { NUMERIC_ROLES } from './headings.js';
+import { isSigned, ofType, overlap } from './tokens.js';
+
+const MIN_VOTES = 3;
+
+const valuesOf = (row) => ofType(row.tokens, 'value');
+const unique = (list) => [...new Set(list)];
+const withSpread = (row) => {
+    const figures = row.tokens.filter(({ type }) => type === 'value' || type === 'spread');
+    return figures.filter((token, at) => token.type === 'value' && figures[at + 1]?.type === 'spread');
+};
+
+/** `limits` are the quantification limits of the row, as `{ item, column }`. */
+function decide(row, result, limits = []) {
+    Object.assign(row, { result, limits });
+}
+
+function doubt(row, choices, reason = 'column') {
+    const likeliest = choices.find((token) => withSpread(row).includes(token) || isSigned(token)) ?? choices[0];
+    Object.assign(row, { result: reason === 'sample' ? choices[0] : likeliest, limits: [], choices });
+    row.doubts.add(reason);
+}
+
+function withoutHeader(row) {
+    const [values, measured] = [valuesOf(row), withSpread(row)];
+    const hasOddFigure = row.tokens.some(
+        ({ type, folded }) => (type === 'word' && /\d/.test(folded)) || type === 'range',
+    );
+    if (measured.length === 1 && (values[0] === measured[0] || values.length === 1)) decide(row, measured[0]);
+    else if (values.length === 1 && !(hasOddFigure && row.parameter?.id !== 'ph')) decide(row, values[0]);
+    else doubt(row, values);
+}
+
+const columnOver = (token, columns) => columns.find((column) => overlap(column, token) > 0);
+
+function inGrid(rows, { columns }) {
+    const headed = columns.filter(({ role }) => role === 'result');
+    const isResult = (token) => {
+        const column = columnOver(token, columns);
+        if (column) return column.role === 'result';
+        // A heading merged over several cells is saved in the first of them.
+        return headed.length === 0
+            ? token.left > columns[0].left
+            : columns.filter(({ left }) => left < token.left).pop()?.role === 'result';
+    };
+    const isSeveral = unique(rows.flatMap((row) => valuesOf(row).filter(isResult)).map(({ left }) => left)).length > 1;
+    for (const row of rows) {
+        const results = valuesOf(row).filter(isResult);
+        const limits = valuesOf(row)
+            .map((item) => ({ item, column: columnOver(item, columns) }))
+            .filter(({ column }) => column?.role === 'loq');
+        const hasWords = row.tokens.some((token) => token.type === 'word' && token.cell === results[0]?.cell);
+        if (results.length === 0) row.isUnread = true;
+        else if (isSeveral) doubt(row, results, 'sample');
+        else if (results.length > 1 || hasWords || row.line.cells[row.line.cells.length - 1].right > row.header.width)
+            doubt(row, valuesOf(row));
+        else decide(row, results[0], limits);
+    }
+}
+
+/** Where the results stand on the page: under their heading, and in line with the results that order alone decided. */
+function resultBand(rows, header) {
+    const heading = header.columns.find(({ role }) => role === 'result');
+    const firm = rows.filter((row) => row.candidates.length === 1 && !row.isUnplaced).map((row) => row.candidates[0]);
+    const others = header.columns.filter((column) => column !== heading && NUMERIC_ROLES.includes(column.role));
+    const under = firm.filter((token) => overlap(token, heading) > 0);
+    const isAligned =
+        header.layout === 'page' || (header.isPlaced && under.length >= Math.max(MIN_VOTES, 0.8 * firm.length));
+    if (!isAligned || header.isDouble) return null;
+
+    const middle = (edge) => firm.map((token) => token[edge]).sort((a, b) => a - b)[firm.length >> 1];
+    const usual = firm.length >= MIN_VOTES ? { left: middle('left'), right: middle('right') } : heading;
+    return {
+        holds: (token) => overlap(token, usual) > 0 || (overlap(token, heading) > 0 && !columnOver(token, others)),
+        otherColumn: (token) => columnOver(token, others),
+    };
+}
+
+function limitsOf(row, result, band, { columns }) {
+    const ways = row.ways
+        .filter((way) => resultIn(way) === result)
+        .map((way) => way.filter(({ item, column }) => column.role === 'loq' && item.type === 'value'));
+    const placed = valuesOf(row)
+        .map((item) => ({ item, column: band?.otherColumn(item) }))
+        .filter(({ column }) => column?.role === 'loq');
+    if (placed.length > 0) return placed;
+    // A row that prints "< LOQ" also prints that limit, so the ways that leave its column empty are not real.
+    const most = Math.max(0, ...ways.map((way) => way.length));
+    const full = ways.filter((way) => way.length === most);
+    const isSure =
+        columns.some(({ role }) => role === 'loq') &&
+        full.every((way) => way.every(({ item }, at) => item === full[0][at].item));
+    const isGuess = !/^</.test(result.folded) && full.length < ways.length && valuesOf(row).length === 2;
+    return isSure && !isGuess ? (full[0] ?? []) : [];
+}
+
+function inOrder(rows, header) {
+    const doubled = rows.filter((row) => valuesOf(row).filter((token) => /^[<≤]/.test(token.folded)).length > 1);
+    const hasPlainOnly = rows.some(
+        (row) => valuesOf(row).length > 1 && !valuesOf(row).some(isSigned) && row.parameter?.kind !== 'condition',
+    );
+    for (const row of rows) {
+        const strict = arrangements(row, header, doubled.length > 0);
+        row.ways = strict.length > 0 ? strict : arrangements(row, header, true);
+        row.candidates = unique(row.ways.map(resultIn));
+    }
+    const resultColumns = [...header.columns, ...header.floating].filter(({ role }) => role === 'result');
+    const crowded = rows.filter((row) => row.candidates.length === 0 && valuesOf(row).length > 1);
+    const isSeveral =
+        resultColumns.length > 1 ||
+        rows.filter((row) => withSpread(row).length > 1).length > 1 ||
+        (doubled.length > 1 &&
+            (doubled.some((row) => crowded.includes(row)) || (hasPlainOnly && doubled.length > rows.length / 5)));
+    if (isSeveral)
+        return rows.forEach((row) => doubt(row, row.candidates.length > 1 ? row.candidates : valuesOf(row), 'sample'));
+
+    const band = resultBand(rows, header);
+    const place = (row) => valuesOf(row).indexOf(row.candidates[0]);
+    const votes = rows
+        .filter((row) => row.candidates.length === 1 && valuesOf(row).length > 1 && row.parameter?.kind !== 'condition')
+        .map(place);
+    const leading = header.columns.slice(0, header.columns.indexOf(resultColumns[0]));
+    // Legal limits are often left empty, so they cannot be counted on to keep the result in its place.
+    const usual =
+        votes.length >= MIN_VOTES && unique(votes).length === 1 && !leading.some(({ role }) => role === 'limit')
+            ? votes[0]
+            : -1;
+    const isMisfit = crowded.length > Math.max(2, rows.length / 4);
+
+    for (const row of rows) {
+        const values = valuesOf(row);
+        const ownBand = row.isUnplaced || (row.line.cells.length < 2 && header.layout !== 'page') ? null : band;
+        const inBand = ownBand ? values.filter(ownBand.holds) : [];
+        let [result] = row.candidates;
+        if (
+            inBand.length === 1 &&
+            (row.candidates.includes(inBand[0]) || (row.candidates.length === 0 && (!isMisfit || values.length === 1)))
+        )
+            [result] = inBand;
+        else if (
+            ownBand &&
+            (inBand.length > 0 ||
+                !result ||
+                ownBand.otherColumn(result) ||
+                (header.layout === 'page' && row.candidates.length > 1))
+        )
+            result = null;
+        else if (isMisfit) result = withSpread(row).length === 1 && withSpread(row)[0] === values[0] ? values[0] : null;
+        else if (row.candidates.length > 1) result = row.candidates.find((token) => token === values[usual]);
+
+        if (result) decide(row, result, limitsOf(row, result, ownBand, header));
+        else doubt(row, values);
+    }
+}
+
+/** Gives each row its `result` token, and `choices` with a doubt when it could be another. */
+export function findResults(rows) {
+    // A header repeated on each page heads one table.
+    const tables = new Map();
+    for (const row of rows) {
+        const key = row.header?.columns
+            .map(({ role, left }) => (row.header.isPlaced ? `${role}${Math.round(left)}` : role))
+            .join();
+        if (!tables.has(key)) tables.set(key, []);
+        tables.get(key).push(row);
+    }
+    for (const table of tables.values()) {
+        const { header } = table[0];
+        if (!header) {
+            table.forEach(withoutHeader);
+            continue;
+        }
+        const keepsEmptyCells =
+            table.some(({ line }) => line.layout === 'grid' && line.cells.length < line.width) ||
+            table.every(({ line }) => line.width >= header.width);
+        const isGridded = ({ line, isUnplaced }) =>
+            header.layout === 'grid' &&
+            line.layout === 'grid' &&
+            !isUnplaced &&
+            (keepsEmptyCells || line.width === header.width);
+        inGrid(table.filter(isGridded), header);
+        const rest = table.filter((row) => !isGridded(row));
+        if (header.columns.some(({ role }) => role === 'result'))
+            inOrder(rest, { ...header, isPlaced: header.isPlaced && header.layout !== 'grid' });
+        else
+            rest.forEach((row) =>
+                header.columns.some(({ role }) => role === 'limit' || role === 'loq') &&
+                !isSigned(valuesOf(row)[0]) &&
+                withSpread(row).length === 0
+                    ? doubt(row, valuesOf(row))
+                    : withoutHeader(row),
+            );
+    }
+}

@@ -1,0 +1,20 @@
+import { decode } from 'iconv-lite/web';
+import { readReportPages, readReportText } from '../domain/lab/report.js';
+import { pdfPages } from './pdfText.js';
+
+/** Excel saves text as UTF-16 with a mark, as UTF-8, or in the Windows code page. */
+function textOf(bytes) {
+    if (bytes[0] + bytes[1] === 0xff + 0xfe) return decode(bytes, 'utf-16');
+    const text = decode(bytes, 'utf-8');
+    return text.includes('\ufffd') ? decode(bytes, 'windows-1252') : text;
+}
+
+/** Reads a PDF, CSV or text file from its bytes, whatever its name. Resolves as `readReportText` returns. */
+export async function readReportBytes(bytes) {
+    if (decode(bytes.subarray(0, 1024), 'latin1').includes('%PDF-')) {
+        const { pages, error } = await pdfPages(bytes);
+        return error ? { error } : readReportPages(pages);
+    }
+    const text = textOf(bytes);
+    return text.includes('\0') ? { error: 'format' } : readReportText(text);
+}

@@ -114,13 +114,16 @@ export default function HpAssessmentScreen({ route, navigation }) {
     const workName = workNameFor({ caseId: wasteCase?.id, seed });
     const isWorkLoaded = useIsWorkLoaded(workName);
 
-    if (loading || !isWorkLoaded || !substances.record.loaded) {
+    if (loading) {
         return (
             <Page title={t('hazard.title')}>
                 <Waiting />
             </Page>
         );
     }
+    // Two small records, read while the screen slides in.
+    if (!isWorkLoaded || !substances.record.loaded) return null;
+
     const onShowCase = () => (wasSavedToCase ? open('CaseDetail', { caseId }) : navigation.goBack());
     return <AssessmentPage {...{ wasteCase, seed, workName, substances, onShowCase }} />;
 }

@@ -4,7 +4,7 @@ import { useText } from '../../hooks/useText';
 import { RowCard } from '../cards';
 import { Copy, Section, Tag } from '../common';
 import { DetailRow } from './DetailRow';
-import { ResultRow } from './ResultRow';
+import { ResultRow, workingOf } from './ResultRow';
 
 const popTone = ({ outcome, makesHazardous }) => {
     if (outcome === 'under') return 'neutral';
@@ -15,12 +15,19 @@ const popTone = ({ outcome, makesHazardous }) => {
 export const AssessmentDetails = memo(function AssessmentDetails({ assessment, onOpenResult }) {
     const { t, language } = useText();
     const { results, pops, warnings, facts } = describeAssessment(assessment, language);
+    // The working shows where it matters, or when there is no tap to show it.
+    const showsWorking = (outcome, { checks }) => !onOpenResult || (outcome !== 'notTriggered' && checks.length > 0);
     return (
         <>
             <Section title={t('hazard.sections.properties')}>
                 <RowCard>
-                    {results.map((result) => (
-                        <ResultRow key={result.hp} result={result} onOpen={onOpenResult} />
+                    {results.map(({ hp, name, outcome, outcomeLabel, ...result }) => (
+                        <ResultRow
+                            key={hp}
+                            {...{ hp, name, outcome, outcomeLabel }}
+                            working={showsWorking(outcome, result) ? workingOf(t, result) : ''}
+                            onOpen={onOpenResult}
+                        />
                     ))}
                 </RowCard>
             </Section>

@@ -13,6 +13,7 @@ import { PointList } from './PointList';
 import { TableRow } from './TableRow';
 
 const ELUATE_HEADING = 'eluateHeading';
+const SHORT_TABLE = 6;
 const PENDING = ['open', 'missing'];
 const CLOSED = ['closed'];
 const SETTLED_BY_CONDITIONS = ['dryMatter', 'markersOrDryMatter', 'viscosity'];
@@ -41,9 +42,10 @@ export const AssessmentEditor = ({
     const { t } = useText();
     const { assessment, problem } = reading;
     const [sheet, show] = useState(null);
+    const [hasReachedEnd, setReachedEnd] = useState(false);
     const [inputs] = useState(() => new Map());
     const openRow = useCallback((rowId) => show({ type: 'row', rowId }), []);
-    const openPoint = useCallback((point) => show({ type: 'point', point }), []);
+    const openPoint = useCallback((pointKey) => show({ type: 'point', pointKey }), []);
     const openResult = useCallback((hp) => show({ type: 'result', hp }), []);
 
     const items = useMemo(() => tableItems(draft.rows), [draft.rows]);
@@ -76,14 +78,17 @@ export const AssessmentEditor = ({
                 <RecordNotice record={substances.record} title={t('hazard.custom.unreadable')} />
                 <ConditionFields
                     work={work}
-                    draft={draft}
+                    physicalState={draft.physicalState}
+                    dryMatter={draft.dryMatter}
+                    ph={draft.ph}
                     isWaiting={problem === 'conditions' || awaitsCondition === true}
                 />
-                <TypedBasisField work={work} rows={draft.rows} />
+                <TypedBasisField work={work} />
             </Section>
         </Column>
     );
-    const footer = (
+    // Under a long table, the working is drawn only once the user scrolls to it.
+    const footer = (hasReachedEnd || items.length <= SHORT_TABLE) && (
         <Column gap="lg">
             <Column gap="xs">
                 <ActionButton
@@ -116,13 +121,15 @@ export const AssessmentEditor = ({
                 renderItem={renderItem}
                 ItemSeparatorComponent={null}
                 ListHeaderComponent={header}
-                ListFooterComponent={footer}
-                initialNumToRender={8}
-                windowSize={3}
+                ListFooterComponent={footer || null}
+                onEndReached={() => setReachedEnd(true)}
+                onEndReachedThreshold={0.5}
+                initialNumToRender={SHORT_TABLE}
+                windowSize={2}
                 removeClippedSubviews={false}
                 maintainVisibleContentPosition={KEEP_POSITION}
             />
-            {sheet && <EditorSheets {...{ sheet, show, work, draft, assessment, substances }} />}
+            {sheet && <EditorSheets {...{ sheet, show, work, draft, assessment, code, substances }} />}
         </>
     );
 };

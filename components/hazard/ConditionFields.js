@@ -25,9 +25,8 @@ const ConditionField = ({ work, name, ...props }) => {
 };
 
 /** What is known about the waste as a whole. It opens by itself while the outcome is `waiting` for one of its fields. */
-export const ConditionFields = memo(function ConditionFields({ work, draft, isWaiting }) {
+export const ConditionFields = memo(function ConditionFields({ work, physicalState, dryMatter, ph, isWaiting }) {
     const { t } = useText();
-    const { physicalState, dryMatter, ph } = draft;
     const summary = [
         physicalState ? t(`common.states.${physicalState}`) : t('hazard.conditions.noState'),
         dryMatter ? `${t('hazard.conditions.dryMatter')} ${dryMatter} %` : t('hazard.conditions.noDryMatter'),
@@ -57,9 +56,9 @@ export const ConditionFields = memo(function ConditionFields({ work, draft, isWa
 });
 
 /** One choice for all the rows that are typed by hand, since a report gives most results on one basis. */
-export const TypedBasisField = ({ work, rows }) => {
+export const TypedBasisField = memo(function TypedBasisField({ work }) {
     const { t } = useText();
-    const bases = [...new Set(rows.filter(isTyped).map(({ basis }) => basis))];
+    const bases = useDraftValue(work, ({ rows }) => [...new Set(rows.filter(isTyped).map(({ basis }) => basis))]);
     if (bases.length === 0) return null;
     return (
         <ChoiceField
@@ -70,6 +69,6 @@ export const TypedBasisField = ({ work, rows }) => {
             onChange={work.edit.setTypedBasis}
         />
     );
-};
+});
 
 const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });

@@ -1,4 +1,5 @@
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { describePoints } from '../../domain/hazard/describePoints';
 import { rowName } from '../../domain/hazard/describeRows';
 import { KNOWN_PRODUCTS } from '../../domain/hazard/hydrocarbons';
 import { compoundsFor, substanceById } from '../../domain/hazard/library';
@@ -12,8 +13,8 @@ import { SubstanceChoiceSheet } from './SubstanceChoiceSheet';
 import { SubstanceEditor } from './SubstanceEditor';
 import { SubstancePicker } from './SubstancePicker';
 
-/** The one open `sheet` of the editor: `{ type }` with the `rowId`, `point`, `hp` or `source` that it is about. */
-export const EditorSheets = ({ sheet, show, work, draft, assessment, substances }) => {
+/** The one open `sheet` of the editor: `{ type }` with the `rowId`, `pointKey`, `hp` or `source` that it is about. */
+export const EditorSheets = ({ sheet, show, work, draft, assessment, code, substances }) => {
     const { t, language } = useText();
     const { confirm, offerUndo } = useFeedback();
     const row = draft.rows.find(({ id }) => id === sheet.rowId);
@@ -56,7 +57,11 @@ export const EditorSheets = ({ sheet, show, work, draft, assessment, substances 
 
     const setOrigin = closing((hydrocarbonOrigin) => work.edit.set({ hydrocarbonOrigin }));
     const sheets = {
-        point: () => <PointSheet {...{ work, show, onClose }} point={sheet.point} />,
+        point: () => {
+            const point =
+                assessment && describePoints(assessment, language, code).find(({ key }) => key === sheet.pointKey);
+            return point && <PointSheet {...{ work, point, show, onClose }} />;
+        },
         result: () => <ResultSheet {...{ work, assessment, onClose }} hp={sheet.hp} />,
         row: () =>
             row && <RowSheet {...{ work, row, assessment, show, onClose }} onRemove={closing(() => remove(row))} />,

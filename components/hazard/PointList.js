@@ -10,20 +10,24 @@ const groupOf = ({ kind, reason }) => {
     return kind === 'analysis' ? 'missing' : 'open';
 };
 
+const PointRow = memo(function PointRow({ pointKey, onOpen, ...texts }) {
+    return <DetailRow {...texts} onPress={onOpen && (() => onOpen(pointKey))} />;
+});
+
 /** The points of an assessment in the given `groups`: `open`, `missing` or `closed`. */
 export const PointList = memo(function PointList({ assessment, code, groups, onOpen }) {
     const { t, language } = useText();
     const points = describePoints(assessment, language, code);
 
-    const rowOf = (point) => {
-        const { kind, title, text, settledBy, reason } = point;
+    const rowOf = ({ key, kind, title, text, settledBy, reason }) => {
         const ending = reason ? t('hazardPoints.reason.given', { reason }) : kind !== 'analysis' && settledBy;
         return (
-            <DetailRow
-                key={point.key}
+            <PointRow
+                key={key}
+                pointKey={key}
                 title={kind === 'analysis' ? text : title}
                 detail={[kind !== 'analysis' && text, ending].filter(Boolean).join(' ')}
-                onPress={onOpen && (() => onOpen(point))}
+                onOpen={onOpen}
             />
         );
     };

@@ -1,4 +1,4 @@
-import { useText } from '../../hooks/useText';
+import { memo } from 'react';
 import { Tag } from '../common';
 import { DetailRow } from './DetailRow';
 
@@ -17,18 +17,15 @@ export const workingOf = (t, { reason, checks }) =>
         .filter(Boolean)
         .join('\n');
 
-/** One property. Its working shows when it matters, or when there is no tap to show it. */
-export const ResultRow = ({ result, onOpen }) => {
-    const { t } = useText();
-    const { hp, name, outcome, outcomeLabel } = result;
-    const showsWorking = !onOpen || (outcome !== 'notTriggered' && result.checks.length > 0);
+/** One property. It takes texts, so that a recalculation redraws only the properties that changed. */
+export const ResultRow = memo(function ResultRow({ hp, name, outcome, outcomeLabel, working, onOpen }) {
     return (
         <DetailRow
             testID={hp}
             title={`${hp} ${name}`}
             trailing={<Tag label={outcomeLabel} tone={TONES[outcome]} />}
-            detail={showsWorking ? workingOf(t, result) : ''}
+            detail={working}
             onPress={onOpen && (() => onOpen(hp))}
         />
     );
-};
+});

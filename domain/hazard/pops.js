@@ -50,7 +50,9 @@ function checkOf({ id, name, limitMgKg, next, makesHazardous }, range, day) {
 
 /** Each Annex IV entry that the report touches, against its limit on `day`. */
 export function popChecks(totals, day) {
-    const customs = totals.lines.filter(({ parameter, substance }) => substance && parameter?.kind !== 'substance');
+    const customs = totals.lines.filter(
+        ({ parameter, substance }) => substance?.custom && parameter?.kind !== 'substance',
+    );
     const listed = table.entries.flatMap((entry) => {
         const own = customs.filter(({ substance }) => entryOfCustom(substance) === entry).map(({ range }) => range);
         const range = added([measuredRange(entry, totals), ...own]);

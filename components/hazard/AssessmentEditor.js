@@ -124,7 +124,8 @@ export const AssessmentEditor = ({
                 ListFooterComponent={footer || null}
                 onEndReached={() => setReachedEnd(true)}
                 onEndReachedThreshold={0.5}
-                initialNumToRender={SHORT_TABLE}
+                initialNumToRender={3}
+                maxToRenderPerBatch={4}
                 windowSize={2}
                 removeClippedSubviews={false}
                 maintainVisibleContentPosition={KEEP_POSITION}

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { currentRevision } from '../domain/cases/wasteCase';
 import { shareArchive, shareDraft, shareIssued } from '../services/caseExports';
+import { BACKUP_CACHE, emptyCache } from '../services/files';
 import { discardExports } from '../services/share';
 import { useCaseStore } from './CasesContext';
 import { useProfile } from './ProfileContext';
@@ -19,7 +20,7 @@ export const ExportProvider = ({ children }) => {
     const isRunning = useRef(false);
 
     useEffect(() => {
-        discardExports().catch(reportAs('cache'));
+        Promise.all([discardExports(), emptyCache(BACKUP_CACHE)]).catch(reportAs('cache'));
     }, [reportAs]);
 
     const value = useMemo(() => {

@@ -16,6 +16,7 @@ const faultMessage = (error) =>
 export const FeedbackProvider = ({ children }) => {
     const [dialogs, setDialogs] = useState([]);
     const [toasts, setToasts] = useState([]);
+    const [progress, setProgress] = useState(null);
 
     const actions = useMemo(() => {
         const confirm = (question) =>
@@ -44,16 +45,20 @@ export const FeedbackProvider = ({ children }) => {
                 announce(message);
             });
 
+        const inform = (notice) => confirm({ ...notice, confirmLabel: i18n.t('common.close'), isNotice: true });
+
         return {
             confirm,
+            inform,
+            showProgress: setProgress,
             showFault: (error, title = i18n.t('common.failed')) =>
-                confirm({ title, message: faultMessage(error), confirmLabel: i18n.t('common.close'), isFault: true }),
+                inform({ title, message: faultMessage(error), isFault: true }),
             notify: (message) => void showToast(message, false),
             offerUndo: (message) => showToast(message, true),
         };
     }, []);
 
-    const shown = useMemo(() => ({ dialog: dialogs[0], toasts }), [dialogs, toasts]);
+    const shown = useMemo(() => ({ dialog: dialogs[0], progress, toasts }), [dialogs, progress, toasts]);
 
     return (
         <ActionsContext value={actions}>
@@ -63,8 +68,9 @@ export const FeedbackProvider = ({ children }) => {
 };
 
 /**
- * `notify(message)`, `showFault(error, title?)`, `confirm({ title, message, confirmLabel, destructive })`, and
- * `offerUndo(message)`, which resolves to true if the user undoes within a few seconds.
+ * Toasts: `notify(message)`, and `offerUndo(message)`, which resolves to true if the user undoes within a few seconds.
+ * Dialogs: `confirm({ title, message, confirmLabel, destructive })`, `inform({ title, message })`,
+ * `showFault(error, title?)`, and `showProgress({ title, share, cancel })`, which stays until it is given null.
  */
 export const useFeedback = () => useContext(ActionsContext);
 

@@ -45,14 +45,15 @@ export const StorageAreasProvider = ({ children }) => {
     }, [refreshReminders]);
 
     const value = useMemo(() => {
+        const askForReminders = () => askToNotify().then(() => latestRefresh.current(), showFault);
         // The area is stored before the system asks, so that no answer can lose it.
         async function saveArea(area) {
             const isSaved = await record.update((stored) => withArea(stored, area));
-            if (isSaved) askToNotify().then(() => latestRefresh.current(), showFault);
+            if (isSaved) askForReminders();
             return isSaved;
         }
         const removeArea = (id) => record.update((stored) => withoutArea(stored, id));
-        return { record, today, reminderState, refreshReminders, saveArea, removeArea };
+        return { record, today, reminderState, refreshReminders, askForReminders, saveArea, removeArea };
     }, [record, today, reminderState, refreshReminders, showFault]);
 
     return <StorageAreasContext value={value}>{children}</StorageAreasContext>;

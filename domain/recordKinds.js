@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../locales/index.js';
+import { backupLogSchema, EMPTY_BACKUP_LOG } from './backup/coverage.js';
+import { mergeFavourites, mergeItems, mergeProfile, mergeTally } from './backup/merge.js';
 import { EMPTY_PROFILE, profileSchema } from './cases/profile.js';
 import { storedCaseSchema } from './cases/wasteCase.js';
 import { favouritesSchema, recentsSchema } from './catalogue/bookmarks.js';
@@ -17,18 +19,25 @@ export const LANGUAGE_CHOICES = ['system', ...LANGUAGES];
  * schema:     reading parses with it, so `v.optional(schema, fallback)` adds a field and an unlisted field is dropped.
  * initial:    the value before anything is stored.
  * migrations: `{ [format]: (data) => data }` turns that format into the next. Without one, the shape did not change.
+ * merge:      puts it in backups, as cases are, and says how a restore joins it to what the device has.
  */
 export const RECORD_KINDS = {
     case: { schema: storedCaseSchema },
     // A file in its case's folder.
     revision: { schema: frozenSchema },
-    profile: { schema: profileSchema, initial: EMPTY_PROFILE },
-    customSubstances: { schema: customSubstancesSchema, initial: [] },
-    storageAreas: { schema: areasSchema, initial: [], migrations: { 1: withDueDayReminders } },
-    tally: { schema: tallySchema, initial: EMPTY_TALLY },
-    favourites: { schema: favouritesSchema, initial: [] },
+    profile: { schema: profileSchema, initial: EMPTY_PROFILE, merge: mergeProfile },
+    customSubstances: { schema: customSubstancesSchema, initial: [], merge: mergeItems() },
+    storageAreas: {
+        schema: areasSchema,
+        initial: [],
+        merge: mergeItems('notificationIds'),
+        migrations: { 1: withDueDayReminders },
+    },
+    tally: { schema: tallySchema, initial: EMPTY_TALLY, merge: mergeTally },
+    favourites: { schema: favouritesSchema, initial: [], merge: mergeFavourites },
     recents: { schema: recentsSchema, initial: [] },
     language: { schema: v.picklist(LANGUAGE_CHOICES), initial: 'system' },
+    backupLog: { schema: backupLogSchema, initial: EMPTY_BACKUP_LOG },
     // A screen's unfinished work, which that screen checks against its own schema.
     work: { schema: v.unknown() },
     awaitingPictures: { schema: v.nullable(v.string()) },

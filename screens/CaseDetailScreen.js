@@ -7,6 +7,7 @@ import { useCaseStore } from '../contexts/CasesContext';
 import { useExports } from '../contexts/ExportContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
+import { originNote } from '../domain/cases/values';
 import { isDraft } from '../domain/cases/wasteCase';
 import { findEntry } from '../domain/catalogue/entries';
 import { useAfterPaywall } from '../hooks/useAfterPaywall';
@@ -80,7 +81,7 @@ const CasePage = ({ wasteCase, navigation }) => {
     return (
         <Page
             title={t('cases.detail.title', { reference: wasteCase.reference })}
-            subtitle={wasteCase.copyOf && t('cases.detail.copyOf', { reference: wasteCase.copyOf })}
+            subtitle={originNote(wasteCase, language)}
             footer={
                 <>
                     <ExportProgress />

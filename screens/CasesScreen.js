@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { ActionButton, IconAction } from '../components/buttons';
-import { ArchiveNotices, CaseCard, CaseFilterChips, UnsavedNotice } from '../components/cases';
+import { ArchiveNotices, BackupNotice, CaseCard, CaseFilterChips, UnsavedNotice } from '../components/cases';
 import { Column, EmptyState, Notice, Page, PageList } from '../components/common';
 import { useOpenDetail } from '../contexts/PaneContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
@@ -28,6 +28,7 @@ export default function CasesScreen() {
             <ArchiveNotices />
             {hasRows && !active && <Notice icon="lock-closed">{t('cases.list.readOnly')}</Notice>}
             {hasRows && <ActionButton {...create} />}
+            <BackupNotice />
             <CaseFilterChips list={list} />
         </Column>
     );

@@ -1,8 +1,8 @@
 import app from '../app.json';
 import { Card, Fold, LinkRow, RowCard } from '../components/cards';
-import { Copy, Fact, Notice, Page, RecordNotice, Section } from '../components/common';
+import { Copy, Fact, Page, RecordNotice, Section } from '../components/common';
 import { ChoiceField } from '../components/inputs';
-import { RestoreButton, StandInControls } from '../components/settings';
+import { BackupSection, RestoreButton, StandInControls } from '../components/settings';
 import { useLanguageChoice } from '../contexts/LanguageContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
 import versions from '../data/versions.json';
@@ -40,6 +40,7 @@ export default function PreferencesScreen() {
                 />
                 <RestoreButton />
             </RowCard>
+            <BackupSection />
             <Card>
                 <ChoiceField
                     label={t('settings.language')}
@@ -52,7 +53,7 @@ export default function PreferencesScreen() {
             <Section title={t('settings.privacy.title')}>
                 <Card>
                     <Copy>{t('settings.privacy.text')}</Copy>
-                    <Notice tone="warning">{t('settings.privacy.noBackup')}</Notice>
+                    <Copy>{t('settings.privacy.noBackup')}</Copy>
                 </Card>
             </Section>
             <Section title={t('settings.versions.title')}>

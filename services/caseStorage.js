@@ -26,14 +26,14 @@ export async function writeCase(wasteCase) {
     await writeRecord(KEY_START + wasteCase.id, wasteCase);
 }
 
-/** Every readable case, the ids of deletions left unfinished, and how many records could not be read. */
+/** Every readable case, and the ids of deletions left unfinished and of records that could not be read. */
 export async function readCases() {
     const stored = await readRecords(await recordKeys(KEY_START));
     const readable = stored.filter(({ fault }) => !fault).map(({ data }) => data);
     return {
         cases: readable.filter(({ deleted }) => !deleted),
         deletedIds: readable.filter(({ deleted }) => deleted).map(({ id }) => id),
-        damagedCount: stored.length - readable.length,
+        unreadableIds: stored.filter(({ fault }) => fault).map(({ key }) => key.slice(KEY_START.length)),
     };
 }
 

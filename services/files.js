@@ -1,9 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { isSafePath } from '../domain/filePaths.js';
 
 // Paths are relative to this folder, because iOS moves the app's container at each update.
 const ROOT = 'archive';
 
-const fileAt = (path) => new File(Paths.document, ROOT, path);
+export const BACKUP_CACHE = 'backup';
+
+// A path may come from a restored record.
+function fileAt(path) {
+    if (!isSafePath(path)) throw new Error(`Not a path in the archive: ${path}`);
+    return new File(Paths.document, ROOT, path);
+}
 
 function prepared(path) {
     const file = fileAt(path);
@@ -23,6 +30,21 @@ export const copyFile = async (from, to) => fileAt(from).copy(prepared(to), { ov
 export const writeText = async (path, text) => prepared(path).write(text);
 
 export const readText = async (path) => fileAt(path).text();
+
+/** The file appears whole or not at all. */
+export async function writeBytes(path, bytes) {
+    const partial = prepared('incoming/file');
+    partial.write(bytes);
+    await partial.move(prepared(path), { overwrite: true });
+}
+
+export const readBytes = async (path) => fileAt(path).bytes();
+
+/** Null when there is no such file. */
+export async function fileSize(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+}
 
 export const fileExists = async (path) => fileAt(path).exists;
 

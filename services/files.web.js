@@ -22,6 +22,15 @@ export const writeText = (path, text) => set(path, new Blob([text]), store);
 
 export const readText = async (path) => (await blobAt(path)).text();
 
+// An image's type goes into its `data:` address.
+const TYPES = { jpg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf' };
+
+export const writeBytes = (path, bytes) => set(path, new Blob([bytes], { type: TYPES[path.split('.').pop()] }), store);
+
+export const readBytes = async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer());
+
+export const fileSize = async (path) => (await get(path, store))?.size ?? null;
+
 export const fileExists = async (path) => (await get(path, store)) !== undefined;
 
 export async function readDataUri(path) {
@@ -40,6 +49,8 @@ export const removeFile = (path) => del(path, store);
 
 export const removeFolder = async (path) =>
     delMany(await keys(store).then((paths) => paths.filter((stored) => stored.startsWith(`${path}/`))), store);
+
+export const BACKUP_CACHE = 'backup';
 
 /** A browser keeps no cache files of ours. */
 export const emptyCache = async () => undefined;

@@ -18,8 +18,11 @@ export async function sharePdf(html, name) {
     document.title = title;
 }
 
-export async function shareCsv(text, name) {
-    const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
-    Object.assign(document.createElement('a'), { href, download: `${name}.csv` }).click();
+export function download(blob, fileName) {
+    const href = URL.createObjectURL(blob);
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
 }
+
+export const shareCsv = async (text, name) =>
+    download(new Blob([text], { type: 'text/csv;charset=utf-8' }), `${name}.csv`);

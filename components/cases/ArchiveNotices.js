@@ -23,7 +23,7 @@ export const UnsavedNotice = () => {
 export const ArchiveNotices = () => {
     const { t } = useText();
     const load = useLoadedCases();
-    const [status, damagedCount] = useCaseState((state) => [state.status, state.damagedCount]);
+    const [status, damagedCount] = useCaseState((state) => [state.status, state.unreadableIds.length]);
     if (status === 'loading') return <Waiting />;
     if (status === 'failed') {
         return (

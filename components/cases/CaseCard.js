@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { fieldText } from '../../domain/cases/values';
+import { fieldText, originNote } from '../../domain/cases/values';
 import { displayCode, findEntry } from '../../domain/catalogue/entries';
 import { useCase } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
@@ -25,6 +25,7 @@ export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
 
     const entry = findEntry(wasteCase.code);
     const text = (field) => fieldText(wasteCase, field, language);
+    const origin = originNote(wasteCase, language);
     const about = [text('job'), text('description') || entry?.description[language]].filter(Boolean).join(' · ');
     return (
         <Card selected={selected} onPress={() => onPress(caseId)}>
@@ -39,9 +40,9 @@ export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
                             {about}
                         </Copy>
                     ) : null}
-                    {wasteCase.copyOf ? (
+                    {origin ? (
                         <Copy variant="caption" color="primary">
-                            {t('cases.detail.copyOf', { reference: wasteCase.copyOf })}
+                            {origin}
                         </Copy>
                     ) : null}
                 </Column>

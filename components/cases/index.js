@@ -1,4 +1,5 @@
 export { ArchiveNotices, MissingCase, UnsavedNotice } from './ArchiveNotices';
+export { BackupNotice } from './BackupNotice';
 export { CaseCard, StatusTag } from './CaseCard';
 export { CaseFacts } from './CaseFacts';
 export { CaseFilterChips } from './CaseFilterChips';

@@ -7,9 +7,9 @@ import { useHasOpenOverlay } from '../../contexts/OverlaysContext';
  * gluestack keeps the focus inside an overlay only on the web.
  */
 export const BehindOverlays = ({ isSheet, children }) => {
-    const { dialog } = useShownFeedback();
+    const { dialog, progress } = useShownFeedback();
     const hasOpenOverlay = useHasOpenOverlay();
-    const isCovered = Boolean(dialog) || (hasOpenOverlay && !isSheet);
+    const isCovered = Boolean(dialog ?? progress) || (hasOpenOverlay && !isSheet);
     return (
         <View
             collapsable={false}

@@ -8,12 +8,13 @@ import { isSecondTap } from '../buttons/doubleTap';
 import { Touchable } from '../buttons/Touchable';
 import { Copy } from '../common/Copy';
 import { Headline } from '../common/EmptyState';
+import { ProgressBar } from '../common/Waiting';
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '../gluestack';
 
 const ABOVE_FOOTERS = 96;
 const MAX_TOASTS = 3;
 
-const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, answer }) => {
+const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, isNotice, answer }) => {
     const { t } = useText();
     const tone = tones[destructive || isFault ? 'danger' : 'info'];
     return (
@@ -26,7 +27,27 @@ const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, an
                     variant={destructive ? 'danger' : 'primary'}
                     onPress={() => answer(true)}
                 />
-                {!isFault && <ActionButton variant="plain" label={t('common.cancel')} onPress={() => answer(false)} />}
+                {!isNotice && <ActionButton variant="plain" label={t('common.cancel')} onPress={() => answer(false)} />}
+            </AlertDialogContent>
+        </AlertDialog>
+    );
+};
+
+/** Covers the app, so that nothing changes under a long job. Only its button stops the job. */
+const ProgressDialog = ({ title, share, cancel }) => {
+    const { t } = useText();
+    return (
+        <AlertDialog isOpen onClose={() => undefined}>
+            <AlertDialogBackdrop />
+            <AlertDialogContent aria-label={title} style={styles.dialog}>
+                <Headline
+                    icon="hourglass-outline"
+                    color={tones.info.ink}
+                    title={title}
+                    message={t('common.keepOpen')}
+                />
+                <ProgressBar share={share} label={title} />
+                <ActionButton variant="plain" label={t('common.cancel')} disabled={!cancel} onPress={cancel} />
             </AlertDialogContent>
         </AlertDialog>
     );
@@ -52,11 +73,12 @@ const Toast = ({ message, undo }) => {
 
 /** Shows what `useFeedback` asks for: one dialog at a time, and the latest toasts. */
 export const FeedbackHost = () => {
-    const { dialog, toasts } = useShownFeedback();
+    const { dialog, progress, toasts } = useShownFeedback();
     const { bottom } = useSafeAreaInsets();
     return (
         <>
             {dialog && <QuestionDialog {...dialog} />}
+            {progress && !dialog && <ProgressDialog {...progress} />}
             <View style={[styles.toasts, { bottom: bottom + ABOVE_FOOTERS }]}>
                 {toasts.slice(-MAX_TOASTS).map((toast) => (
                     <Toast key={toast.id} {...toast} />

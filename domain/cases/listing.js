@@ -12,9 +12,10 @@ const tidy = (name) => name.trim().replace(/\s+/g, ' ');
 export const nameKey = (name) => foldText(tidy(name));
 
 /** All that the list needs of a case to order and filter it. */
-export const listingRow = ({ id, date, createdAt, client, job }) => ({
+export const listingRow = ({ id, date, createdAt, client, job, revisions }) => ({
     id,
     order: date + createdAt,
+    signedAt: revisions[revisions.length - 1]?.signedAt,
     names: { client: tidy(client), job: tidy(job) },
     client: nameKey(client),
     job: nameKey(job),

@@ -1,14 +1,23 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { listingRow, newestFirst } from './listing.js';
-import { duplicateOf, isDraft, markedExported, newCase, reopened, tombstoneOf, withAssessment } from './wasteCase.js';
+import {
+    duplicateOf,
+    isDraft,
+    markedExported,
+    newCase,
+    nextVersion,
+    reopened,
+    tombstoneOf,
+    withAssessment,
+} from './wasteCase.js';
 
-const LISTED_FIELDS = ['date', 'client', 'job'];
+const LISTED_FIELDS = ['date', 'client', 'job', 'revisions'];
 
 const INITIAL_STATE = {
     /** `loading`, `ready` or `failed`. */
     status: 'loading',
-    damagedCount: 0,
+    unreadableIds: [],
     // A save copies only `changed`, so it costs the same however many cases are `loaded`. Null there means deleted.
     loaded: new Map(),
     changed: new Map(),
@@ -27,7 +36,7 @@ export function selectCase({ loaded, changed, blank }, id) {
     return loaded.get(id) ?? (blank?.id === id ? blank : null);
 }
 
-const stamped = (wasteCase) => ({ ...wasteCase, updatedAt: new Date().toISOString() });
+const byId = (cases) => new Map(cases.map((wasteCase) => [wasteCase.id, wasteCase]));
 
 /**
  * Every case, and the only way to change one: a zustand store with named operations, whose writes run one at a time.
@@ -42,6 +51,8 @@ export function createCaseStore(storage) {
     let loading = null;
 
     const get = (id) => selectCase(getState(), id);
+
+    const stamped = (wasteCase) => nextVersion(wasteCase, getState().loaded.get(wasteCase.id));
 
     function newListing() {
         let sorted;
@@ -63,27 +74,38 @@ export function createCaseStore(storage) {
 
     /** An edit that storage still lacks is newer than what was read, so it stays. */
     async function read() {
-        const { cases, deletedIds, damagedCount } = await storage.readCases();
-        const loaded = new Map(cases.map((wasteCase) => [wasteCase.id, wasteCase]));
+        const { cases, deletedIds, unreadableIds } = await storage.readCases();
+        const loaded = byId(cases);
         const changed = new Map([...unsavedIds].map((id) => [id, get(id)]));
         rows.clear();
         [...cases, ...changed.values()].forEach((wasteCase) => rows.set(wasteCase.id, listingRow(wasteCase)));
-        setState({ status: 'ready', damagedCount, loaded, changed, listing: newListing() });
+        setState({ status: 'ready', unreadableIds, loaded, changed, listing: newListing() });
         return deletedIds;
     }
 
     /** Removes a deleted case's files, unless the case has come back. */
     const purge = (id) => inTurn(() => get(id) || storage.purgeCase(id, getState()));
 
-    /** Reads the cases once; after a failure, the next call tries again. Rejects only if a purge fails. */
-    function load() {
-        if (loading) return loading;
-        loading = inTurn(read).catch(() => {
+    const readOrFail = () =>
+        read().catch(() => {
             loading = null;
             setState({ status: 'failed' });
             return [];
         });
+
+    /** Reads the cases once; after a failure, the next call tries again. Rejects only if a purge fails. */
+    function load() {
+        if (loading) return loading;
+        loading = inTurn(readOrFail);
         return loading.then((deletedIds) => Promise.all(deletedIds.map(purge)));
+    }
+
+    /** The cases as a restore compares them. Rejects if they cannot be read. */
+    async function localCases() {
+        await Promise.allSettled([load()]);
+        const { status, unreadableIds } = getState();
+        if (status !== 'ready') throw new Error('The cases could not be read');
+        return { get, isUnreadable: (id) => unreadableIds.includes(id) };
     }
 
     /** Writes every edit that storage lacks. Resolves to false, and sets `saveFault`, if one is refused. */
@@ -141,6 +163,7 @@ export function createCaseStore(storage) {
         load,
         flush,
         purge,
+        localCases,
         hasUnsavedWork: () => unsavedIds.size > 0 || getState().photoImport !== null,
         setPhotoImport: (photoImport) => setState({ photoImport }),
 
@@ -192,5 +215,21 @@ export function createCaseStore(storage) {
                 await storage.writeCase(deleted);
                 show(deleted.id, deleted);
             }),
+
+        /** Every case, for a backup. Later versions will name these among their `earlierVersions`. */
+        async snapshot() {
+            await localCases();
+            return inTurn(() => {
+                const cases = [...rows.keys()].map(get);
+                setState({ loaded: byId(cases), changed: new Map() });
+                return cases;
+            });
+        },
+
+        /** Lets `write(localCases)` change storage with no other write in between, then reads it all again. */
+        async restoreMany(write) {
+            const local = await localCases();
+            await inTurn(() => write(local).finally(readOrFail));
+        },
     };
 }

@@ -40,6 +40,13 @@ export function declaredHazards(wasteCase, language) {
 export const caseName = ({ client, job, code }) =>
     [client.trim(), job.trim(), code && displayCode(code)].filter(Boolean).join(' · ');
 
+/** What tells a copy from the case that it looks like, or "" for any other case. */
+export function originNote({ isConflictCopy, copyOf }, language) {
+    const t = translatorFor(language);
+    if (isConflictCopy) return t('cases.detail.conflictCopy');
+    return copyOf ? t('cases.detail.copyOf', { reference: copyOf }) : '';
+}
+
 /** What a calculation found and what it left open, in a sentence or two. */
 export function calculationSummary({ results, popExceeded }, language) {
     const t = translatorFor(language);

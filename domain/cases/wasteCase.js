@@ -10,6 +10,7 @@ import { calculatedGrounds, declarationOf, declaredGrounds } from './hazardGroun
 
 export const MAX_PHOTOS = 30;
 export const MAX_CAPTION_LENGTH = 200;
+const MAX_VERSIONS = 100;
 
 // Ids name folders and are read aloud from a sheet, so they have one letter case and no look-alikes.
 const newId = customAlphabet('23456789ABCDEFGHJKLMNPQRSTUVWXYZ', 14);
@@ -28,6 +29,10 @@ const fieldsSchema = v.object({
     status: v.picklist(['draft', 'signed', 'exported']),
     createdAt: v.string(),
     updatedAt: v.string(),
+    /** The `updatedAt` of each earlier version that a backup may hold. */
+    earlierVersions: v.optional(v.array(v.string()), () => []),
+    /** Restored beside a version of the same case that was changed separately. */
+    isConflictCopy: v.optional(v.boolean(), false),
     date: daySchema,
     code: v.nullable(codeSchema),
     physicalState: v.nullable(v.picklist(PHYSICAL_STATES)),
@@ -84,6 +89,8 @@ function freshIdentity(now) {
         status: 'draft',
         createdAt: now.toISOString(),
         updatedAt: now.toISOString(),
+        earlierVersions: [],
+        isConflictCopy: false,
         date,
         photos: [],
         attachments: [],
@@ -111,6 +118,18 @@ export const duplicateOf = (wasteCase, now = new Date()) => ({
     ...freshIdentity(now),
     copyOf: wasteCase.reference,
 });
+
+/** Dates a change. `settled` is the version last read or backed up: a restore tells older from diverged by these. */
+export function nextVersion(wasteCase, settled) {
+    const { earlierVersions } = wasteCase;
+    const isNoted = !settled || earlierVersions.includes(settled.updatedAt);
+    return {
+        ...wasteCase,
+        // Always later than the last, even if the clock has been put back.
+        updatedAt: new Date(Math.max(Date.now(), Date.parse(wasteCase.updatedAt) + 1 || 0)).toISOString(),
+        earlierVersions: isNoted ? earlierVersions : [...earlierVersions, settled.updatedAt].slice(-MAX_VERSIONS),
+    };
+}
 
 export const isDraft = (wasteCase) => wasteCase.status === 'draft';
 

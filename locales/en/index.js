@@ -1,3 +1,4 @@
+import backup from './backup.json' with { type: 'json' };
 import cases from './cases.json' with { type: 'json' };
 import catalogue from './catalogue.json' with { type: 'json' };
 import classifier from './classifier.json' with { type: 'json' };
@@ -14,6 +15,7 @@ import storage from './storage.json' with { type: 'json' };
 import tools from './tools.json' with { type: 'json' };
 
 export default {
+    backup,
     cases,
     catalogue,
     classifier,

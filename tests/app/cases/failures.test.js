@@ -17,7 +17,7 @@ const pictureUris = (name) => pickerResult(`${name} 4000x3000 GPS`).assets.map((
 async function relaunch() {
     const store = createCaseStore(caseStorage);
     await store.load();
-    expect(store.getState()).toMatchObject({ status: 'ready', damagedCount: 0 });
+    expect(store.getState()).toMatchObject({ status: 'ready', unreadableIds: [] });
     return store;
 }
 

@@ -20,7 +20,7 @@ const CASES = [
 async function loaded(writeCase) {
     const store = createCaseStore({
         writeCase,
-        readCases: async () => ({ cases: CASES, deletedIds: [], damagedCount: 0 }),
+        readCases: async () => ({ cases: CASES, deletedIds: [], unreadableIds: [] }),
         writeRevision: async (draft) => ({ ...draft, status: 'signed' }),
     });
     await store.load();

@@ -22,7 +22,7 @@ export async function reportChanges(reports, wasteCase) {
     for (const file of filesOf(reports).filter((one) => !isHeld(one))) {
         const path = `${caseFolder(wasteCase.id)}/attachment-${file.id}.pdf`;
         await copyFile(file.path, path);
-        added.push({ ...file, path });
+        added.push({ ...file, kind: 'labReport', path });
     }
     const numbers = [...new Set(reports.flatMap(({ number }) => number ?? []))].join(', ');
     const [earliest] = reports.flatMap(({ date }) => date ?? []).sort();

@@ -1,4 +1,4 @@
-import { OPTIONAL_GROUPS } from '../../domain/cases/fields';
+import { CHOICE_FIELDS, OPTIONAL_GROUPS } from '../../domain/cases/fields';
 import { useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { Card, Fold } from '../cards';
@@ -11,6 +11,8 @@ const GROUP_ICONS = {
     producer: 'business-outline',
     waste: 'cube-outline',
     analysis: 'flask-outline',
+    transport: 'bus-outline',
+    statements: 'checkbox-outline',
     landfill: 'layers-outline',
     other: 'calendar-outline',
 };
@@ -31,9 +33,13 @@ const OptionalGroup = ({ name, draft }) => {
             title={t(`cases.groups.${name}`)}
             subtitle={count > 0 ? t('cases.groups.filled', { count }) : t('cases.groups.optional')}
         >
-            {fields.map((field) => (
-                <CaseField key={field} field={field} draft={draft} />
-            ))}
+            {fields.map((field) =>
+                field in CHOICE_FIELDS ? (
+                    <CaseChoice key={field} field={field} draft={draft} />
+                ) : (
+                    <CaseField key={field} field={field} draft={draft} />
+                ),
+            )}
         </Fold>
     );
 };

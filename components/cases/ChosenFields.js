@@ -1,6 +1,5 @@
-import { UNITS } from '../../domain/cases/fields';
+import { CHOICE_FIELDS, UNITS } from '../../domain/cases/fields';
 import { HP_CODES } from '../../domain/hazard/properties';
-import { PHYSICAL_STATES } from '../../domain/physicalStates';
 import { useCaseField } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { CodeField } from '../catalogue';
@@ -10,14 +9,13 @@ import { useFieldProblem } from './useFieldProblem';
 // The fields that are chosen rather than typed.
 
 const CHOICES = {
-    physicalState: { values: PHYSICAL_STATES, labels: 'common.states', clearable: true },
     unit: { values: UNITS, labels: 'cases.units' },
     declaredHps: { values: HP_CODES, multiple: true },
 };
 
 export const CaseChoice = ({ field, draft: { caseId, change }, showsProblem, hint }) => {
     const { t } = useText();
-    const { values, labels, ...behaviour } = CHOICES[field];
+    const { values, labels, ...behaviour } = CHOICES[field] ?? { ...CHOICE_FIELDS[field], clearable: true };
     return (
         <ChoiceField
             label={t(`cases.fields.${field}`)}

@@ -1,4 +1,9 @@
+import { PHYSICAL_STATES } from '../physicalStates.js';
+
 export const UNITS = ['kg', 't', 'm3', 'l'];
+
+/** What a classification can rest on. */
+export const BASES = ['analysis', 'safetyData', 'knownOrigin'];
 
 const line = { maxLength: 200 };
 const paragraph = { maxLength: 2000, multiline: true };
@@ -20,6 +25,11 @@ export const TEXT_FIELDS = {
     producerName: recurringForClient,
     producerTaxCode: { ...recurringForClient, maxLength: 32 },
     producerAddress: recurringForClient,
+    contactPerson: recurringForClient,
+    deliveryFrequency: recurring,
+    operation: { ...recurring, maxLength: 60 },
+    unNumber: { maxLength: 120 },
+    samplingRecord: line,
     packaging: recurring,
     appearance: line,
     testReport: line,
@@ -33,13 +43,27 @@ export const TEXT_FIELDS = {
     notes: paragraph,
 };
 
+const yesOrNo = { values: ['yes', 'no'], labels: 'cases.answers' };
+
+/** The fields that hold one of `values`, or null. `labels` is where their words are. */
+export const CHOICE_FIELDS = {
+    physicalState: { values: PHYSICAL_STATES, labels: 'common.states' },
+    production: { values: ['regular', 'singleLot'], labels: 'cases.productions' },
+    adr: yesOrNo,
+    containsAsbestos: yesOrNo,
+    containsPops: yesOrNo,
+    fromRemediationSite: yesOrNo,
+};
+
 /** The groups that the editor folds away. `landfill` is items c, d and h to k of D.Lgs. 36/2003, Allegato 5. */
 export const OPTIONAL_GROUPS = {
-    producer: ['producerName', 'producerTaxCode', 'producerAddress'],
+    producer: ['producerName', 'producerTaxCode', 'producerAddress', 'contactPerson'],
     waste: ['appearance', 'packaging'],
-    analysis: ['testReport', 'testReportDate', 'laboratory'],
+    analysis: ['testReport', 'testReportDate', 'laboratory', 'samplingDate', 'samplingRecord'],
+    transport: ['production', 'deliveryFrequency', 'operation', 'adr', 'unNumber'],
+    statements: ['containsAsbestos', 'containsPops', 'fromRemediationSite'],
     landfill: ['treatment', 'composition', 'landfillBans', 'landfillCategory', 'precautions', 'recoveryCheck'],
     other: ['date', 'notes'],
 };
 
-export const DAY_FIELDS = ['date', 'testReportDate'];
+export const DAY_FIELDS = ['date', 'testReportDate', 'samplingDate'];

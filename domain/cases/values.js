@@ -3,15 +3,19 @@ import { displayCode } from '../catalogue/entries.js';
 import { displayDay } from '../dates.js';
 import { hpsWith } from '../hazard/properties.js';
 import { formatNumber, parseNumber } from '../numbers.js';
-import { DAY_FIELDS } from './fields.js';
+import { CHOICE_FIELDS, DAY_FIELDS } from './fields.js';
 import { declaredGrounds } from './hazardGrounds.js';
 
 // Enough for any number that the parser accepts, so that a quantity is never rounded.
 export const EXACT = { maxDecimals: 15 };
 
-function quantityText({ quantity, unit }, language) {
+/** The quantity as `parseNumber` gives it. */
+export const quantityOf = ({ quantity, quantityLanguage }) => parseNumber(quantity, quantityLanguage);
+
+function quantityText(wasteCase, language) {
+    const { quantity, unit } = wasteCase;
     const t = translatorFor(language);
-    const { value, error } = parseNumber(quantity);
+    const { value, error } = quantityOf(wasteCase);
     if (error === 'empty') return '';
     const amount = error ? t('cases.unreadQuantity', { text: quantity.trim() }) : formatNumber(value, language, EXACT);
     return `${amount} ${t(`cases.units.${unit}`)}`;
@@ -23,7 +27,9 @@ export function fieldText(wasteCase, field, language) {
     if (field === 'quantity') return quantityText(wasteCase, language);
     if (field === 'producerName') return value.trim() || wasteCase.client.trim();
     if (!value) return '';
-    if (field === 'physicalState') return translatorFor(language)(`common.states.${value}`);
+    const t = translatorFor(language);
+    if (field === 'bases') return value.map((basis) => t(`cases.bases.${basis}`)).join('; ');
+    if (field in CHOICE_FIELDS) return t(`${CHOICE_FIELDS[field].labels}.${value}`);
     return DAY_FIELDS.includes(field) ? displayDay(value) : value.trim();
 }
 

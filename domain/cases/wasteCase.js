@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { dayOf } from '../dates.js';
 import { assessmentSchema } from '../hazard/assessment.js';
 import { HP_CODES } from '../hazard/properties.js';
-import { PHYSICAL_STATES } from '../physicalStates.js';
+import { bilingual } from '../hazard/substance.js';
 import { attachmentSchema } from './attachments.js';
-import { TEXT_FIELDS, UNITS } from './fields.js';
+import { BASES, CHOICE_FIELDS, TEXT_FIELDS, UNITS } from './fields.js';
 import { calculatedGrounds, declarationOf, declaredGrounds } from './hazardGrounds.js';
 
 export const MAX_PHOTOS = 30;
@@ -16,6 +16,9 @@ const MAX_VERSIONS = 100;
 const newId = customAlphabet('23456789ABCDEFGHJKLMNPQRSTUVWXYZ', 14);
 
 const eachTextField = (value) => Object.fromEntries(Object.keys(TEXT_FIELDS).map((name) => [name, value]));
+const choiceSchemas = Object.fromEntries(
+    Object.entries(CHOICE_FIELDS).map(([name, { values }]) => [name, v.optional(v.nullable(v.picklist(values)), null)]),
+);
 const idSchema = v.pipe(v.string(), v.regex(/^[0-9A-Z]+$/));
 const codeSchema = v.pipe(v.string(), v.regex(/^\d{6}$/));
 const daySchema = v.pipe(v.string(), v.isoDate());
@@ -35,10 +38,16 @@ const fieldsSchema = v.object({
     isConflictCopy: v.optional(v.boolean(), false),
     date: daySchema,
     code: v.nullable(codeSchema),
-    physicalState: v.nullable(v.picklist(PHYSICAL_STATES)),
+    ...choiceSchemas,
     unit: v.picklist(UNITS),
     ...eachTextField(v.optional(v.string(), '')),
+    /** The app's language when the quantity was typed, which decides how "12,480" reads in every document. */
+    quantityLanguage: v.optional(v.nullable(v.string()), null),
     testReportDate: v.nullable(daySchema),
+    samplingDate: v.optional(v.nullable(daySchema), null),
+    bases: v.optional(v.array(v.picklist(BASES)), []),
+    /** The technician's reason for each settled doubt, by the doubt's key. */
+    doubtReasons: v.optional(v.record(v.string(), bilingual), {}),
     declaredHps: v.array(v.picklist(HP_CODES)),
     popGround: v.boolean(),
     classification: v.nullable(
@@ -62,6 +71,7 @@ const fieldsSchema = v.object({
             signerRole: v.string(),
             path: v.string(),
             imagePaths: v.array(v.string()),
+            attachments: v.optional(v.array(attachmentSchema), []),
         }),
     ),
 });
@@ -164,4 +174,6 @@ export function newPhoto(caseId, now = new Date()) {
 }
 
 export const isOnIssuedSheet = (wasteCase, path) =>
-    wasteCase.revisions.some(({ imagePaths }) => imagePaths.includes(path));
+    wasteCase.revisions.some(
+        ({ imagePaths, attachments }) => imagePaths.includes(path) || attachments.some((file) => file.path === path),
+    );

@@ -3,10 +3,10 @@ import { translatorFor } from '../../locales/index.js';
 import { OPTIONAL_GROUPS } from '../cases/fields.js';
 import { declaredGrounds } from '../cases/hazardGrounds.js';
 import { currentRevision } from '../cases/wasteCase.js';
-import { EXACT, fieldText } from '../cases/values.js';
+import { EXACT, fieldText, quantityOf } from '../cases/values.js';
 import { displayCode, findEntry } from '../catalogue/entries.js';
 import { displayMoment } from '../dates.js';
-import { formatNumber, parseNumber } from '../numbers.js';
+import { formatNumber } from '../numbers.js';
 
 const BOM = '\ufeff';
 const ROWS_PER_STEP = 200;
@@ -28,10 +28,10 @@ const plain = (field) => ({
 const derived = (key, value) => ({ title: `documents.csv.${key}`, value });
 
 /** Always with a decimal comma: the Excel that splits on semicolons expects one. */
-function quantityCell({ quantity }, { t }) {
-    const { value, error } = parseNumber(quantity);
+function quantityCell(wasteCase, { t }) {
+    const { value, error } = quantityOf(wasteCase);
     if (!error) return formatNumber(value, 'it', { ...EXACT, grouped: false });
-    return error === 'empty' ? '' : t('cases.unreadQuantity', { text: quantity.trim() });
+    return error === 'empty' ? '' : t('cases.unreadQuantity', { text: wasteCase.quantity.trim() });
 }
 
 const COLUMNS = [
@@ -51,6 +51,8 @@ const COLUMNS = [
     plain('testReportDate'),
     ...['laboratory', ...OPTIONAL_GROUPS.producer, ...OPTIONAL_GROUPS.waste, ...OPTIONAL_GROUPS.landfill].map(typed),
     typed('notes'),
+    ...['bases', 'samplingDate'].map(plain),
+    ...['samplingRecord', ...OPTIONAL_GROUPS.transport, ...OPTIONAL_GROUPS.statements].map(typed),
     derived('photos', (wasteCase) => wasteCase.photos.length),
     derived('revision', (wasteCase) => currentRevision(wasteCase)?.number),
     derived('signer', (wasteCase) => currentRevision(wasteCase)?.signerName),

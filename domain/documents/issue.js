@@ -34,6 +34,7 @@ export function issueRevision(draft, profile, { signerName, signerRole, signatur
         signerRole: signerRole.trim(),
         path: `${folder}/revision-${number}.json`,
         imagePaths: [logoCopy, ...draft.photos.map(({ path }) => path)].filter(Boolean),
+        attachments: draft.attachments,
     };
     const wasteCase = { ...draft, status: 'signed', revisions: [...draft.revisions, revision] };
     const company = { ...profile, logoPath: logoCopy };

@@ -52,9 +52,9 @@ export function sheetContent(wasteCase, company, language) {
             hazards: [
                 hazardsBlock(wasteCase, language),
                 wasteCase.assessment && calculationBlock(wasteCase, language),
-                fields(['hazardBasis', ...OPTIONAL_GROUPS.analysis]),
+                fields(['bases', 'hazardBasis', ...OPTIONAL_GROUPS.analysis, ...OPTIONAL_GROUPS.statements]),
             ],
-            destination: [fields(['destinationFacility', 'notes'])],
+            destination: [fields(['destinationFacility', ...OPTIONAL_GROUPS.transport, 'notes'])],
             landfill: landfill ? [landfill, textBlock(t('documents.landfillValidity'))] : [],
         }),
         signing: signingOf(wasteCase, t),

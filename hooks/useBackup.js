@@ -66,7 +66,13 @@ export function useBackup() {
         if (!(await confirm(question))) return;
         const now = new Date();
         const name = `${fileNameOf(t('backup.file'), dayOf(now), now.toTimeString().slice(0, 8))}.zip`;
-        const outcome = await run((progress) => service().makeBackup(store, name, progress), 'notWritten');
+        const askIfSaved = () =>
+            confirm({
+                title: t('backup.savedTitle'),
+                message: t('backup.savedMessage', { name }),
+                confirmLabel: t('backup.saved'),
+            });
+        const outcome = await run((progress) => service().makeBackup(store, name, progress, askIfSaved), 'notWritten');
         if (outcome) inform({ title: t('backup.made'), message: backupSummary({ ...outcome, name }, language) });
     }
 

@@ -14,8 +14,11 @@ const device = { readRecord, writeRecord, setRecordAside, fileSize, readBytes, w
 /** The log only decides whether a reminder shows, so one that cannot be read starts again. */
 const readLog = () => readRecord('backupLog').catch(() => null);
 
-/** Resolves to what was left out of the backup and how many cases are in it, or to null if no place was chosen. */
-export async function makeBackup(store, name, progress) {
+/**
+ * Resolves to what was left out of the backup and how many cases are in it, or to null if it was not saved.
+ * Where the saved file cannot be read back, `askIfSaved()` decides whether it counts.
+ */
+export async function makeBackup(store, name, progress, askIfSaved) {
     const file = await createBackupFile(name);
     if (!file) return null;
     try {
@@ -27,7 +30,7 @@ export async function makeBackup(store, name, progress) {
             throw fault.reason === 'cancelled' ? fault : new BackupFault('notWritten', fault);
         });
         await progress('saving')(1);
-        await file.deliver();
+        if (!(await file.deliver(askIfSaved))) return null;
         await writeRecord('backupLog', { madeAt: new Date().toISOString(), signedAt: signaturesOf(cases) });
         return {
             caseCount: cases.length,

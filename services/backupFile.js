@@ -34,7 +34,7 @@ async function copyAndCompare(file, folder) {
 
 /**
  * Asks where a backup goes, and resolves to null if the user cancels. Otherwise `append` takes its bytes, `finish` gives
- * them back as a source, `deliver` puts the file in its place, and `close` must end it all.
+ * them back as a source, `deliver` resolves to true once the file is in its place, and `close` must end it all.
  */
 export async function createBackupFile(name) {
     const folder = await Directory.pickDirectoryAsync().catch((error) =>
@@ -51,7 +51,7 @@ export async function createBackupFile(name) {
             open = null;
             return (open = sourceOf(file));
         },
-        deliver: () => copyAndCompare(file, folder),
+        deliver: () => copyAndCompare(file, folder).then(() => true),
         async close() {
             open?.close();
             await emptyCache(BACKUP_CACHE);

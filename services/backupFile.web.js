@@ -13,7 +13,11 @@ export async function createBackupFile(name) {
     return {
         append: async (chunks) => void parts.push(new Blob(chunks)),
         finish: () => sourceOf((whole = new Blob(parts.splice(0), { type: 'application/zip' }))),
-        deliver: async () => download(whole, name),
+        // A page never learns whether its download was cancelled or failed.
+        deliver(askIfSaved) {
+            download(whole, name);
+            return askIfSaved();
+        },
         close: async () => undefined,
     };
 }

@@ -33,7 +33,8 @@ async function listEntries(source) {
     refuseUnless(source.size <= LIMITS.bytes, 'tooLarge');
     refuseUnless(await startsAsBackup(source), 'foreign');
     const read = (offset, length) => {
-        refuseUnless(length <= LIMITS.entryBytes && offset >= 0 && offset + length <= source.size, 'damaged');
+        refuseUnless(offset >= 0 && offset + length <= source.size, 'damaged');
+        refuseUnless(length <= LIMITS.entryBytes, 'tooLarge');
         return source.read(offset, length);
     };
     const { entries } = await unzipRaw({ getLength: async () => source.size, read }).catch(asDamaged);

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { currentRevision } from '../domain/cases/wasteCase';
-import { shareArchive, shareDraft, shareIssued } from '../services/caseExports';
+import { shareArchive, shareAttachment, shareDraft, shareIssued, shareIssuedSheets } from '../services/caseExports';
 import { BACKUP_CACHE, emptyCache } from '../services/files';
 import { discardExports } from '../services/share';
 import { useCaseStore } from './CasesContext';
@@ -37,14 +37,24 @@ export const ExportProvider = ({ children }) => {
             setProgress(null);
         }
 
+        const markExported = (wasteCase, revision = currentRevision(wasteCase)) =>
+            store.markExported(wasteCase.id, revision).catch(reportAs('change'));
+
         return {
             progress,
             shareDocument: (wasteCase, kind, language, revision = currentRevision(wasteCase)) =>
                 run(async (onProgress) => {
                     if (!revision) return shareDraft(wasteCase, profile, kind, language, onProgress);
                     await shareIssued(revision, kind, language, onProgress);
-                    return kind === 'sheet' && store.markExported(wasteCase.id, revision).catch(reportAs('change'));
+                    return kind === 'sheet' && markExported(wasteCase, revision);
                 }),
+            shareSheets: (cases, language) =>
+                run((onProgress) =>
+                    shareIssuedSheets(cases, language, onProgress, (shared) =>
+                        Promise.all(shared.map((wasteCase) => markExported(wasteCase))),
+                    ),
+                ),
+            shareAttachment: (attachment) => run(() => shareAttachment(attachment)),
             shareList: ({ rows, names }, language) =>
                 run((onProgress) => {
                     const cases = rows.map(({ id }) => store.get(id));

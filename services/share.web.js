@@ -1,4 +1,8 @@
+import { readBytes } from './files';
+
 const FRAME_ID = 'print-frame';
+
+export const LONGEST_BUNDLE = Infinity;
 
 export const discardExports = async () => document.getElementById(FRAME_ID)?.remove();
 
@@ -23,6 +27,9 @@ export function download(blob, fileName) {
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
 }
+
+export const shareStoredPdf = async (path, name) =>
+    download(new Blob([await readBytes(path)], { type: 'application/pdf' }), `${name}.pdf`);
 
 export const shareCsv = async (text, name) =>
     download(new Blob([text], { type: 'text/csv;charset=utf-8' }), `${name}.csv`);

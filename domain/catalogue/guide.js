@@ -12,6 +12,13 @@ const hasResidual = (heading) => guideEntries(heading.code).residual.length > 0;
 /** The order of search in the Annex to Decision 2000/532/EC. The last stage returns to the activity for its 99 code. */
 export const GUIDE_STAGES = ['activity', 'material', 'notElsewhere', 'residual'];
 
+/** The stage at which the search reaches an entry. */
+export function stageOf({ code, chapter }) {
+    if (isResidual(code)) return 'residual';
+    if (BY_MATERIAL.includes(chapter)) return 'material';
+    return NOT_ELSEWHERE.includes(chapter) ? 'notElsewhere' : 'activity';
+}
+
 /** The headings to choose from at a stage: its chapters, or the subchapters of the one chosen. */
 export function guideHeadings(stage, chapter) {
     if (chapter) return subchaptersOf(chapter).filter((heading) => stage !== 'residual' || hasResidual(heading));

@@ -1,12 +1,17 @@
 import versions from '../../data/versions.json' with { type: 'json' };
 import { translatorFor } from '../../locales/index.js';
+import { OPTIONAL_GROUPS } from '../cases/fields.js';
+import { reviewDayOf } from '../cases/renewal.js';
 import { currentRevision } from '../cases/wasteCase.js';
 import { declaredHazards, fieldText } from '../cases/values.js';
 import { isUnofficial } from '../catalogue/codeSheet.js';
 import { displayCode, findEntry } from '../catalogue/entries.js';
+import { displayDay, displayMoment } from '../dates.js';
 import { HP_CODES } from '../hazard/properties.js';
 
 // A document is plain data with every word already chosen: see docs/stored-format.md. These are its shared parts.
+
+const EXPECTED = ['producerName', 'client', 'site', 'description', 'originProcess', 'physicalState', 'quantity'];
 
 /**
  * Cells for the named fields. An empty field is left out, unless it is `expected`: a facility should see that an
@@ -26,6 +31,69 @@ export function fieldsBlock(wasteCase, language, fields, expected = []) {
 }
 
 export const textBlock = (...paragraphs) => ({ type: 'text', paragraphs });
+
+/** `widths` maps the keys of `documents.columns` to percentages. A table with no rows is left out. */
+export const tableBlock = (language, widths, rows) =>
+    rows.length > 0 && {
+        type: 'table',
+        columns: Object.entries(widths).map(([key, width]) => ({
+            title: translatorFor(language)(`documents.columns.${key}`),
+            width,
+        })),
+        rows,
+    };
+
+/** Who produced the waste, and what it is. */
+export function wasteSections(wasteCase, language) {
+    const fields = (names) => fieldsBlock(wasteCase, language, names, EXPECTED);
+    return {
+        producer: [fields([...OPTIONAL_GROUPS.producer, 'client', 'job', 'site'])],
+        identification: [
+            fields(['description']),
+            fields(['originProcess']),
+            fields(['physicalState', 'quantity', ...OPTIONAL_GROUPS.waste]),
+            fields(OPTIONAL_GROUPS.statements),
+        ],
+    };
+}
+
+/** What the classification rests on. One that rests on an analysis shows what is missing about it. */
+export function basisBlock(wasteCase, language) {
+    const isAnalysed = wasteCase.bases.includes('analysis') || wasteCase.assessment;
+    const expected = isAnalysed ? ['testReport', 'testReportDate', 'laboratory'] : ['bases'];
+    return fieldsBlock(wasteCase, language, ['bases', ...OPTIONAL_GROUPS.analysis, 'hazardBasis'], expected);
+}
+
+export const destinationBlock = (wasteCase, language) =>
+    fieldsBlock(wasteCase, language, ['destinationFacility', ...OPTIONAL_GROUPS.transport], ['destinationFacility']);
+
+export function notesBlocks(wasteCase, language) {
+    const t = translatorFor(language);
+    const files = wasteCase.attachments.map(({ kind, name }) => `${t(`cases.attachments.kinds.${kind}`)}: ${name}`);
+    return [
+        fieldsBlock(wasteCase, language, ['notes']),
+        files.length > 0 && {
+            type: 'fields',
+            cells: [{ label: t('cases.fields.attachments'), value: files.join('\n') }],
+        },
+    ];
+}
+
+export function signingOf(wasteCase, language, declaration) {
+    const t = translatorFor(language);
+    const revision = currentRevision(wasteCase);
+    return {
+        title: t('documents.sections.declaration'),
+        declaration,
+        signerLabel: t('documents.signer'),
+        signerName: revision?.signerName ?? '',
+        signerRole: revision?.signerRole ?? '',
+        dateLine: revision ? t('documents.signedOn', { moment: displayMoment(revision.signedAt) }) : '',
+        signatureLabel: t('documents.signature'),
+        signatureNote: t(revision ? 'documents.signatureNote' : 'documents.draftMark'),
+        producerLabel: t('documents.producerSignature'),
+    };
+}
 
 export function hazardsBlock(wasteCase, language) {
     const t = translatorFor(language);
@@ -70,13 +138,20 @@ function codeBanner(wasteCase, language) {
 export function documentFrame(kind, wasteCase, company, language) {
     const t = translatorFor(language);
     const revision = currentRevision(wasteCase);
+    const reviewDay = reviewDayOf(wasteCase);
     const edition = revision ? t('documents.revision', { number: revision.number }) : t('documents.draft');
     return {
         language,
         title: t(`documents.${kind}.title`),
         nameParts: [t(`documents.${kind}.file`), wasteCase.code ?? '', wasteCase.client, wasteCase.reference, edition],
         identity: `${t('documents.number', { reference: wasteCase.reference })} · ${edition}`,
-        dateLine: t('documents.caseOf', { date: fieldText(wasteCase, 'date', language) }),
+        dateLine: [
+            t('documents.caseOf', { date: fieldText(wasteCase, 'date', language) }),
+            reviewDay && t('documents.reviewBy', { date: displayDay(reviewDay) }),
+        ]
+            .filter(Boolean)
+            .join('\n'),
+        subject: fieldText(wasteCase, 'producerName', language),
         draftMark: revision ? null : t('documents.draftMark'),
         company: { name: company.name.trim(), details: company.details.trim(), logoPath: company.logoPath },
         banner: codeBanner(wasteCase, language),

@@ -1,7 +1,5 @@
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
-export const PAGE_MARGIN_MM = 14;
-
 export const escapeHtml = (text) => String(text).replace(/[&<>"']/g, (character) => ENTITIES[character]);
 
 class Markup {
@@ -24,7 +22,11 @@ function sourceOf(value) {
 export const markup = (parts, ...values) =>
     new Markup(parts.reduce((source, part, index) => source + sourceOf(values[index - 1]) + part));
 
-/** A whole A4 document as text. `css` is trusted; `body` comes from `markup`. The page can load and run nothing. */
+/**
+ * A whole A4 document as text. `css` is trusted; `body` comes from `markup`. The page can load and run nothing.
+ * The body is as wide as the paper and draws its own margins, since each version of iOS treats `@page` margins its own
+ * way. WebKit scales such a body to the paper, so a CSS millimetre prints as one.
+ */
 export const htmlDocument = ({ language, title, css, body }) =>
     markup`<!DOCTYPE html>
 <html lang="${language}">
@@ -34,9 +36,9 @@ export const htmlDocument = ({ language, title, css, body }) =>
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <title>${title}</title>
 <style>
-@page { size: A4; margin: ${PAGE_MARGIN_MM}mm; }
+@page { size: A4; margin: 0; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { margin: 0; font-family: 'Helvetica Neue', Helvetica, Roboto, Arial, sans-serif; }
+body { width: 210mm; margin: 0; font-family: Helvetica, Roboto, Arial, sans-serif; -webkit-text-size-adjust: none; }
 ${new Markup(css)}
 </style>
 </head>

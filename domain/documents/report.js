@@ -1,90 +1,86 @@
 import { translatorFor } from '../../locales/index.js';
-import { OPTIONAL_GROUPS } from '../cases/fields.js';
+import { declaredGrounds } from '../cases/hazardGrounds.js';
 import { currentRevision } from '../cases/wasteCase.js';
 import { headingLine } from '../catalogue/codeSheet.js';
-import { analysesFor, displayCode, findEntry, isResidual } from '../catalogue/entries.js';
-import { displayMoment } from '../dates.js';
-import { describeAssessment, describeEntries } from '../hazard/describe.js';
-import { documentFrame, fieldsBlock, hazardsBlock, sectionsOf, textBlock } from './content.js';
+import { displayCode, findEntry } from '../catalogue/entries.js';
+import { stageOf } from '../catalogue/guide.js';
+import {
+    basisBlock,
+    destinationBlock,
+    documentFrame,
+    hazardsBlock,
+    notesBlocks,
+    sectionsOf,
+    signingOf,
+    tableBlock,
+    textBlock,
+    wasteSections,
+} from './content.js';
+import { calculationText, judgementsBlock } from './findings.js';
+import { calculationSections } from './reportTables.js';
 
-const labelled = (t, valuesByKey) => ({
-    type: 'fields',
-    cells: Object.entries(valuesByKey)
-        .filter(([, value]) => value)
-        .map(([key, value]) => ({ label: t(`documents.report.${key}`), value })),
-});
-
-function codePathBlocks(entry, language, t) {
+/** The legal steps to the code. How the technician came upon it, by the classifier or otherwise, is no part of them. */
+function stepsBlock(wasteCase, entry, language) {
+    const t = translatorFor(language);
+    const entryLine = (code) => `${displayCode(code)} ${findEntry(code).description[language]}`;
     const absolute = entry.hazardous ? 'absoluteHazardous' : 'absoluteNonHazardous';
+    const grounds = declaredGrounds(wasteCase).join(', ');
+    const steps = {
+        order: t(`documents.steps.${stageOf(entry)}`),
+        chapter: headingLine(entry.chapter, language),
+        subchapter: headingLine(entry.subchapter, language),
+        entryType: t(`documents.steps.${entry.mirror ? 'mirror' : absolute}`),
+        partners: entry.mirrorPartners.map(entryLine).join('\n'),
+        entry: [
+            entryLine(entry.code),
+            grounds ? t('documents.steps.declared', { grounds }) : t('documents.noHazardDeclared'),
+        ].join('\n'),
+    };
+    return tableBlock(
+        language,
+        { step: 26, finding: 74 },
+        Object.entries(steps)
+            .filter(([, text]) => text)
+            .map(([key, text]) => ({ cells: [t(`documents.steps.${key}`), text] })),
+    );
+}
+
+function conclusionBlocks(wasteCase, entry, language) {
+    const t = translatorFor(language);
+    const verdict = entry
+        ? t(`documents.report.conclusion.${entry.hazardous ? 'hazardous' : 'nonHazardous'}`, {
+              code: displayCode(entry.code),
+              wording: entry.description[language],
+          })
+        : t('documents.report.noCode');
     return [
-        labelled(t, { chapter: headingLine(entry.chapter, language) }),
-        labelled(t, { subchapter: headingLine(entry.subchapter, language) }),
-        labelled(t, { entryType: t(`documents.report.${entry.mirror ? 'mirror' : absolute}`) }),
-        labelled(t, { analyses: analysesFor(entry, language).join('; ') }),
-        isResidual(entry.code) && textBlock(t('documents.report.residual')),
+        wasteCase.assessment && textBlock(calculationText(wasteCase, language)),
+        { ...textBlock(verdict), strong: true },
+        hazardsBlock(wasteCase, language),
     ];
 }
 
-function classifierBlocks({ classification, code }, language, t) {
-    if (!classification) return [textBlock(t('documents.report.noClassifier'))];
-    return [
-        labelled(t, { typed: classification.text }),
-        labelled(t, {
-            proposed: displayCode(classification.code),
-            confidence: t(`documents.report.confidences.${classification.confidence}`),
-        }),
-        labelled(t, { reasoning: classification.reasoning[language] }),
-        code && textBlock(t(`documents.report.${code === classification.code ? 'kept' : 'changed'}`)),
-    ];
-}
-
-function calculationBlocks(assessment, language, t) {
-    if (!assessment) return [textBlock(t('documents.report.noCalculation'))];
-    const entries = describeEntries(assessment, language);
-    const { results, notes } = describeAssessment(assessment, language);
-    const table = (columns, rows) => ({
-        type: 'table',
-        columns: Object.entries(columns).map(([key, width]) => ({ title: t(`documents.report.${key}`), width })),
-        rows,
-    });
-    return [
-        entries.length > 0 &&
-            table(
-                { substance: 30, concentration: 24, classes: 46 },
-                entries.map((entry) => ({ cells: [entry.name, entry.concentration, entry.classification] })),
-            ),
-        table(
-            { property: 30, outcome: 16, rule: 54 },
-            results.map(({ hp, name, outcome, outcomeLabel, rule, figure, contributors }) => ({
-                cells: [`${hp} ${name}`, outcomeLabel, [rule, figure, contributors].filter(Boolean).join('\n')],
-                strong: outcome === 'triggered',
-            })),
-        ),
-        notes.length > 0 && textBlock(...notes),
-    ];
-}
-
-/** The case report: how the code and the hazard properties were reached. It carries no signature of its own. */
+/** The case report, a relazione tecnica: how the code and the hazard properties were reached. */
 export function reportContent(wasteCase, company, language) {
     const t = translatorFor(language);
-    const fields = (...names) => fieldsBlock(wasteCase, language, names);
     const entry = findEntry(wasteCase.code);
     const revision = currentRevision(wasteCase);
-    const signed = revision && t('documents.report.signed', { ...revision, moment: displayMoment(revision.signedAt) });
+    const signed = revision && t('documents.report.signed', { number: revision.number });
     return {
         ...documentFrame('report', wasteCase, company, language),
         sections: sectionsOf(language, {
-            summary: [
-                fields(...OPTIONAL_GROUPS.producer, 'client', 'job', 'site'),
-                fields('description', 'originProcess'),
-                fields('physicalState', 'quantity', ...OPTIONAL_GROUPS.waste, 'destinationFacility', 'notes'),
-            ],
-            codePath: entry ? codePathBlocks(entry, language, t) : [],
-            classifier: classifierBlocks(wasteCase, language, t),
-            hazards: [hazardsBlock(wasteCase, language), fields('hazardBasis', ...OPTIONAL_GROUPS.analysis)],
-            calculation: calculationBlocks(wasteCase.assessment, language, t),
+            ...wasteSections(wasteCase, language),
+            sampling: [basisBlock(wasteCase, language)],
+            codePath: [entry && stepsBlock(wasteCase, entry, language)],
+            ...(wasteCase.assessment
+                ? calculationSections(wasteCase, language)
+                : { properties: [textBlock(t('documents.report.noCalculation'))] }),
+            judgements: [judgementsBlock(wasteCase, language, { withOpenPoints: true })],
+            destination: [destinationBlock(wasteCase, language)],
+            notes: notesBlocks(wasteCase, language),
+            conclusion: conclusionBlocks(wasteCase, entry, language),
         }),
-        signing: null,
+        signing: signingOf(wasteCase, language, t('documents.report.declaration')),
         notice: [signed, t('documents.responsibility'), t('documents.report.notice')].filter(Boolean).join(' '),
     };
 }

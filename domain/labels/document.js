@@ -3,6 +3,8 @@ import { fileNameOf } from '../documents/fileName.js';
 import { htmlDocument, markup } from '../documents/html.js';
 import { drawLabel, LABEL_SIZE } from './drawing.js';
 
+const MARGIN_MM = 14;
+
 const attributeName = (prop) =>
     prop === 'preserveAspectRatio' ? prop : prop.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 
@@ -11,14 +13,14 @@ function svgOf({ tag, props, text, children = [] }) {
     return markup`<${tag}${attributes}>${text ?? children.map(svgOf)}</${tag}>`;
 }
 
-/** `{ html, name }` for `sharePdf`. The drawing takes the page's width, whatever size the phone gives a CSS pixel. */
+/** `{ html, name }` for `sharePdf`. */
 export function labelDocument(draft, company, language) {
     const name = fileNameOf(translatorFor(language)('labels.fileName'), draft.code, draft.producer);
     const drawing = svgOf(drawLabel(draft, company, language));
     const html = htmlDocument({
         language,
         title: name,
-        css: 'svg { display: block; width: 100%; }',
+        css: `body { padding: ${MARGIN_MM}mm ${MARGIN_MM}mm 0; } svg { display: block; width: 100%; }`,
         body: markup`<svg viewBox="0 0 ${LABEL_SIZE.width} ${LABEL_SIZE.height}">${drawing}</svg>`,
     });
     return { html, name };

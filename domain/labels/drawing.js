@@ -1,7 +1,8 @@
+import { measuredWords, wrapWords } from '../documents/wrap.js';
 import { labelContent } from './content.js';
 import { tidy } from './draft.js';
 import { ASBESTOS_MARK, BIOHAZARD_MARK, group, R_MARK, R_SIDE, shape, SIDE_MARK_WIDTH } from './marks.js';
-import { largestFit, LINE_HEIGHT, measuredWords, textShapes, wrapWords } from './typeset.js';
+import { largestFit, LINE_HEIGHT, textShapes } from './typeset.js';
 
 /** In tenths of a millimetre: A4 inside its margins, less 7 mm so that no printer adds a blank page. */
 export const LABEL_SIZE = { width: 1820, height: 2620 };

@@ -65,6 +65,10 @@ export async function printShared(page, share, path) {
     await page.evaluate(() => document.getElementById('print-frame')?.remove());
     await share();
     const html = await page.locator('#print-frame').getAttribute('srcdoc');
+    return printHtml(page, html, path);
+}
+
+export async function printHtml(page, html, path) {
     const printer = await page.context().newPage();
     await printer.setContent(html);
     const text = await printer.locator('main').innerText();

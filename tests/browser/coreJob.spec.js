@@ -56,7 +56,7 @@ test('acceptance check 9: from a description to a signed sheet with logo and pho
     for (const text of [PROFILE.name, '17 06 05*', DESCRIPTION, 'Solido', 'HP7 Cancerogeno', PROFILE.signerName]) {
         expect(sheet.text).toContain(text);
     }
-    expect(sheet.html).toMatch(/<header>\s*<img class="logo" alt="" src="data:image\/png/);
+    expect(sheet.html).toMatch(/<header[^>]*><img class="logo" alt="" src="data:image\/png/);
     expect(sheet.html).toContain('<svg class="signature"');
     expect(sheet.html.match(/src="data:image\/jpeg/g)).toHaveLength(2);
     expect(sheet.pages).toBe(2);

@@ -61,7 +61,7 @@ const LABELS = {
 
 for (const [name, draft] of Object.entries(LABELS)) {
     test(`a label is one A4 page with no text cut or overprinted: ${name}`, async ({ page }) => {
-        await page.setViewportSize({ width: Math.round(182 * PIXELS_PER_MM), height: 1000 });
+        await page.setViewportSize({ width: Math.round(210 * PIXELS_PER_MM), height: 1000 });
         for (const logoPosition of ['top', 'bottom']) {
             const company = { ...COMPANY, name: draft.producer.slice(0, 120), logoPosition };
             await page.setContent(labelDocument(draft, company, 'it').html);
@@ -77,7 +77,9 @@ for (const [name, draft] of Object.entries(LABELS)) {
                 Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1 &&
                 Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 1;
             expect(
-                boxes.filter((box) => box.left < -1 || box.right > sheet.right + 1 || box.bottom > sheet.bottom),
+                boxes.filter(
+                    (box) => box.left < sheet.left - 1 || box.right > sheet.right + 1 || box.bottom > sheet.bottom,
+                ),
             ).toEqual([]);
             expect(boxes.filter((box) => boxes.some((other) => other !== box && overlap(box, other)))).toEqual([]);
 

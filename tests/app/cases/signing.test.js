@@ -54,7 +54,7 @@ test('acceptance check 9: the signed sheet has logo, signature and photos, and t
     const [{ name, text }] = sharedFiles;
     expect(name).toMatch(/^sheet_170605_officina-rossi_.*_rev-1\.pdf$/);
     expect(text).toMatch(
-        new RegExp(`<header>\\s*<img class="logo" alt="" src="data:image/png;base64,${base64Of('logo 300x100 png')}"`),
+        new RegExp(`<header[^>]*><img class="logo" alt="" src="data:image/png;base64,${base64Of('logo 300x100 png')}"`),
     );
     expect(text).toContain(`data:image/jpeg;base64,${base64Of('roof 1280x960 jpeg')}`);
     expect(text).toContain('North side');

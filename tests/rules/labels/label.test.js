@@ -4,7 +4,7 @@ import { ENTRIES } from '../../../domain/catalogue/entries.js';
 import { labelContent } from '../../../domain/labels/content.js';
 import { labelDocument } from '../../../domain/labels/document.js';
 import { labelOfCase, labelProblems, withCode, withHps } from '../../../domain/labels/draft.js';
-import { measuredWords, wrapWords } from '../../../domain/labels/typeset.js';
+import { measuredWords, wrapWords } from '../../../domain/documents/wrap.js';
 import { COMPANY, labelFor } from '../../support/labels.js';
 
 const textsOf = (draft, language = 'it') =>

@@ -1,0 +1,111 @@
+import { translatorFor } from '../../locales/index.js';
+import { describeDoubts } from '../cases/doubts.js';
+import { openGrounds, verdictOf } from '../hazard/assessment.js';
+import { describeAssessment, describeEntries, describePoints, describeVerdict } from '../hazard/describe.js';
+import { listOf, rowNames } from '../hazard/describePoints.js';
+import { inCurrentShape } from '../hazard/formatOne.js';
+import { tableBlock } from './content.js';
+
+// What a calculation and the technician found, worded for the plant: facts, and never advice.
+
+// On screen these also tell the technician what to do, so the documents have their own words.
+const ADVISING_NOTICES = [
+    'asbestosNotExcluded',
+    'chromiumAboveTotal',
+    'noLimit',
+    'markerHigh',
+    'markersMissing',
+    'hydrocarbons',
+    'belowLimitDecides',
+];
+
+/** An assessment's notices as `{ kind, text }`. */
+export function noticesOf(saved, language) {
+    const t = translatorFor(language);
+    const assessment = inCurrentShape(saved);
+    const entries = describeEntries(assessment, language);
+    return assessment.notices.map(({ kind, rowIds }) => ({
+        kind,
+        text: t(`${ADVISING_NOTICES.includes(kind) ? 'documents' : 'hazard'}.notices.${kind}`, {
+            substances: rowNames(assessment, rowIds, language),
+            results: listOf(entries.filter(({ id }) => rowIds.includes(id)).map(({ printed }) => printed)),
+        }),
+    }));
+}
+
+/** One line for each outcome. A POP that was not measured is never reported as under its limit. */
+export function popText(assessment, language) {
+    const t = translatorFor(language);
+    const { pops } = describeAssessment(assessment, language);
+    if (pops.length === 0) return t('documents.pops.none');
+    const lineOf = (label) => {
+        const results = pops.filter(({ outcomeLabel }) => outcomeLabel === label);
+        return `${label}: ${listOf(results.map((pop) => t('documents.pops.result', pop)))}.`;
+    };
+    return [...new Set(pops.map(({ outcomeLabel }) => outcomeLabel))].map(lineOf).join('\n');
+}
+
+function calculationJudgements({ assessment, code }, language) {
+    const t = translatorFor(language);
+    const { results, conditions } = inCurrentShape(assessment);
+    const points = describePoints(assessment, language, code);
+    const analyses = points.filter(({ kind }) => kind === 'analysis');
+    const setAsideFor = (given) => listOf(analyses.filter(({ reason }) => reason === given).map(({ text }) => text));
+    return [
+        ...results
+            .filter(({ reason }) => reason === 'test')
+            .map(({ hp, outcome }) => ({
+                text: t(`documents.judgements.${outcome}`, { hp }),
+                reason: conditions.testReasons[hp]?.[language] ?? '',
+            })),
+        ...points
+            .filter(({ kind }) => kind !== 'analysis')
+            .map(({ title, text, reason }) => ({
+                text: [title, text],
+                reason: reason || t('documents.judgements.open'),
+                isOpen: !reason,
+            })),
+        ...[...new Set(analyses.map(({ reason }) => reason))].map((reason) => ({
+            text: t('documents.judgements.analyses', { analyses: setAsideFor(reason) }),
+            reason,
+            isOpen: !reason,
+        })),
+    ];
+}
+
+/** The properties found, each with its cause, and those left open. */
+export function calculationText({ assessment, code }, language) {
+    const t = translatorFor(language);
+    const found = describeVerdict(assessment, language).grounds.map(({ code: hp, cause }) =>
+        cause ? `${hp} (${cause})` : hp,
+    );
+    const open = openGrounds(assessment);
+    const isOpen = verdictOf(assessment, code) === 'open';
+    const cleared = calculationJudgements({ assessment, code }, language).length > 0 ? 'noneJudged' : 'none';
+    return [
+        found.length > 0
+            ? t('documents.calculation.triggered', { grounds: found.join(', ') })
+            : t(`documents.calculation.${isOpen ? 'noneYet' : cleared}`),
+        open.length > 0
+            ? t('documents.calculation.open', { grounds: open.join(', ') })
+            : isOpen && t('documents.calculation.incomplete'),
+    ]
+        .filter(Boolean)
+        .join(' ');
+}
+
+/** Each doubt, test and point with the technician's reason. The sheet only sums up the points that are still open. */
+export function judgementsBlock(wasteCase, language, { withOpenPoints = false } = {}) {
+    const judgements = [
+        ...(wasteCase.assessment ? calculationJudgements(wasteCase, language) : []),
+        ...describeDoubts(wasteCase, language),
+    ];
+    const unsettled = translatorFor(language)('documents.judgements.unsettled');
+    return tableBlock(
+        language,
+        { point: 60, reason: 40 },
+        judgements
+            .filter(({ isOpen }) => withOpenPoints || !isOpen)
+            .map(({ text, reason }) => ({ cells: [text, reason || unsettled] })),
+    );
+}

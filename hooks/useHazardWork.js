@@ -13,7 +13,12 @@ const TYPING_PAUSE_MS = 250;
 const workSchema = v.object({
     draft: draftSchema,
     reports: v.array(
-        v.object({ number: v.nullable(v.string()), date: v.nullable(v.string()), file: v.nullable(attachmentSchema) }),
+        v.object({
+            number: v.nullable(v.string()),
+            date: v.nullable(v.string()),
+            file: v.nullable(attachmentSchema),
+            isAdded: v.boolean(),
+        }),
     ),
     seed: v.nullable(v.string()),
 });

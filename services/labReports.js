@@ -15,20 +15,31 @@ const filesOf = (reports) => reports.flatMap(({ file }) => file ?? []);
 
 export const releaseReportFiles = (reports) => Promise.all(filesOf(reports).map(({ path }) => removeFile(path)));
 
-/** Copies the reports' files into a case, and gives the changes that record them there with their numbers and date. */
+// A report that the user attached by hand is theirs to remove.
+const isReportFile = ({ path }) => path.includes('/lab-report-');
+
+/**
+ * Copies the reports' files into a case, and gives the changes that record them there with their numbers and date.
+ * Reports that replace the case's results also replace the number, date and file of the earlier ones.
+ */
 export async function reportChanges(reports, wasteCase) {
-    const isHeld = ({ name, size }) => wasteCase.attachments.some((held) => held.name === name && held.size === size);
-    const added = [];
-    for (const file of filesOf(reports).filter((one) => !isHeld(one))) {
-        const path = `${caseFolder(wasteCase.id)}/attachment-${file.id}.pdf`;
+    if (reports.length === 0) return {};
+    const { isAdded } = reports[0];
+    const replaces = !isAdded && wasteCase.assessment !== null;
+    const attachments = wasteCase.attachments.filter((held) => !(replaces && isReportFile(held)));
+    for (const file of filesOf(reports)) {
+        if (attachments.some(({ name, size }) => name === file.name && size === file.size)) continue;
+        const path = `${caseFolder(wasteCase.id)}/lab-report-${file.id}.pdf`;
         await copyFile(file.path, path);
-        added.push({ ...file, kind: 'labReport', path });
+        attachments.push({ ...file, kind: 'labReport', path });
     }
-    const numbers = [...new Set(reports.flatMap(({ number }) => number ?? []))].join(', ');
-    const [earliest] = reports.flatMap(({ date }) => date ?? []).sort();
+    const own = { number: wasteCase.testReport, date: wasteCase.testReportDate };
+    const all = isAdded ? [own, ...reports] : reports;
+    const numbers = [...new Set(all.flatMap(({ number }) => (number ? number.split(', ') : [])))].join(', ');
+    const [earliest = null] = all.flatMap(({ date }) => date ?? []).sort();
     return {
-        attachments: [...wasteCase.attachments, ...added],
-        ...(numbers && { testReport: numbers.slice(0, TEXT_FIELDS.testReport.maxLength) }),
-        ...(earliest && { testReportDate: earliest }),
+        attachments,
+        ...((numbers || replaces) && { testReport: numbers.slice(0, TEXT_FIELDS.testReport.maxLength) }),
+        ...((earliest || replaces) && { testReportDate: earliest }),
     };
 }

@@ -9,9 +9,11 @@ function textOf(bytes) {
     return text.includes('\ufffd') ? decode(bytes, 'windows-1252') : text;
 }
 
+export const isPdf = (bytes) => decode(bytes.subarray(0, 1024), 'latin1').includes('%PDF-');
+
 /** Reads a PDF, CSV or text file from its bytes, whatever its name. Resolves as `readReportText` returns. */
 export async function readReportBytes(bytes) {
-    if (decode(bytes.subarray(0, 1024), 'latin1').includes('%PDF-')) {
+    if (isPdf(bytes)) {
         const { pages, error } = await pdfPages(bytes);
         return error ? { error } : readReportPages(pages);
     }

@@ -10,6 +10,7 @@ import { AssessmentDetails } from './AssessmentDetails';
 import { ConditionFields, TypedBasisField } from './ConditionFields';
 import { EditorSheets } from './EditorSheets';
 import { PointList } from './PointList';
+import { ReportIntake } from './ReportIntake';
 import { TableRow } from './TableRow';
 
 const ELUATE_HEADING = 'eluateHeading';
@@ -73,6 +74,7 @@ export const AssessmentEditor = ({
     const header = (
         <Column gap="lg">
             {verdict}
+            <ReportIntake work={work} caseId={caseId} onTaken={onReportTaken} />
             {assessment && <PointList {...{ assessment, code }} groups={PENDING} onOpen={openPoint} />}
             <Section title={t('hazard.sections.results')}>
                 <RecordNotice record={substances.record} title={t('hazard.custom.unreadable')} />

@@ -11,7 +11,7 @@ import { Card } from '../cards/Card';
 import { Copy } from '../common/Copy';
 import { Row } from '../common/Layout';
 import { ChoiceField } from '../inputs/ChoiceField';
-import { numberProblem } from '../inputs/numberProblem';
+import { problemText } from '../inputs/problemText';
 import { TextField } from '../inputs/TextField';
 import { BASES, UNITS } from './wording';
 
@@ -23,7 +23,7 @@ function typedValue(t, language, { value, sign }) {
 }
 
 function valueProblem(t, figure, entry) {
-    if (figure.error) return figure.error === 'undetermined' ? t('lab.doubt.undetermined') : numberProblem(t, figure);
+    if (figure.error) return figure.error === 'undetermined' ? t('lab.doubt.undetermined') : problemText(t, figure);
     return isCondition(entry) && !isComplete(entry) ? t('lab.doubt.impossible') : undefined;
 }
 

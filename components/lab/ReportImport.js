@@ -1,23 +1,15 @@
 import { useState } from 'react';
 import * as limits from '../../domain/lab/limits';
-import { readReportText } from '../../domain/lab/report';
 import { useText } from '../../hooks/useText';
-import { pickReportFile } from '../../services/reportFile';
-import { readReportBytes } from '../../services/reportReader';
 import { ActionButton } from '../buttons/ActionButton';
 import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { PasteSheet } from './PasteSheet';
 import { ReviewSheet } from './ReviewSheet';
 
-async function openReport() {
-    try {
-        const picked = await pickReportFile();
-        return picked?.bytes ? { ...(await readReportBytes(picked.bytes)), file: picked.file } : picked;
-    } catch {
-        return { error: 'unopened' };
-    }
-}
+// The reader is loaded on first use, so that the assessment opens without it.
+const openReportFile = async () => require('../../services/reportFile').openReportFile();
+const readReportText = (text) => require('../../domain/lab/report').readReportText(text);
 
 /**
  * Opens or takes a pasted report and has the user check it. `onImport` then gets
@@ -36,7 +28,7 @@ export const ReportImport = ({ onImport }) => {
     const open = async () => {
         setError(null);
         setStep('reading');
-        const read = await openReport();
+        const read = await openReportFile().catch(() => ({ error: 'unopened' }));
         if (read && !read.error) return review(read);
         setError(read?.error);
         return setStep(null);
@@ -58,6 +50,7 @@ export const ReportImport = ({ onImport }) => {
             <Row wrap>
                 <ActionButton
                     grow
+                    variant="secondary"
                     icon="document-attach-outline"
                     label={t('lab.open')}
                     busy={step === 'reading'}

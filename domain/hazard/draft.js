@@ -77,6 +77,19 @@ export const draftOfReport = ({ rows, dryMatterPercent, ph }, physicalState, lan
     ph: asText(ph, language),
 });
 
+/** Whether the draft holds anything that a report would put an end to. */
+export const hasResults = (draft) =>
+    draft.rows.some((row) => !isBlank(row)) ||
+    [draft.dryMatter, draft.ph, draft.viscosity].some((text) => text.trim() !== '') ||
+    Object.keys(draft.testResults).length > 0;
+
+/** A draft has one dry matter and one pH, so a report that gives another cannot be added to it. */
+export function isSameSample(draft, { dryMatterPercent, ph }, language) {
+    const agrees = (name, value) =>
+        value === null || [null, value].includes(readCondition(name, draft[name], language).value);
+    return agrees('dryMatter', dryMatterPercent) && agrees('ph', ph);
+}
+
 /** Adds a further report on the same sample. Blank rows give way, and what was already typed stays. */
 export function withReport(draft, report, language) {
     const added = draftOfReport(report, draft.physicalState, language);

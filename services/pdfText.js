@@ -37,13 +37,9 @@ async function piecesOf(page) {
     return pieces.filter(({ direction }) => counts.get(direction) === most);
 }
 
-/** Resolves to `{ pages }`, or to `{ error }` with `locked`, `tooManyPages` or `damaged`. */
-export async function pdfPages(bytes) {
-    const restoreGlobals = prepareGlobals();
+async function pagesOf(bytes, getDocumentProxy) {
     let pdf;
     try {
-        const { definePDFJSModule, getDocumentProxy } = await import('unpdf');
-        await definePDFJSModule(() => import('unpdf/pdfjs'));
         pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0, stopAtErrors: true });
         if (pdf.numPages > MAX_PAGES) return { error: 'tooManyPages' };
         const pages = [];
@@ -53,6 +49,17 @@ export async function pdfPages(bytes) {
         return { error: error.name === 'PasswordException' ? 'locked' : 'damaged' };
     } finally {
         await pdf?.loadingTask.destroy();
+    }
+}
+
+/** Resolves to `{ pages }`, or to `{ error }` with `locked`, `tooManyPages` or `damaged`. */
+export async function pdfPages(bytes) {
+    const restoreGlobals = prepareGlobals();
+    try {
+        const { definePDFJSModule, getDocumentProxy } = await import('unpdf');
+        await definePDFJSModule(() => import('unpdf/pdfjs'));
+        return await pagesOf(bytes, getDocumentProxy);
+    } finally {
         restoreGlobals();
     }
 }

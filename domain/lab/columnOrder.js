@@ -50,7 +50,10 @@ function withoutTail(tokens, columns) {
         ...(later.some(({ text }) => /dat[ae]|inizio/.test(text)) ? ['date'] : []),
         ...(later[later.length - 1]?.role === 'method' ? ['method'] : []),
     ];
-    const first = tokens.findIndex(({ type }) => type === 'value');
+    const first = Math.max(
+        tokens.findIndex(({ type }) => type === 'value'),
+        tokens.findLastIndex((token) => token.type === 'value' && !isWholeNumber(token)),
+    );
     const end = tokens.findIndex(({ type }, at) => at > first && types.includes(type));
     return end < 0 ? tokens : tokens.slice(0, end);
 }

@@ -36,7 +36,9 @@ function hydrocarbonFraction(name) {
 const DIOXIN_LIKE = /diossin[ao][- ]?simil|dioxin[- ]?like|\bdl\b|\bte[qf]\b/;
 const RULES = [
     [/^(?:residuo|residue|sostanza secca|solidi totali|dry \w+)\D*10[35](?!\d)/, 'dry-matter'],
-    [/^(?:umidita|moisture(?: content)?|perdita (?:di|in) peso) *(?:a|at|@) *105/, 'moisture'],
+    [/^(?:umidita|moisture(?: content)?|perdita (?:di|in) peso) *(?:a|at|@)? *105/, 'moisture'],
+    [/^(?:contenuto|tenore|percentuale|grado) (?:di |d'|in )umidita$/, 'moisture'],
+    [/^(?:contenuto|tenore|percentuale|frazione) (?:di |in )?(?:sostanza |materia )?secc[oa]$/, 'dry-matter'],
     [/^(?:residuo|residue|ceneri|ash)\D*(?:550|600)(?!\d)/, 'residue-600'],
     [/^ph (?:\(|a |at |in |su|del|final|inizial|eluat|of |-|1:)/, 'ph'],
     [/^(?:conducibilita|conductivity)\b/, 'conductivity'],
@@ -58,10 +60,10 @@ export function groupNamed(name) {
         return fraction && `hydrocarbons-${fraction}`;
     }
     if (/^(?:dl[- ]|dioxin-like )?(?:pcbs?|policlorobifenili)\b/.test(name)) {
-        const congener = /^pcb[- ]*(?:n\.? ?)?(\d+)(?: \(|$)/.exec(name);
+        const congener = /^pcb[- ]*(?:n[.°r]* ?|#)?(\d+)(?: \(|$)/.exec(name);
         if (congener) return `pcb-${congener[1]}`;
         if (DIOXIN_LIKE.test(name)) return /\bnon?\b/.test(name) ? null : 'pcb-dioxin-like';
-        return /total|somma|\bsum\b|congener/.test(name) && !/pct/.test(name) ? 'pcb' : null;
+        return /total|somma|\bsum\b|congener|\(d\.? ?(?:lgs|m)\b/.test(name) && !/pct/.test(name) ? 'pcb' : null;
     }
     return RULES.find(([pattern]) => pattern.test(name))?.[1] ?? null;
 }

@@ -2,11 +2,23 @@ import { foldText } from '../text.js';
 import { NUMERIC_ROLES, phrasesIn } from './headings.js';
 import { hasType, isSigned, overlap } from './tokens.js';
 
-const MAX_HEADER_LINES = 14;
+const MAX_HEADER_LINES = 24;
 const TITLE = /^(?:risultati|results|analytical results|test results|esiti|analisi|prove)\b[^\t]*$/;
 const WEAK = ['other', 'filler', 'measure'];
 // When one heading holds several of these words, the first in this order tells its column: "Unità di misura del limite".
-const STRONGEST = ['loq', 'limit', 'recovery', 'result', 'uncertainty', 'unit', 'name', 'method', 'text', 'sample'];
+const STRONGEST = [
+    'loq',
+    'limit',
+    'recovery',
+    'result',
+    'uncertainty',
+    'unit',
+    'name',
+    'method',
+    'text',
+    'sample',
+    'outcome',
+];
 
 const roleOf = (phrases) => {
     const roles = phrases.map(({ role }) => role).filter((role) => !WEAK.includes(role));
@@ -25,12 +37,16 @@ function headingsOn(line) {
 
         const at = (offset) => left + ((right - left) * offset) / folded.length;
         const headings = [];
-        for (const { role, start, end } of phrases) {
+        for (const { role, text: word, start, end } of phrases) {
             const last = headings[headings.length - 1];
             const isInBrackets = folded.lastIndexOf('(', start) > folded.lastIndexOf(')', start);
             const qualifies =
                 role === 'filler' ||
                 isInBrackets ||
+                (role === 'result' &&
+                    last?.role === role &&
+                    /^(?:misura|conc|valor)/.test(word) &&
+                    !last.text.includes(word)) ||
                 (role === 'measure' && !['name', 'method', 'measure'].includes(last?.role)) ||
                 (role === 'sample' && last?.role === 'result' && !last.text.includes('camp')) ||
                 (role === 'name' && ['name', 'method'].includes(last?.role) && headings.length === 1) ||
@@ -43,7 +59,12 @@ function headingsOn(line) {
 }
 
 function isHeaderLine(line) {
-    if (line.name?.parameter || /[a-z]: *\S|[a-z]{5}\.$/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
+    const isProse =
+        line.cells.length < 3 &&
+        /[a-z]{5}\.$/.test(line.folded) &&
+        !/(?:quant|incert|rilev|accred)\.$/.test(line.folded);
+    if (line.name?.parameter || isProse || /[a-z]: *\S/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
+    if (hasType(line.tokens, 'cas') || line.cells.some(({ text }) => /^\d+[.,]\d+$/.test(text))) return false;
     if (line.tokens.some((token) => token.type === 'value' && /\d[.,]\d|^</.test(token.folded) && isSigned(token)))
         return false;
     const phrases = phrasesIn(line.folded);
@@ -63,6 +84,15 @@ function isHeaderLine(line) {
     return (
         known.length >= phrases.length * (roles.size >= 3 ? 0.4 : 0.55) || (line.cells.length > 1 && roles.size >= 2)
     );
+}
+
+/** The upper or lower half of wrapped headings, which can hold too few of their words to be known alone. */
+function isPartOfHeadings(line) {
+    if (line.layout === 'grid' || line.name?.parameter || /:/.test(line.folded)) return false;
+    if (line.cells.length === 1 && /^\(k ?= ?2\)$|^\(?[%±]\)?$/.test(line.folded)) return true;
+    const phrases = phrasesIn(line.folded);
+    if (line.cells.length === 1) return phrases.length < 3 && phrases.every(({ role }) => role === 'filler');
+    return !hasType(line.tokens, 'value', 'method', 'date') && phrases.some(({ role }) => role !== 'other');
 }
 
 /** Headings that stand over one another are one column, and a heading over several is shared by them. */
@@ -105,17 +135,27 @@ function withResult(columns) {
     const first = columns.findIndex(({ role }) => role === 'name');
     const standIn = has('result')
         ? 'measure'
-        : ['sample', 'measure', 'other'].find((role) =>
+        : ['sample', 'measure', 'outcome', 'other'].find((role) =>
               columns.slice(first + 1).some((column) => column.role === role),
           );
     return columns.map((column, index) => {
         if (column.role === standIn && index > first && /\w/.test(column.text)) return { ...column, role: 'result' };
         if (column.role === 'sample') return { ...column, role: index > first ? 'other' : 'text' };
-        return ['measure', 'filler'].includes(column.role) ? { ...column, role: 'text' } : column;
+        return ['measure', 'filler', 'outcome'].includes(column.role) ? { ...column, role: 'text' } : column;
     });
 }
 
-function headerOf(lines) {
+/** A paste can give each heading, and each word of a wrapped one, a line of its own. */
+function unwrapped(lines) {
+    const isShort = ({ text, cells }) => cells.length === 1 && text.split(' ').length <= 3;
+    const isListed = lines.length > 3 && lines.filter(isShort).length >= 0.7 * lines.length;
+    if (!isListed || lines.some(({ cells }) => cells.length > 1)) return lines;
+    const text = lines.map((line) => line.text).join(' ');
+    return [{ layout: 'text', width: 1, cells: [{ text, left: 0, right: text.length }] }];
+}
+
+function headerOf(given) {
+    const lines = unwrapped(given);
     const rows = lines.map(headingsOn);
     const roles = new Set(rows.flat().map(({ role }) => role));
     const strong = [...roles].filter((role) => !['other', 'filler'].includes(role));
@@ -141,10 +181,14 @@ function headerOf(lines) {
 
 /** Marks the lines that head a table with `isHeader`, and gives every line the `header` that it stands under. */
 export function findHeaders(lines) {
+    const isSure = lines.map(isHeaderLine);
+    const isHeading = lines.map(
+        (line, at) => isSure[at] || ((isSure[at - 1] || isSure[at + 1]) && isPartOfHeadings(line)),
+    );
     let header = null;
     for (let at = 0; at < lines.length;) {
         let end = at;
-        while (end < lines.length && end - at < MAX_HEADER_LINES && isHeaderLine(lines[end])) end++;
+        while (end < lines.length && end - at < MAX_HEADER_LINES && isHeading[end]) end++;
         const found = end > at ? headerOf(lines.slice(at, end)) : null;
         header = found ?? header;
         for (const line of lines.slice(at, Math.max(end, at + 1)))

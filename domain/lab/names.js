@@ -44,7 +44,10 @@ function nameFrom(tokens, from) {
 
     if (before && isNumber(before) && before.cell === tokens[from].cell) {
         const longer = named(from - 1, name.end);
-        if (longer.parameter || (/,/.test(before.folded) && hasOtherValue && !name.parameter)) name = longer;
+        // A row's number stands in the same place: "6 Cromo" is not Cr VI.
+        const isLocant = /,/.test(before.folded);
+        if (longer.parameter ? isLocant || !name.parameter : isLocant && hasOtherValue && !name.parameter)
+            name = longer;
     }
     if (after?.type === 'word') {
         // A wide space can part one name into two cells.
@@ -77,7 +80,8 @@ function nameFrom(tokens, from) {
 }
 
 const startsName = ({ type, folded }) =>
-    (type === 'word' && /[a-z]|\)$/.test(folded)) || (type === 'basis' && /secc|dry/.test(folded));
+    (type === 'word' && /[a-z]|\)$|^\d(?:,\d)+-$/.test(folded)) ||
+    (type === 'basis' && /secc|dry/.test(folded) && !/^[^([]*[)\]]/.test(folded));
 
 /** Every run of words on a line, as `{ text, parameter, start, end, left, right }`. */
 export function namesIn(tokens) {

@@ -1,4 +1,5 @@
 import { lineOf } from './lines.js';
+import { withWholeRows } from './wrappedCells.js';
 
 // In font heights.
 const SAME_LINE = 0.42;
@@ -32,7 +33,7 @@ function cellsOf(row) {
         if (isOverprinted(item, before)) return;
         const gap = cell ? (item.x - cell.right) / Math.max(item.height, before.height) : Infinity;
         if (gap > CELL_GAP || gap < -CELL_GAP) {
-            cells.push({ text: item.text, left: item.x, right: item.x + item.width });
+            cells.push({ text: item.text, left: item.x, right: item.x + item.width, height: item.height });
             return;
         }
         cell.text += (gap > WORD_GAP ? ' ' : '') + withRaisedText(item, before, cell);
@@ -42,4 +43,7 @@ function cellsOf(row) {
 }
 
 /** The lines of a PDF page, from its pieces of text: `{ text, x, y, width, height }`, with `y` running down. */
-export const pageLines = (items) => byBaseline(items).map((row) => lineOf('page', cellsOf(row)));
+export const pageLines = (items) =>
+    withWholeRows(byBaseline(items).map((row) => ({ y: row[0].y, cells: cellsOf(row) }))).map(({ cells }) =>
+        lineOf('page', cells),
+    );

@@ -10,7 +10,7 @@ const WHOLE =
     /,? (?:e (?:i )?(?:suoi |relativi )?(?:composti|sali|derivati)|and (?:its )?compounds|total[ei]?|tot\.?)(?= |,|$)/g;
 const ASIDE = / ?\(([^()]*)\)$|, ([^,()]+)$| - ([^()]+)$| ((?:espress[oaie] )?(?:come|as) \S+)$| ([a-z]{1,2})$/;
 const HARMLESS =
-    /^(?:total[ei]?|tot\.?|somma\b.*|sommatoria|sum\b.*|(?:miscela di )?isomeri|all isomers|aqua regia.*|acid extract.*|(?:water )?solub.*|dissolved|disciolto|cas .*|\d+-\d\d-\d|s[ei]m|mocf|ft-?ir|drx|xrd|icp.*|(?:analisi |ricerca )?(?:qualitativ|quantitativ)[aeo]|presence of|(?:come |as )?cn-?)$/;
+    /^(?:total[ei]?|tot\.?|somma\b.*|sommatoria|sum\b.*|(?:miscela di )?isomeri|all isomers|aqua regia.*|acid extract.*|(?:water )?solub.*|dissolved|disciolto|c\d{1,2}|cas .*|\d+-\d\d-\d|s[ei]m|mocf|ft-?ir|drx|xrd|icp.*|(?:analisi |ricerca |determinazione )?(?:qualitativ|quantitativ)[aeo](?: .*)?|presence of|(?:come |as )?cn-?)$/;
 const FREELY_WORDED = ['sum', 'general', 'condition', 'hydrocarbon'];
 
 let byId;
@@ -66,7 +66,12 @@ function named(name) {
     if (group) return parameterById(group);
 
     const whole = bare.replace(WHOLE, '');
-    if (whole !== name) return named(whole);
+    const plain = whole !== name && named(whole);
+    if (plain) return plain;
+
+    const [, symbol, rest] = /^([a-z]{1,2}) (?:- |\()?([^()]+)\)?$/.exec(name) ?? [];
+    if (symbol && spelt(symbol)?.kind === 'element' && named(rest)?.id.split(' ')[0] === spelt(symbol).id)
+        return named(rest);
 
     const aside = ASIDE.exec(name);
     if (!aside) return null;
@@ -83,6 +88,7 @@ export function findParameter(text) {
     const name = foldText(text.replace(FOOTNOTE, '').replace(FOOTNOTE, ''))
         .replace(/[\u00ad‐-―−]/g, '-')
         .replace(/\s+/g, ' ')
+        .replace(/ \[([^\]]+)\]$/, ' ($1)')
         .trim();
     return /^\d+-\d\d-\d$/.test(name) ? parameterByCas(name) : named(name);
 }

@@ -67,6 +67,8 @@ function readLines(given, unreadPages = []) {
     findResults(allRows);
 
     const rows = allRows.filter((row) => !row.isUnread);
+    for (const section of new Set(rows.map((row) => row.section)))
+        section.rows = section.rows.filter((row) => !row.isUnread);
     const all = readingsOf(rows).map((reading, at) => ({
         ...reading,
         source: shown([...rows[at].lines].sort((a, b) => a.index - b.index)),

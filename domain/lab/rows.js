@@ -1,12 +1,14 @@
 // Gathers lines into rows: one name with its figures, however they were wrapped.
 import { lookUp, mainName } from './names.js';
+import { ELUATE, GROUP } from './sections.js';
 import { hasType, isSigned, ofType } from './tokens.js';
 
 const MAX_NAME_WORDS = 11;
 const NOT_A_RESULT =
-    /^(?:pag|page|foglio|mod\b|rev\b|tel|fax|via\b|p\.? ?iva|cod(?:ice|\.)|c\.?e\.?r|e\.?e\.?r|ewc|rapporto|report|certificat|data|date|campion|sample|verbale|committente|client|produttore|ordine|order|lotto|quantita|lab\b|laborator|accettazione|job|project|depth|profondita|n[°.r]|segue|allegato|tab|not[ae]\b|k$|iscri|cap\b|ora\b)/;
+    /^(?:pag|page|foglio|mod\b|rev\b|tel|fax|via\b|p\.? ?iva|cod(?:ice|\.)|c\.?e\.?r|e\.?e\.?r|ewc|rapporto|report|certificat|data|date|campion|sample|verbale|committente|client|produttore|ordine|order|lotto|quantita|lab\b|laborator|accettazione|job|project|depth|profondita|n[°.r]|segue|allegato|tab|not[ae]\b|k$|iscri|cap\b|ora\b|temperatura (?:al|di|del|in)\S* ?(?:ricev|arriv|trasp|accett|camp|conserv))/;
 const SENTENCE =
-    /\b(?:sono|risulta(?:no)?|supera(?:no)?|viene|stat[aei]|is|are|was|were|exceeds?|espress[ei]|pari|corrisponde)\b|^(?:il|la|lo|le|i|gli|the|per|si)\s/;
+    /\b(?:sono|risulta(?:no)?|supera(?:no)?|viene|stat[aei]|is|are|was|were|exceeds?|espress[ei]|pari|corrisponde)\b|^(?:il|la|lo|le|i|gli|the|per|si)\s|^l['’]|\sè\s|(?:confidenza|copertura|probabilità|confidence)/;
+const LEACHING_TITLE = /^(?:test|prova|analisi)\b.*(?:cessione|eluat|eluiz|lisciv)/;
 const GROUP_KINDS = ['sum', 'hydrocarbon', 'general'];
 
 const hasFigure = (line) => hasType(line.rest, 'value');
@@ -15,13 +17,18 @@ const isContinuation = (text) => /^(?:\(.*[a-zA-Z]|[a-z]{2}|[aei] |C ?[\d<>≤]|
 const isUnfinished = (text) =>
     text.split('(').length > text.split(')').length || /(?:[-,+]| (?:di|a|e|come|da|of|and))$/.test(text);
 const isProse = ({ folded, name, isPart }) =>
+    (LEACHING_TITLE.test(folded) && !/g ?\/ ?(?:l|kg)\b/.test(folded)) ||
     (NOT_A_RESULT.test(folded) && !isPart) ||
     SENTENCE.test(name.text.toLowerCase()) ||
+    /\bk ?= ?2|accreditat|subappalt/.test(folded) ||
     name.text.split(' ').length > MAX_NAME_WORDS;
 const isLoose = (line) => Boolean(line) && !line.name && !line.isHeader && !line.isTaken;
 
 function withName(line) {
-    const name = line.isHeader ? null : mainName(line);
+    const main = line.isHeader ? null : mainName(line);
+    // What is left of a wrapped method, such as "A2 +".
+    const isRemnant = main && !main.parameter && !/[a-z]{4}|\)/i.test(main.text) && hasType(line.tokens, 'method');
+    const name = isRemnant && !hasType(line.tokens, 'unit') ? null : main;
     const before = name ? line.tokens.slice(0, name.start) : [];
     const rest = name ? [...before, ...line.tokens.slice(name.end)] : line.tokens;
     const isNumbered =
@@ -77,15 +84,21 @@ function neighbour(lines, from, step) {
 
 /** Whether figures on a line of their own come after their name (1), before it (-1), or could do either (0). */
 function nameOrder(lines) {
-    const orphans = [...lines.keys()].filter(
-        (at) => isLoose(lines[at]) && hasFigure(lines[at]) && hasType(lines[at].rest, 'unit'),
-    );
-    const named = (step) =>
-        orphans.filter((at) => isBareName(neighbour(lines, at, step)) && neighbour(lines, at, step).name.parameter)
-            .length;
-    const [above, below] = [named(-1), named(1)];
-    if (above === below) return above > 1 && lines[0].layout !== 'page' ? 0 : 1;
-    return above > below || lines[0].layout === 'page' ? 1 : -1;
+    const isOrphan = (line) => isLoose(line) && hasFigure(line);
+    const isKnown = (line) => isBareName(line) && Boolean(line.name.parameter);
+    const orphans = new Set(lines.filter((line) => isOrphan(line) && hasType(line.rest, 'unit')));
+    if (orphans.size < 2 || lines[0].layout === 'page') return 1;
+    // In a run of names and figures both orders fit, except at its ends and beside its titles.
+    const misfits = (step) =>
+        lines.filter((line, at) =>
+            isKnown(line)
+                ? !isOrphan(neighbour(lines, at, step))
+                : orphans.has(line) && !isKnown(neighbour(lines, at, -step)),
+        ).length;
+    const [after, before] = [misfits(1), misfits(-1)];
+    const first = lines.find((line) => line.header && (isKnown(line) || orphans.has(line)));
+    if (after < before || (isKnown(first) && after === before)) return 1;
+    return 2 * before < after && !isKnown(first) ? -1 : 0;
 }
 
 function take(row, line, tokens = []) {
@@ -109,10 +122,12 @@ function addWrappedName(row, lines, first, last) {
     const isBeside = (line) =>
         line.layout !== 'grid' &&
         (line.layout !== 'page'
-            ? line.name.start <= 1 && line.name.left < row.left + 8
+            ? (line.name.start <= 1 && line.name.left < row.left + 8) || Math.abs(line.name.left - row.left) < 3
             : line.name.left < row.left + 25);
-    const above = lines[first - 1];
-    if (isBareName(above) && isBeside(above)) {
+    // Another column's wrapped text can stand between the lines of a name.
+    const isBetween = (line) => line.layout === 'text' && isLoose(line) && !hasFigure(line) && line.cells[0].left > 0;
+    const above = lines.slice(Math.max(0, first - 3), first).findLast((line) => !isBetween(line));
+    if (isBareName(above) && isBeside(above) && !isProse(above)) {
         const text = `${above.name.text} ${row.name}`;
         const joined = lookUp(text);
         const completes =
@@ -120,19 +135,22 @@ function addWrappedName(row, lines, first, last) {
             joined !== above.name.parameter &&
             joined !== row.parameter &&
             (!row.parameter || isContinuation(row.name));
-        if (completes || isUnfinished(above.name.text) || (!row.parameter && joined && isContinuation(row.name)))
-            joinName(row, above, text);
+        const isEnding = joined && isContinuation(row.name) && (!row.parameter || joined === row.parameter);
+        if (completes || isEnding || isUnfinished(above.name.text)) joinName(row, above, text);
     }
-    for (const below of lines.slice(last + 1, last + 3)) {
+    for (const below of lines.slice(last + 1, last + 4)) {
+        if (isBetween(below)) continue;
         const closes = isUnfinished(row.name) && below.name?.text.endsWith(')') && !hasType(below.rest, 'unit');
-        if (!closes && (!isBareName(below) || !isBeside(below))) break;
+        if (!closes && (!isBareName(below) || !isBeside(below) || isProse(below))) break;
         const text = `${row.name}${/\S-$/.test(row.name) ? '' : ' '}${below.name.text}`;
         const joined = lookUp(text);
         const completes =
-            joined && joined !== row.parameter && (!below.name.parameter || isContinuation(below.name.text));
+            joined &&
+            (joined !== row.parameter || joined.cas) &&
+            (!below.name.parameter || isContinuation(below.name.text));
         const runsOn =
             isContinuation(below.name.text) &&
-            !/^\(?(?:segue|continu)/i.test(below.name.text) &&
+            !/^\(?(?:segue|continu|not[ae]\b)/i.test(below.text) &&
             (!below.name.parameter || joined === row.parameter) &&
             !hasType(below.rest, 'method');
         if (!completes && !runsOn && !isUnfinished(row.name)) break;
@@ -142,8 +160,11 @@ function addWrappedName(row, lines, first, last) {
 
 /** A unit, a basis or an uncertainty that fell onto the line above or below. */
 function addWrappedTokens(row, lines, first, last) {
+    const isInProse = (line, { cell }) => ofType(line.rest, 'word').filter((word) => word.cell === cell).length > 1;
     const wanted = (line) =>
-        line.rest.filter(({ type }) => type === 'basis' || (type === 'unit' && !hasType(row.tokens, 'unit')));
+        line.rest
+            .filter(({ type }) => type === 'basis' || (type === 'unit' && !hasType(row.tokens, 'unit')))
+            .filter((token) => !isInProse(line, token));
     const above = lines[first - 1];
     if (isLoose(above) && !hasFigure(above) && above.layout !== 'grid' && hasType(wanted(above), 'unit'))
         take(row, above, wanted(above));
@@ -179,7 +200,7 @@ function rowOfLooseFigures(lines, at, order) {
     const line = lines[at];
     const owner = neighbour(lines, at, order < 0 ? 1 : -1);
     if (!isBareName(owner) || (!owner.name.parameter && isProse(owner))) return null;
-    const from = lines.indexOf(owner, Math.max(0, at - 9));
+    const from = owner.at;
     if (!owner.name.parameter && !lines.slice(from, at + 3).some((near) => hasType(near.rest, 'unit'))) return null;
     const row = rowOf(line, owner.name);
     let last = Math.max(at, from);
@@ -265,9 +286,29 @@ function isUnread(line, lines, at) {
     );
 }
 
+/** A row that may have been cut short: figures follow it that belong to no name, or its unknown name may be a part. */
+function addCutDoubts(lines) {
+    const isStray = (line) =>
+        isLoose(line) && hasFigure(line) && !NOT_A_RESULT.test(line.folded) && !hasType(line.rest, 'note');
+    const isFragment = (line) =>
+        isBareName(line) && !isProse(line) && !GROUP.test(line.folded) && !ELUATE.test(line.folded);
+    const rows = lines.flatMap((line) => line.row ?? []);
+    const spans = rows.map((row) => row.lines.map(({ at }) => at));
+    const strays = spans.map((span) => neighbour(lines, Math.max(...span), 1)).map((line) => isStray(line) && line);
+    const areRowsCut = strays.filter(Boolean).length > Math.max(2, rows.length / 4);
+    rows.forEach((row, index) => {
+        if (row.line.layout === 'grid') return;
+        if (areRowsCut || strays[index].isUnread) row.doubts.add('column');
+        const beside = [lines[Math.min(...spans[index]) - 1], lines[Math.max(...spans[index]) + 1]];
+        if (!row.parameter && (isUnfinished(row.name) || /^[^(]*\)/.test(row.name) || beside.some(isFragment)))
+            row.doubts.add('name');
+    });
+}
+
 /** Returns the lines, each with its `row` if it holds one's figures, or `isUnread` if it might. */
 export function findRows(allLines) {
     const lines = allLines.flatMap(splitAtNames).map(withName);
+    lines.forEach((line, at) => (line.at = at));
     const order = nameOrder(lines);
     lines.forEach((line, at) => {
         if (line.isTaken || line.isHeader || !hasFigure(line)) return;
@@ -281,5 +322,6 @@ export function findRows(allLines) {
         line.row = row;
     });
     lines.forEach((line, at) => (line.isUnread = isUnread(line, lines, at)));
+    addCutDoubts(lines);
     return lines;
 }

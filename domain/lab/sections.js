@@ -1,15 +1,15 @@
 // What the headings and notes of a report say about the rows under them: the section, the unit and the basis.
 import { hasType, ofType } from './tokens.js';
-import { basesIn, readUnit } from './unit.js';
+import { basesIn, isByMass, isByVolume, readUnit } from './unit.js';
 
-export const ELUATE = /elua|cessione|leach|lisciv/;
+export const ELUATE = /elua|eluiz|cessione|leach|lisciv/;
 const WASTE =
     /tal[ e]*quale|composizione|(?:sul|del) (?:rifiuto|secco|solido|campione)|sulla sostanza|(?:solid|waste|soil) analysis|total (?:content|conc)|contenuto totale|caratterizzazione/;
 export const QUALITY_CONTROL =
     /controll[oi] (?:di |della )?qualita|quality (?:control|assurance)|\bq[ac]\b|\bcq\b|\bbianc(?:o|hi)\b(?! *[,.])|\bblanks?\b|duplicat|surrogat|material[ei] di riferimento|reference material|\b(?:crm|lcs)\b|\bspike/;
 const OPINION =
     /^(?:giudizio|parere|pareri|conclusion|opinion|classificazione (?:del|ai|di)|valutazione|calcolo del|limiti di (?:legge|riferimento)|valori limite)/;
-const GROUP =
+export const GROUP =
     /metal|idrocarbur|hydrocarbon|\bipa\b|\bpahs?\b|solvent|aromatic|clorurat|fenol|phenol|anion|organic|pesticid|fitofarm|diossin|\bpcb|btex|\bs?vocs?\b|\bpops?\b|altr[ie] |amianto|asbestos|parametri|elementi/;
 const STATES =
     /espress|riferit|riportat|calcolat|determinat|express|report|correct|quoted|si riferiscono|si intendono|basis/;
@@ -31,7 +31,7 @@ function unitOn(line) {
         .filter((word) => word.includes('/'));
     const units = [...ofType(line.tokens, 'unit').map(({ text }) => text), ...inWords]
         .map((text) => readUnit(text)?.unit)
-        .filter((unit) => unit && (unit !== '%' || !/\d ?%/.test(line.folded)));
+        .filter((unit) => (isByMass(unit) || isByVolume(unit)) && (unit !== '%' || !/\d ?%/.test(line.folded)));
     return new Set(units).size === 1 ? units[0] : null;
 }
 
@@ -83,6 +83,17 @@ function sectionOpenedBy(line) {
     if (QUALITY_CONTROL.test(start)) return 'qualityControl';
     if (OPINION.test(start) && line.cells.length === 1) return 'opinion';
     return WASTE.test(start) ? 'waste' : null;
+}
+
+/** A report that speaks of dry matter, though no row was found to be on it, says so in a way that was not understood. */
+function doubtUnexplainedDry(lines) {
+    const rows = lines.flatMap(({ row }) => row ?? []);
+    const namesDry = (line) => basesOn(line).includes('dry') && !line.name?.parameter?.id.endsWith('matter');
+    const isExplained =
+        rows.some(({ stated }) => stated.basis) ||
+        lines.some((line) => (line.isTaken || line.isHeader) && namesDry(line));
+    if (isExplained || !lines.some((line) => namesDry(line) && !LEGEND.test(line.folded))) return;
+    rows.forEach(({ stated }) => (stated.isBasisUnclear = true));
 }
 
 /** Gives each row its `section` (shared by its neighbours) and the `stated` unit and basis that stand over it. */
@@ -156,4 +167,5 @@ export function findSections(lines) {
         if (bases.length > 1) general.isBasisUnclear = true;
         if (!isGroup && (unit || bases.length === 1)) group = {};
     }
+    doubtUnexplainedDry(lines);
 }

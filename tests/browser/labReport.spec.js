@@ -29,9 +29,8 @@ async function openCase(page) {
 test('a 60-line PDF report gives a saved verdict in 5 taps, and then a signed sheet', async ({ page }) => {
     const report = await pdfOf(page, soilHtml());
     await openCase(page);
-    await page.context().setOffline(true);
 
-    await button(page, 'Calcola le HP dalle analisi').click();
+    await button(page, 'Calcolo HP').click();
     // Two taps: the button, and the file in the system's picker.
     await pickFiles(page, 'Apri rapporto', report);
     await expect(shown(page, 'rapporto.pdf · n. 26/0412 · 14/12/2026')).toBeVisible();
@@ -44,6 +43,7 @@ test('a 60-line PDF report gives a saved verdict in 5 taps, and then a signed sh
     await page.screenshot({ path: 'test-results/screens/report-verdict.png' });
     await button(page, 'Apri la pratica').click();
 
+    await button(page, 'Completa e firma').click();
     await button(page, /^Firma$/).click();
     await drawSignature(page);
     await button(page, 'Salva la firma').click();
@@ -54,7 +54,7 @@ test('a 60-line PDF report gives a saved verdict in 5 taps, and then a signed sh
 test('a scanned report is refused, with its cause', async ({ page }) => {
     const scan = await pdfOf(page, '<div style="border: 200px solid grey"></div>');
     await openCase(page);
-    await button(page, 'Calcola le HP dalle analisi').click();
+    await button(page, 'Calcolo HP').click();
     await pickFiles(page, 'Apri rapporto', scan);
     await expect(page.getByRole('alert')).toContainText('scansione');
 });

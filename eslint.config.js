@@ -42,7 +42,7 @@ export default defineConfig([
     forbid(['domain', 'locales'], DEVICE),
     forbid(['navigation', 'screens', 'hooks', 'contexts', 'services'], GLUESTACK),
     {
-        files: ['scripts/**', 'training/**', 'tests/**', '.ci/**', '*.config.js'],
+        files: ['scripts/**', 'training/**', 'tests/**', '.ci/**', '*.config.{js,cjs}'],
         languageOptions: { globals: globals.node },
     },
     { files: ['tests/**'], languageOptions: { globals: globals.jest } },

@@ -1,7 +1,14 @@
-// Imported by path: the package's index would build all fifty of its components at start-up.
-export * from '@gluestack-ui/themed/build/components/Actionsheet';
-export * from '@gluestack-ui/themed/build/components/AlertDialog';
-export * from '@gluestack-ui/themed/build/components/Input';
-export * from '@gluestack-ui/themed/build/components/Progress';
-export * from '@gluestack-ui/themed/build/components/Provider';
-export * from '@gluestack-ui/themed/build/components/Spinner';
+// Imported by path and by name, so that each is built on first use: the package's index builds all fifty at once.
+export {
+    Actionsheet,
+    ActionsheetBackdrop,
+    ActionsheetContent,
+} from '@gluestack-ui/themed/build/components/Actionsheet';
+export {
+    AlertDialog,
+    AlertDialogBackdrop,
+    AlertDialogContent,
+} from '@gluestack-ui/themed/build/components/AlertDialog';
+export { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
+export { GluestackUIProvider } from '@gluestack-ui/themed/build/components/Provider';
+export { Spinner } from '@gluestack-ui/themed/build/components/Spinner';

@@ -3,6 +3,8 @@ import { createContext, useContext, useEffect, useReducer } from 'react';
 const CountContext = createContext(0);
 const AddContext = createContext(null);
 
+export const InSheetContext = createContext(false);
+
 export const OverlaysProvider = ({ children }) => {
     const [count, add] = useReducer((open, change) => open + change, 0);
     return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useShownFeedback } from '../../contexts/FeedbackContext';
-import { useHasOpenOverlay } from '../../contexts/OverlaysContext';
+import { InSheetContext, useHasOpenOverlay } from '../../contexts/OverlaysContext';
 
 /**
  * Hides the screens, or a sheet, from VoiceOver and TalkBack while something covers them.
@@ -17,7 +17,7 @@ export const BehindOverlays = ({ isSheet, children }) => {
             importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
             style={styles.layer}
         >
-            {children}
+            <InSheetContext value={Boolean(isSheet)}>{children}</InSheetContext>
         </View>
     );
 };

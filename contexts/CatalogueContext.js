@@ -1,33 +1,25 @@
-import { createContext, useContext, useMemo, useState } from 'react';
-import { useStoredRecord } from './RecordsContext';
+import { createContext, useContext, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
-const NONE = [];
-
-const BookmarksContext = createContext(null);
 const BrowsingContext = createContext(null);
 
+const createBrowsingStore = () =>
+    createStore((set) => ({
+        query: '',
+        section: 'chapters',
+        expanded: [],
+        setQuery: (query) => set({ query }),
+        setSection: (section) => set({ section }),
+        toggleHeading: (code) =>
+            set(({ expanded }) => ({
+                expanded: expanded.includes(code) ? expanded.filter((other) => other !== code) : [...expanded, code],
+            })),
+    }));
+
 export const CatalogueProvider = ({ children }) => {
-    const favourites = useStoredRecord('favourites');
-    const recents = useStoredRecord('recents');
-    const bookmarks = useMemo(() => ({ favourites, recents }), [favourites, recents]);
-
-    const [query, setQuery] = useState('');
-    const [section, setSection] = useState('chapters');
-    const [expanded, setExpanded] = useState(NONE);
-    const browsing = useMemo(
-        () => ({ query, setQuery, section, setSection, expanded, setExpanded }),
-        [query, section, expanded],
-    );
-
-    return (
-        <BookmarksContext value={bookmarks}>
-            <BrowsingContext value={browsing}>{children}</BrowsingContext>
-        </BookmarksContext>
-    );
+    const [store] = useState(createBrowsingStore);
+    return <BrowsingContext value={store}>{children}</BrowsingContext>;
 };
 
-/** The `favourites` and `recents` records. */
-export const useBookmarks = () => useContext(BookmarksContext);
-
-/** What the Catalogue shows. It lives here because the list moves between panes when a tablet is resized. */
-export const useBrowsing = () => useContext(BrowsingContext);
+/** One field of what the Catalogue shows. It lives here because the list moves between panes when a tablet is resized. */
+export const useBrowsing = (field) => useStore(useContext(BrowsingContext), (state) => state[field]);

@@ -6,10 +6,8 @@ export const PaneContext = createContext('tab');
 /** The route beside a tablet's list pane; null elsewhere. */
 export const OpenDetailContext = createContext(null);
 
-/** False on a screen that another one covers, and on the tabs that are not selected. */
-export const InViewContext = createContext(true);
-
-export const useIsInView = () => useContext(InViewContext);
+/** The screen's `navigation`, which says whether it is in view. Null in a tablet's list pane and in sheets, which always are. */
+export const FocusContext = createContext(null);
 
 export const usePane = () => useContext(PaneContext);
 

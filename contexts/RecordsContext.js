@@ -31,19 +31,13 @@ export const RecordsProvider = ({ children }) => {
 export const useRecordStore = () => useContext(RecordsContext);
 
 /**
- * A record of `RECORD_KINDS` as state, the same on every screen.
+ * Changes a record of `RECORD_KINDS` without showing it.
  * `update(change)` resolves to whether it was saved; a failure is shown, and leaves the record as it was.
  */
-export function useStoredRecord(key) {
+export function useRecordActions(key) {
     const { showFault } = useFeedback();
     const store = useRecordStore();
-    const held = useStore(store, (state) => state[key]);
-
-    useEffect(() => {
-        if (!store.getState()[key]) store.reload(key);
-    }, [store, key]);
-
-    const actions = useMemo(() => {
+    return useMemo(() => {
         const reload = () => store.reload(key);
         async function update(change, { quiet = false } = {}) {
             try {
@@ -56,6 +50,17 @@ export function useStoredRecord(key) {
         }
         return { update, reload, startAgain: () => setRecordAside(key).then(reload, showFault) };
     }, [store, key, showFault]);
+}
+
+/** A record as state, the same on every screen, with its `useRecordActions`. */
+export function useStoredRecord(key) {
+    const store = useRecordStore();
+    const held = useStore(store, (state) => state[key]);
+    const actions = useRecordActions(key);
+
+    useEffect(() => {
+        if (!store.getState()[key]) store.reload(key);
+    }, [store, key]);
 
     return useMemo(
         () => ({ value: kindOf(key).initial, fault: null, ...held, loaded: Boolean(held), ...actions }),

@@ -1,20 +1,18 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dayAtHour, dayOf } from '../domain/dates';
 import { withArea, withoutArea } from '../domain/storage/area';
 import { addDays } from '../domain/storage/calendar';
 import { plannedReminders } from '../domain/storage/reminders';
 import { useForeground } from './useForeground';
 import { useStoredRecord } from './RecordsContext';
-import { i18n } from '../locales';
 import { askToNotify, syncReminders } from '../services/reminders';
 import { useFeedback } from './FeedbackContext';
+import { TextContext } from './LanguageContext';
 
 const StorageAreasContext = createContext(null);
 
 export const StorageAreasProvider = ({ children }) => {
-    const { t } = useTranslation(undefined, { i18n });
-    const { language } = i18n;
+    const { t, language } = useContext(TextContext);
     const { showFault } = useFeedback();
     const record = useStoredRecord('storageAreas');
     const [today, setToday] = useState(() => dayOf(Date.now()));

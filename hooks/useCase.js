@@ -1,18 +1,28 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useContext, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useCaseStore } from '../contexts/CasesContext';
-import { useIsInView } from '../contexts/PaneContext';
+import { FocusContext } from '../contexts/PaneContext';
 import { useCaseFault } from '../contexts/useCaseFault';
 import { selectCase } from '../domain/cases/store';
 
-const ignoreChanges = () => () => undefined;
+/** The store as a screen hears it: silent while the screen is out of view, with one call when it returns. */
+const heardInView = (store, navigation) => ({
+    ...store,
+    subscribe(listener) {
+        const stops = [
+            store.subscribe(() => navigation.isFocused() && listener()),
+            navigation.addListener('focus', listener),
+        ];
+        return () => stops.forEach((stop) => stop());
+    },
+});
 
 /** Part of the case store's state, compared shallowly. A screen that is out of view catches up when it returns. */
 export function useCaseState(selector) {
     const store = useCaseStore();
-    const isInView = useIsInView();
-    const source = useMemo(() => (isInView ? store : { ...store, subscribe: ignoreChanges }), [store, isInView]);
+    const navigation = useContext(FocusContext);
+    const source = useMemo(() => (navigation ? heardInView(store, navigation) : store), [store, navigation]);
     return useStore(source, useShallow(selector));
 }
 

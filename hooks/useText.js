@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { i18n } from '../locales';
+import { useContext } from 'react';
+import { TextContext } from '../contexts/LanguageContext';
 
-/** The translator and the current language, `it` or `en`. */
-export function useText() {
-    const { t } = useTranslation(undefined, { i18n });
-    return { t, language: i18n.language };
-}
+/** The translator `t` and the current `language`, `it` or `en`. */
+export const useText = () => useContext(TextContext);

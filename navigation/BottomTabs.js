@@ -21,7 +21,7 @@ const TabBar = ({ state, navigation, insets }) => (
                 selected={index === state.index}
                 raised={ROUTES[name].raised}
                 style={styles.tab}
-                onPress={() => navigation.navigate(name)}
+                onPress={navigation.navigate}
             />
         ))}
     </View>

@@ -23,7 +23,7 @@ const Sidebar = ({ activeTab, isRoomy, onSelect }) => {
                     selected={name === activeTab}
                     labelVariant={isRoomy ? 'strong' : 'micro'}
                     style={[isRoomy ? styles.entry : styles.railEntry, name === activeTab && styles.activeEntry]}
-                    onPress={() => onSelect(name)}
+                    onPress={onSelect}
                 />
             ))}
         </View>

@@ -1,24 +1,26 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { FaultBoundary } from '../components/common';
-import { InViewContext, PaneContext } from '../contexts/PaneContext';
+import { FocusContext, PaneContext } from '../contexts/PaneContext';
 import { ROUTES } from './routes';
 import { useAccess } from './useAccess';
 
-const FocusWatcher = ({ children }) => <InViewContext value={useIsFocused()}>{children}</InViewContext>;
-
-/** The one way that a screen is shown, so no tab, link or search result can pass the Paywall. */
-export const RouteScreen = ({ name, pane, ...screenProps }) => {
-    const access = useAccess(ROUTES[name].access);
-    if (access === 'checking') return null;
-
-    const Screen = ROUTES[access === 'open' ? name : 'Paywall'].load().default;
-    const content = (
+const OpenScreen = memo(function OpenScreen({ name, pane, ...screenProps }) {
+    const navigation = useNavigation();
+    const Screen = ROUTES[name].load().default;
+    return (
         <PaneContext value={pane}>
-            <FaultBoundary>
-                <Screen {...screenProps} />
-            </FaultBoundary>
+            <FocusContext value={pane === 'list' ? null : navigation}>
+                <FaultBoundary>
+                    <Screen {...screenProps} />
+                </FaultBoundary>
+            </FocusContext>
         </PaneContext>
     );
-    // A tablet's list pane is outside the stack, and always in view.
-    return pane === 'list' ? content : <FocusWatcher>{content}</FocusWatcher>;
+});
+
+/** The one way that a screen is shown, so no tab, link or search result can pass the Paywall. */
+export const RouteScreen = ({ name, ...props }) => {
+    const access = useAccess(ROUTES[name].access);
+    return access !== 'checking' && <OpenScreen name={access === 'open' ? name : 'Paywall'} {...props} />;
 };

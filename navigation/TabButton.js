@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../components/buttons';
 import { Copy, Glyph } from '../components/common';
@@ -6,15 +7,15 @@ import { useText } from '../hooks/useText';
 import { colors, gradient, shadows } from '../utils/tokens';
 import { ROUTES } from './routes';
 
-/** A tab of the bottom bar or an entry of the sidebar. */
-export const TabButton = ({ name, selected, raised, labelVariant = 'micro', style, onPress }) => {
+/** A tab of the bottom bar or an entry of the sidebar. `onPress` receives its name. */
+export const TabButton = memo(function TabButton({ name, selected, raised, labelVariant = 'micro', style, onPress }) {
     const { t } = useText();
     const label = t(`common.tabs.${name}`);
     const icon = selected ? ROUTES[name].icon : `${ROUTES[name].icon}-outline`;
     const ink = selected ? 'primary' : 'muted';
 
     return (
-        <Touchable role="tab" aria-label={label} aria-selected={selected} onPress={onPress} style={style}>
+        <Touchable role="tab" aria-label={label} aria-selected={selected} onPress={() => onPress(name)} style={style}>
             {raised ? (
                 <LinearGradient colors={gradient} style={styles.raised}>
                     <Glyph name={icon} size={26} color={colors.onPrimary} />
@@ -27,7 +28,7 @@ export const TabButton = ({ name, selected, raised, labelVariant = 'micro', styl
             </Copy>
         </Touchable>
     );
-};
+});
 
 const styles = StyleSheet.create({
     raised: {

@@ -1,11 +1,12 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo } from 'react';
 import { ActionButton, Chip, ChipStrip } from '../components/buttons';
 import { LinkRow, RowCard } from '../components/cards';
 import { CodeRow, HeadingRow } from '../components/catalogue';
 import { Announced, Column, Copy, EmptyState, Page, PageList, RecordNotice } from '../components/common';
 import { SearchField } from '../components/inputs';
-import { useBookmarks, useBrowsing } from '../contexts/CatalogueContext';
+import { useBrowsing } from '../contexts/CatalogueContext';
 import { useOpenDetail } from '../contexts/PaneContext';
+import { useStoredRecord } from '../contexts/RecordsContext';
 import { ENTRIES_IN_FORCE, findEntry } from '../domain/catalogue/entries';
 import { searchCatalogue } from '../domain/catalogue/search';
 import { visibleTree } from '../domain/catalogue/tree';
@@ -14,9 +15,13 @@ import { useText } from '../hooks/useText';
 
 const SECTION_ICONS = { chapters: 'list-outline', favourites: 'star-outline', recents: 'time-outline' };
 
-const WaysIn = ({ section, onSection, record }) => {
+const codeOf = ({ code }) => code;
+
+const WaysIn = memo(function WaysIn({ record }) {
     const { t } = useText();
     const open = useOpen();
+    const section = useBrowsing('section');
+    const setSection = useBrowsing('setSection');
     return (
         <Column>
             <RowCard>
@@ -40,14 +45,14 @@ const WaysIn = ({ section, onSection, record }) => {
                         icon={icon}
                         label={t(`catalogue.sections.${name}`)}
                         selected={name === section}
-                        onPress={() => onSection(name)}
+                        onPress={() => setSection(name)}
                     />
                 ))}
             </ChipStrip>
             {record && <RecordNotice record={record} />}
         </Column>
     );
-};
+});
 
 const NoMatch = ({ searched }) => {
     const { t } = useText();
@@ -70,13 +75,31 @@ const NoMatch = ({ searched }) => {
     );
 };
 
-export default function CatalogueScreen() {
+const MatchCount = ({ count }) => {
+    const text = useText().t('catalogue.matches', { count });
+    return (
+        <Announced text={text}>
+            <Copy variant="label" color="muted">
+                {text}
+            </Copy>
+        </Announced>
+    );
+};
+
+const Heading = ({ heading }) => (
+    <HeadingRow
+        heading={heading}
+        expanded={useBrowsing('expanded').includes(heading.code)}
+        onPress={useBrowsing('toggleHeading')}
+    />
+);
+
+/** The matches of `searched` or, without a search, the chapters or the bookmarks in `record`. */
+const CatalogueList = memo(function CatalogueList({ searched, section, record }) {
     const { t } = useText();
     const open = useOpen();
     const openCode = useOpenDetail().code;
-    const { query, setQuery, section, setSection, expanded, setExpanded } = useBrowsing();
-    const record = useBookmarks()[section];
-    const searched = useDeferredValue(query).trim();
+    const expanded = useBrowsing('expanded');
 
     const rows = useMemo(() => {
         if (searched) return searchCatalogue(searched);
@@ -84,27 +107,17 @@ export default function CatalogueScreen() {
     }, [searched, record, expanded]);
 
     const showCode = useCallback((code) => open('CodeDetail', { code }), [open]);
-    const toggleHeading = useCallback(
-        (code) =>
-            setExpanded((codes) => (codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code])),
-        [setExpanded],
+    const renderRow = useCallback(
+        ({ item }) =>
+            item.code.length === 6 ? (
+                <CodeRow entry={item} selected={item.code === openCode} onPress={showCode} />
+            ) : (
+                <Heading heading={item} />
+            ),
+        [openCode, showCode],
     );
 
-    const renderRow = ({ item }) =>
-        item.code.length === 6 ? (
-            <CodeRow entry={item} selected={item.code === openCode} onPress={showCode} />
-        ) : (
-            <HeadingRow heading={item} expanded={expanded.includes(item.code)} onPress={toggleHeading} />
-        );
-
-    const countText = t('catalogue.matches', { count: rows.length });
-    const matchCount = rows.length > 0 && (
-        <Announced text={countText}>
-            <Copy variant="label" color="muted">
-                {countText}
-            </Copy>
-        </Announced>
-    );
+    const matchCount = rows.length > 0 && <MatchCount count={rows.length} />;
     const noBookmark = record && !record.fault && (
         <EmptyState
             icon={SECTION_ICONS[section]}
@@ -114,24 +127,45 @@ export default function CatalogueScreen() {
     );
 
     return (
+        <PageList
+            name="catalogue"
+            showing={searched}
+            data={rows}
+            keyExtractor={codeOf}
+            renderItem={renderRow}
+            ListHeaderComponent={searched ? matchCount || null : <WaysIn record={record} />}
+            ListEmptyComponent={searched ? <NoMatch searched={searched} /> : noBookmark || null}
+        />
+    );
+});
+
+/** The list yields to typing, and does not follow bookmarks that it is not showing. */
+const Results = () => {
+    const searched = useDeferredValue(useBrowsing('query').trim());
+    const section = useBrowsing('section');
+    const bookmarks = { favourites: useStoredRecord('favourites'), recents: useStoredRecord('recents') };
+    return <CatalogueList searched={searched} section={section} record={bookmarks[section]} />;
+};
+
+const Search = () => (
+    <SearchField
+        label={useText().t('catalogue.search')}
+        value={useBrowsing('query')}
+        onChangeText={useBrowsing('setQuery')}
+    />
+);
+
+export default function CatalogueScreen() {
+    const { t } = useText();
+    return (
         <Page
             icon="albums"
             title={t('common.tabs.Catalogue')}
             subtitle={t('catalogue.subtitle', { count: ENTRIES_IN_FORCE.length })}
-            headerContent={<SearchField label={t('catalogue.search')} value={query} onChangeText={setQuery} />}
+            headerContent={<Search />}
             scroll={false}
         >
-            <PageList
-                name="catalogue"
-                showing={searched}
-                data={rows}
-                keyExtractor={(row) => row.code}
-                renderItem={renderRow}
-                ListHeaderComponent={
-                    searched ? matchCount || null : <WaysIn section={section} onSection={setSection} record={record} />
-                }
-                ListEmptyComponent={searched ? <NoMatch searched={searched} /> : noBookmark || null}
-            />
+            <Results />
         </Page>
     );
 }

@@ -14,8 +14,8 @@ import {
     Section,
 } from '../components/common';
 import { LinkedLaws } from '../components/laws';
-import { useBookmarks } from '../contexts/CatalogueContext';
 import { useFeedback } from '../contexts/FeedbackContext';
+import { useRecordActions, useStoredRecord } from '../contexts/RecordsContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
 import { holdsCode, noteViewed, toggleFavourite } from '../domain/catalogue/bookmarks';
 import { codeSheetText, headingLine } from '../domain/catalogue/codeSheet';
@@ -38,17 +38,29 @@ const RelatedCodes = ({ title, note, codes = [], onPress }) =>
         </Section>
     );
 
+const Star = ({ code }) => {
+    const { t } = useText();
+    const favourites = useStoredRecord('favourites');
+    const isFavourite = holdsCode(favourites.value, code);
+    return (
+        <IconAction
+            icon={isFavourite ? 'star' : 'star-outline'}
+            label={t(isFavourite ? 'catalogue.unstar' : 'catalogue.star')}
+            onPress={() => favourites.update((list) => toggleFavourite(list, code, new Date().toISOString()))}
+            onDark
+        />
+    );
+};
+
 const EntryPage = ({ entry, seed }) => {
     const { code } = entry;
     const { t, language } = useText();
     const open = useOpen();
     const { notify, showFault } = useFeedback();
     const { active } = useSubscription();
-    const { favourites, recents } = useBookmarks();
-    const isFavourite = holdsCode(favourites.value, code);
 
     // Reading a code must not raise a dialog just because the history could not be kept.
-    const updateRecents = recents.update;
+    const updateRecents = useRecordActions('recents').update;
     useEffect(() => {
         updateRecents((list) => noteViewed(list, code, new Date().toISOString()), { quiet: true });
     }, [code, updateRecents]);
@@ -60,14 +72,6 @@ const EntryPage = ({ entry, seed }) => {
             showFault,
         );
 
-    const star = (
-        <IconAction
-            icon={isFavourite ? 'star' : 'star-outline'}
-            label={t(isFavourite ? 'catalogue.unstar' : 'catalogue.star')}
-            onPress={() => favourites.update((list) => toggleFavourite(list, code, new Date().toISOString()))}
-            onDark
-        />
-    );
     const startCase = !entry.withdrawn && (
         <ActionButton
             icon={active ? 'document-text-outline' : 'lock-closed'}
@@ -77,7 +81,7 @@ const EntryPage = ({ entry, seed }) => {
     );
 
     return (
-        <Page title={t('catalogue.detailTitle')} actions={star} footer={startCase}>
+        <Page title={t('catalogue.detailTitle')} actions={<Star code={code} />} footer={startCase}>
             <Card>
                 <CodeSummary entry={entry} large />
                 <Fact label={t('catalogue.hazardStatus')}>

@@ -1,5 +1,5 @@
-import { useDeferredValue, useMemo, useState } from 'react';
-import { useBookmarks } from '../../contexts/CatalogueContext';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useStoredRecord } from '../../contexts/RecordsContext';
 import { displayCode, ENTRIES_IN_FORCE, findEntry } from '../../domain/catalogue/entries';
 import { searchCatalogue } from '../../domain/catalogue/search';
 import { useText } from '../../hooks/useText';
@@ -9,9 +9,12 @@ import { BottomSheet, SheetList } from '../modals';
 import { CodeRow } from './CodeRow';
 import { CodeSummary } from './CodeSummary';
 
+const codeOf = ({ code }) => code;
+
 const CodeChooser = ({ current, onPick }) => {
     const { t } = useText();
-    const { favourites, recents } = useBookmarks();
+    const favourites = useStoredRecord('favourites');
+    const recents = useStoredRecord('recents');
     const [query, setQuery] = useState('');
     const searched = useDeferredValue(query);
 
@@ -21,6 +24,7 @@ const CodeChooser = ({ current, onPick }) => {
         const likely = [...(current?.successors ?? []), ...(current?.mirrorPartners ?? []), ...known];
         return [...new Set([...likely.map(findEntry).filter(Boolean), ...ENTRIES_IN_FORCE])];
     }, [searched, current, favourites.value, recents.value]);
+    const renderRow = useCallback(({ item }) => <CodeRow entry={item} onPress={onPick} />, [onPick]);
 
     return (
         <>
@@ -28,8 +32,8 @@ const CodeChooser = ({ current, onPick }) => {
             <SheetList
                 showing={searched}
                 data={entries}
-                keyExtractor={(entry) => entry.code}
-                renderItem={({ item }) => <CodeRow entry={item} onPress={onPick} />}
+                keyExtractor={codeOf}
+                renderItem={renderRow}
                 ListEmptyComponent={<EmptyState icon="search-outline" title={t('catalogue.noMatch')} />}
             />
         </>

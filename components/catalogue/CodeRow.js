@@ -1,19 +1,20 @@
 import { memo } from 'react';
-import { colors } from '../../utils/tokens';
+import { StyleSheet } from 'react-native';
+import { colors, space } from '../../utils/tokens';
 import { Card } from '../cards';
-import { Column, Glyph, Row } from '../common';
+import { Glyph } from '../common';
 import { CodeSummary } from './CodeSummary';
 
 /** `onPress` receives the code. */
 export const CodeRow = memo(function CodeRow({ entry, selected, onPress }) {
     return (
-        <Card selected={selected} onPress={() => onPress(entry.code)}>
-            <Row>
-                <Column grow>
-                    <CodeSummary entry={entry} />
-                </Column>
-                <Glyph name="chevron-forward" color={colors.muted} />
-            </Row>
+        <Card selected={selected} onPress={() => onPress(entry.code)} style={styles.card}>
+            <CodeSummary entry={entry} grow />
+            <Glyph name="chevron-forward" color={colors.muted} />
         </Card>
     );
+});
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -15,10 +15,10 @@ const CodeBadges = ({ entry }) => {
 };
 
 /** An entry's code, badges and wording. `large` is for the one entry that a screen is about. */
-export const CodeSummary = ({ entry, large }) => {
+export const CodeSummary = ({ entry, large, grow }) => {
     const { t, language } = useText();
     return (
-        <Column gap="xs">
+        <Column gap="xs" grow={grow}>
             <Row wrap>
                 <Copy variant={large ? 'display' : 'heading'} color={entry.hazardous ? 'danger' : 'primary'}>
                     {displayCode(entry.code)}

@@ -4,7 +4,7 @@ import { displayCode } from '../../domain/catalogue/entries';
 import { useText } from '../../hooks/useText';
 import { colors, radii, space } from '../../utils/tokens';
 import { Card } from '../cards';
-import { Copy, Glyph, Row } from '../common';
+import { Copy, Glyph } from '../common';
 
 const chevronFor = (expanded) => {
     if (expanded === undefined) return 'chevron-forward';
@@ -17,23 +17,21 @@ export const HeadingRow = memo(function HeadingRow({ heading, expanded, onPress 
     const isChapter = heading.code.length === 2;
     return (
         <Card aria-expanded={expanded} onPress={() => onPress(heading.code)} style={styles.card}>
-            <Row gap="md">
-                <View style={[styles.number, isChapter && styles.chapterNumber]}>
-                    <Copy variant={isChapter ? 'strong' : 'label'} color={isChapter ? 'onPrimary' : 'primary'}>
-                        {displayCode(heading.code)}
-                    </Copy>
-                </View>
-                <Copy variant={expanded ? 'strong' : 'body'} style={styles.wording}>
-                    {heading.description[language]}
+            <View style={[styles.number, isChapter && styles.chapterNumber]}>
+                <Copy variant={isChapter ? 'strong' : 'label'} color={isChapter ? 'onPrimary' : 'primary'}>
+                    {displayCode(heading.code)}
                 </Copy>
-                <Glyph name={chevronFor(expanded)} color={colors.muted} />
-            </Row>
+            </View>
+            <Copy variant={expanded ? 'strong' : 'body'} style={styles.wording}>
+                {heading.description[language]}
+            </Copy>
+            <Glyph name={chevronFor(expanded)} color={colors.muted} />
         </Card>
     );
 });
 
 const styles = StyleSheet.create({
-    card: { padding: space.md - 2 },
+    card: { flexDirection: 'row', alignItems: 'center', padding: space.md - 2 },
     number: {
         minWidth: 40,
         minHeight: 40,

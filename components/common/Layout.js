@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/tokens';
 import { Copy } from './Copy';
+import { stylesFrom } from './stylesFrom';
 
 export const Column = ({ gap = 'md', grow, style, ...props }) => (
-    <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />
+    <View style={[gaps[gap], grow && styles.grow, style]} {...props} />
 );
 
 export const Row = ({ gap = 'sm', wrap, style, ...props }) => (
-    <View style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, style]} {...props} />
+    <View style={[styles.row, gaps[gap], wrap && styles.wrap, style]} {...props} />
 );
 
 export const Section = ({ title, children }) => (
@@ -41,6 +42,8 @@ export const Bullets = ({ items }) => (
         ))}
     </Column>
 );
+
+const gaps = stylesFrom(space, (gap) => ({ gap }));
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },

@@ -2,7 +2,7 @@ import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '../../contexts/PaneContext';
 import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
-import { useListPlace } from '../../hooks/useListPlace';
+import { LIST_DRAWING, useListPlace } from '../../hooks/useListPlace';
 import { useWideLayout } from '../../hooks/useWideLayout';
 import { colors, sizes, space } from '../../utils/tokens';
 import { PageHeader } from './PageHeader';
@@ -54,8 +54,6 @@ export const Page = ({ headerContent, footer, footerHoldsField, scroll = true, s
     );
 };
 
-const RowGap = () => <View style={styles.rowGap} />;
-
 /** The virtualised body of a `Page` with `scroll={false}`. `name` and `showing` are those of `useListPlace`. */
 export const PageList = ({ name, showing, ...props }) => {
     const place = useListPlace({ name, showing, data: props.data });
@@ -65,10 +63,9 @@ export const PageList = ({ name, showing, ...props }) => {
             {...scrollProps}
             {...place}
             contentContainerStyle={[contentContainerStyle, styles.list]}
-            ItemSeparatorComponent={RowGap}
             ListHeaderComponentStyle={styles.listHeader}
             ListFooterComponentStyle={styles.listFooter}
-            windowSize={7}
+            {...LIST_DRAWING}
             {...props}
         />
     );
@@ -79,10 +76,9 @@ const styles = StyleSheet.create({
     body: { flex: 1 },
     bounded: { width: '100%', maxWidth: sizes.readingWidth, alignSelf: 'center', paddingHorizontal: space.lg },
     content: { paddingTop: space.lg, gap: space.lg },
-    list: { gap: 0 },
-    rowGap: { height: space.sm },
-    listHeader: { marginBottom: space.md },
-    listFooter: { marginTop: space.md },
+    list: { gap: space.sm },
+    listHeader: { marginBottom: space.xs },
+    listFooter: { marginTop: space.xs },
     footer: {
         paddingTop: space.md,
         backgroundColor: colors.surface,

@@ -1,15 +1,18 @@
-import { StyleSheet, View } from 'react-native';
 import { radii, space, tones } from '../../utils/tokens';
 import { Copy } from './Copy';
+import { stylesFrom } from './stylesFrom';
 
 export const Tag = ({ label, tone = 'info' }) => (
-    <View style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
-        <Copy variant="micro" style={{ color: tones[tone].ink }}>
-            {label}
-        </Copy>
-    </View>
+    <Copy variant="micro" style={tags[tone]}>
+        {label}
+    </Copy>
 );
 
-const styles = StyleSheet.create({
-    tag: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radii.sm },
-});
+const tags = stylesFrom(tones, ({ ink, fill }) => ({
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radii.sm,
+    overflow: 'hidden',
+    color: ink,
+    backgroundColor: fill,
+}));

@@ -2,7 +2,7 @@ import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimens
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCountedOverlay } from '../../contexts/OverlaysContext';
 import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
-import { useListPlace } from '../../hooks/useListPlace';
+import { LIST_DRAWING, useListPlace } from '../../hooks/useListPlace';
 import { useText } from '../../hooks/useText';
 import { colors, radii, sizes, space } from '../../utils/tokens';
 import { isSecondTap } from '../buttons/doubleTap';
@@ -66,7 +66,7 @@ export const SheetList = ({ showing, ...props }) => {
     return (
         <FlatList
             keyboardShouldPersistTaps="handled"
-            windowSize={5}
+            {...LIST_DRAWING}
             contentContainerStyle={styles.list}
             {...place}
             {...props}

@@ -69,7 +69,7 @@ export const FeedbackProvider = ({ children }) => {
 
 /**
  * Toasts: `notify(message)`, and `offerUndo(message)`, which resolves to true if the user undoes within a few seconds.
- * Dialogs: `confirm({ title, message, confirmLabel, destructive })`, `inform({ title, message })`,
+ * Dialogs: `confirm({ title, message, confirmLabel, cancelLabel, destructive })`, `inform({ title, message })`,
  * `showFault(error, title?)`, and `showProgress({ title, share, cancel })`, which stays until it is given null.
  */
 export const useFeedback = () => useContext(ActionsContext);

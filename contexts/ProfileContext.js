@@ -1,7 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
 import { createContext, useContext, useMemo } from 'react';
+import { LOGO } from '../domain/cases/pictures';
 import { removeFile } from '../services/files';
-import { choosePictures, keepPicture, LOGO } from '../services/images';
+import { choosePictures, keepPicture } from '../services/images';
 import { useStoredRecord } from './RecordsContext';
 
 const ProfileContext = createContext(null);

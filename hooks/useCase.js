@@ -54,3 +54,16 @@ export function useCase(caseId) {
         return { wasteCase, loading: Boolean(caseId) && !wasteCase && state.status === 'loading' };
     });
 }
+
+/** Those of these cases that exist and pass `test`, as `selector` gives each. */
+export function useCases(caseIds, test = () => true, selector = (wasteCase) => wasteCase) {
+    useLoadedCases();
+    return useCaseState((state) =>
+        caseIds
+            .map((id) => selectCase(state, id))
+            .filter((wasteCase) => wasteCase && test(wasteCase))
+            .map(selector),
+    );
+}
+
+export const useCaseIds = (caseIds, test) => useCases(caseIds, test, ({ id }) => id);

@@ -4,6 +4,7 @@ import { useFeedback } from '../contexts/FeedbackContext';
 import { useCaseFault } from '../contexts/useCaseFault';
 import { caseName } from '../domain/cases/values';
 import { currentRevision, isDraft } from '../domain/cases/wasteCase';
+import { displayCode } from '../domain/catalogue/entries';
 import { i18n } from '../locales';
 
 function deletionQuestion(wasteCase) {
@@ -51,7 +52,18 @@ function createActions(store, { confirm, offerUndo }, reportAs) {
         reopenCase: (caseId) => asDraft(caseId, () => store.reopen(caseId)),
         attachAssessment: (caseId, assessment, changes) =>
             asDraft(caseId, () => store.attachAssessment(caseId, assessment, changes)),
-        signCase: (caseId, profile, signing) => succeeds(store.sign(caseId, profile, signing)),
+
+        /** Each case is signed on its own, so a failure stops no other, and a second try signs only those left. */
+        async signCases(caseIds, profile, signing) {
+            const failures = [];
+            for (const id of caseIds.filter((one) => isDraft(store.get(one)))) {
+                await store.sign(id, profile, signing).catch((error) => failures.push({ error, id }));
+            }
+            if (failures.length === 0) return true;
+            const names = failures.map(({ id }) => displayCode(store.get(id).code)).join(', ');
+            const title = i18n.t('cases.signature.someFailed', { names, signed: caseIds.length - failures.length });
+            return reportAs('change', caseIds.length > 1 ? title : undefined)(failures[0].error);
+        },
 
         async deleteCase(caseId) {
             if (!(await confirm(deletionQuestion(store.get(caseId))))) return false;

@@ -1,19 +1,29 @@
 import { useMemo } from 'react';
 import { useCaseStore } from '../contexts/CasesContext';
-import { createSuggester } from '../domain/cases/listing';
+import { createSuggester } from '../domain/cases/suggestions';
 import { useCaseState } from './useCase';
 
-/**
- * What the editor's fields share: `{ caseId, change, suggester }`. Typing does not alter it, and each field selects
- * its own value, so a keystroke redraws one field.
- */
-export function useCaseDraft(caseId) {
+/** What all other cases suggest for these. `caseIds` must be stable. */
+export function useSuggester(caseIds) {
     const store = useCaseStore();
     const isReady = useCaseState(({ status }) => status === 'ready');
-
     return useMemo(() => {
         const rows = isReady ? store.getState().listing() : [];
-        const others = rows.filter(({ id }) => id !== caseId).map(({ id }) => store.get(id));
-        return { caseId, change: (changes) => store.edit(caseId, changes), suggester: createSuggester(others) };
-    }, [store, isReady, caseId]);
+        return createSuggester(
+            rows.filter(({ id }) => !caseIds.includes(id)),
+            store.get,
+        );
+    }, [store, isReady, caseIds]);
+}
+
+/**
+ * What a form's fields share: `{ caseId, caseIds, change, suggester }`. They show the first case, and `change` edits
+ * them all. Typing does not alter it, and each field selects its own value, so a keystroke redraws one field.
+ */
+export function useCaseDraft(caseIds, suggester) {
+    const store = useCaseStore();
+    return useMemo(() => {
+        const change = (changes) => caseIds.forEach((id) => store.edit(id, changes));
+        return { caseId: caseIds[0], caseIds, change, suggester };
+    }, [store, caseIds, suggester]);
 }

@@ -8,6 +8,8 @@ import { pickPhotos, removePhoto } from '../services/casePhotos';
 import { choosePictures, mayUseCamera, takePicture } from '../services/images';
 import { useCaseState } from './useCase';
 
+const SHOWN_IN_PLACE = ['limit', 'denied'];
+
 export const useIsAddingPhotos = (caseId) => useCaseState(({ photoImport }) => photoImport?.caseId === caseId);
 
 /** Adds and removes the photos of a draft. `problem` is `limit`, `denied` or null. */
@@ -28,9 +30,9 @@ export function useCasePhotos(caseId) {
 
     async function add(pick, isAllowed) {
         setProblem(null);
-        const outcome = await importFrom(pick, isAllowed).catch(() => 'failed');
+        const outcome = await importFrom(pick, isAllowed).catch(() => 'picture');
         // A dialog, because the user may have left the editor by now.
-        if (outcome === 'failed') reportAs('picture')();
+        if (outcome && !SHOWN_IN_PLACE.includes(outcome)) reportAs(outcome)();
         else setProblem(outcome);
     }
 

@@ -1,47 +1,56 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { ActionButton } from '../components/buttons';
-import { CaseForm, MissingCase, PhotoEditor, PhotoProgress, UnsavedNotice } from '../components/cases';
+import { anchorOf, CaseForm, MissingCase, PhotoProgress, UnsavedNotice } from '../components/cases';
 import { Copy, EmptyState, Page, ResponsibilityNotice } from '../components/common';
 import { useCaseStore } from '../contexts/CasesContext';
 import { isDraft } from '../domain/cases/wasteCase';
 import { signingProblems } from '../domain/cases/signing';
 import { useCaseValue, useLoadedCases } from '../hooks/useCase';
 import { useCaseActions } from '../hooks/useCaseActions';
-import { useCaseDraft } from '../hooks/useCaseDraft';
+import { useCaseDraft, useSuggester } from '../hooks/useCaseDraft';
 import { useIsAddingPhotos } from '../hooks/useCasePhotos';
 import { useFieldAnchors } from '../hooks/useFieldAnchors';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
 
-const DraftPage = ({ title, caseId }) => {
+const DraftPage = ({ title, caseId, wanted, onDone }) => {
     const { t } = useText();
     const open = useOpen();
     const { scrollRef, anchor, reveal } = useFieldAnchors();
     const store = useCaseStore();
-    const draft = useCaseDraft(caseId);
+    const caseIds = useMemo(() => [caseId], [caseId]);
+    const draft = useCaseDraft(caseIds, useSuggester(caseIds));
     const isAddingPhotos = useIsAddingPhotos(caseId);
     // Nothing is marked wrong until the user has tried to sign.
-    const [wasRefused, setWasRefused] = useState(false);
+    const [wasRefused, setWasRefused] = useState(Boolean(wanted));
 
-    function sign() {
-        const [firstField] = Object.keys(signingProblems(store.get(caseId)));
-        if (!firstField) return open('Signature', { caseId });
+    useEffect(() => {
+        if (wanted) reveal(anchorOf(wanted));
+    }, [wanted, reveal]);
+
+    function review() {
+        // The review asks for the basis itself.
+        const firstField = Object.keys(signingProblems(store.get(caseId))).find((field) => field !== 'bases');
+        if (!firstField) return open('Review', { caseIds });
         setWasRefused(true);
-        return reveal(firstField);
+        return reveal(anchorOf(firstField));
     }
 
     const footer = (
         <>
             <UnsavedNotice />
             <PhotoProgress />
-            <ActionButton icon="create-outline" label={t('cases.editor.sign')} busy={isAddingPhotos} onPress={sign} />
+            <ActionButton
+                icon={onDone ? 'checkmark' : 'create-outline'}
+                label={t(onDone ? 'common.done' : 'cases.editor.review')}
+                busy={isAddingPhotos}
+                onPress={onDone ?? review}
+            />
         </>
     );
     return (
         <Page title={title} subtitle={t('cases.editor.autosave')} scrollRef={scrollRef} footer={footer}>
-            <CaseForm draft={draft} showsProblems={wasRefused} anchor={anchor}>
-                <PhotoEditor draft={draft} />
-            </CaseForm>
+            <CaseForm draft={draft} showsProblems={wasRefused} wanted={wanted} anchor={anchor} />
             <Copy variant="caption" color="muted">
                 {t('cases.editor.requiredHint')}
             </Copy>
@@ -50,12 +59,15 @@ const DraftPage = ({ title, caseId }) => {
     );
 };
 
-/** Edits the case of `caseId`. Without one it creates a case, from `seed` if given. */
+/**
+ * Edits the case of `caseId`. Without one it creates a case, from `seed` if given. It opens at the field `wanted`.
+ * A side trip returns to the job or review that it came from.
+ */
 export default function CaseEditorScreen({ route, navigation }) {
     const { t } = useText();
     const store = useCaseStore();
     const { reopenCase } = useCaseActions();
-    const { caseId, seed, isNew } = route.params;
+    const { caseId, seed, isNew, wanted, isSideTrip } = route.params;
     const isOpen = useCaseValue(caseId, isDraft);
     const title = t(isNew ? 'cases.list.create' : 'cases.editor.title');
     useLoadedCases();
@@ -67,7 +79,16 @@ export default function CaseEditorScreen({ route, navigation }) {
 
     if (!caseId) return null;
     if (isOpen === null) return <MissingCase />;
-    if (isOpen) return <DraftPage key={caseId} title={title} caseId={caseId} />;
+    if (isOpen)
+        return (
+            <DraftPage
+                key={caseId}
+                title={title}
+                caseId={caseId}
+                wanted={wanted}
+                onDone={isSideTrip ? navigation.goBack : undefined}
+            />
+        );
     return (
         <Page title={title}>
             <EmptyState

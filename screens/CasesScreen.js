@@ -1,9 +1,19 @@
 import { useCallback } from 'react';
 import { ActionButton, IconAction } from '../components/buttons';
-import { ArchiveNotices, BackupNotice, CaseCard, CaseFilterChips, UnsavedNotice } from '../components/cases';
+import {
+    ArchiveNotices,
+    BackupNotice,
+    CaseCard,
+    CaseFilterChips,
+    DueSheetsNotice,
+    UnsavedNotice,
+} from '../components/cases';
 import { Column, EmptyState, Notice, Page, PageList } from '../components/common';
+import { SearchField } from '../components/inputs';
+import { useCaseFilter } from '../contexts/CaseFilterContext';
 import { useOpenDetail } from '../contexts/PaneContext';
 import { useSubscription } from '../contexts/SubscriptionContext';
+import { jobIdsOf } from '../domain/cases/listing';
 import { useCaseList } from '../hooks/useCaseList';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
@@ -13,15 +23,17 @@ export default function CasesScreen() {
     const open = useOpen();
     const { active } = useSubscription();
     const { caseId: openCaseId } = useOpenDetail();
+    const { filter, setFilter } = useCaseFilter();
     const list = useCaseList();
     const showCase = useCallback((caseId) => open('CaseDetail', { caseId }), [open]);
 
-    const hasRows = list.rows.length > 0;
+    const hasRows = list.hasCases;
     const create = {
         icon: active ? 'add' : 'lock-closed',
         label: t('cases.list.create'),
         onPress: () => open('CaseEditor', {}),
     };
+    const openJob = () => open('Job', { caseIds: jobIdsOf(list.client.rows, list.job.rows[0].id) });
     const header = (
         <Column gap="sm">
             <UnsavedNotice />
@@ -29,7 +41,11 @@ export default function CasesScreen() {
             {hasRows && !active && <Notice icon="lock-closed">{t('cases.list.readOnly')}</Notice>}
             {hasRows && <ActionButton {...create} />}
             <BackupNotice />
+            {list.due.size > 0 && <DueSheetsNotice due={list.due} />}
             <CaseFilterChips list={list} />
+            {list.job && (
+                <ActionButton variant="secondary" icon="albums-outline" label={t('cases.job.open')} onPress={openJob} />
+            )}
         </Column>
     );
     const empty = (
@@ -39,6 +55,9 @@ export default function CasesScreen() {
             message={t('cases.list.emptyHint')}
             action={create}
         />
+    );
+    const noMatch = (
+        <EmptyState icon="search-outline" title={t('cases.list.noMatch')} message={t('cases.list.noMatchHint')} />
     );
 
     return (
@@ -56,18 +75,32 @@ export default function CasesScreen() {
                     />
                 )
             }
+            headerContent={
+                hasRows && (
+                    <SearchField
+                        label={t('cases.list.search')}
+                        value={filter.query}
+                        onChangeText={(query) => setFilter({ query })}
+                    />
+                )
+            }
             scroll={false}
         >
             <PageList
                 name="cases"
-                showing={list.names.join('\n')}
+                showing={[...list.names, filter.isDue].join('\n')}
                 data={list.rows}
                 extraData={openCaseId}
                 renderItem={({ item }) => (
-                    <CaseCard caseId={item.id} selected={item.id === openCaseId} onPress={showCase} />
+                    <CaseCard
+                        caseId={item.id}
+                        selected={item.id === openCaseId}
+                        isDue={list.due.has(item.id)}
+                        onPress={showCase}
+                    />
                 )}
                 ListHeaderComponent={header}
-                ListEmptyComponent={list.isEmpty ? empty : null}
+                ListEmptyComponent={list.isEmpty ? empty : hasRows ? noMatch : null}
             />
         </Page>
     );

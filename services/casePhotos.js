@@ -1,6 +1,9 @@
-import { isDraft, isOnIssuedSheet, MAX_PHOTOS, newPhoto } from '../domain/cases/wasteCase.js';
+import { CaseFault } from '../domain/cases/fault.js';
+import { photoKindOf } from '../domain/cases/pictures.js';
+import { isDraft, MAX_PHOTOS, newPhoto } from '../domain/cases/wasteCase.js';
+import { editDroppingFiles } from './caseFiles.js';
 import { removeFile } from './files';
-import { discardPickedPictures, interruptedPictures, keepPicture, PHOTO } from './images';
+import { discardPickedPictures, interruptedPictures, keepPicture, pictureBytes } from './images';
 import { readRecord, removeRecord, writeRecord } from './records.js';
 
 // Holds the id of the case that is waiting for pictures: Android may kill the app while the camera is in front.
@@ -8,23 +11,26 @@ const WAITING_KEY = 'awaitingPictures';
 
 const hasRoom = (wasteCase) => wasteCase !== null && isDraft(wasteCase) && wasteCase.photos.length < MAX_PHOTOS;
 
+const reasonOf = (error) => (error instanceof CaseFault ? error.reason : 'picture');
+
 async function addPhoto(store, caseId, uri) {
     if (!hasRoom(store.get(caseId))) return 'limit';
-    const photo = newPhoto(caseId);
-    await keepPicture(uri, photo.path, PHOTO);
+    const kind = photoKindOf(await pictureBytes(uri));
+    const photo = newPhoto(caseId, kind.extension);
+    await keepPicture(uri, photo.path, kind);
     // Encoding takes a moment, in which the case may have changed.
     if (!hasRoom(store.get(caseId))) return removeFile(photo.path).then(() => 'limit');
     await store.edit(caseId, ({ photos }) => ({ photos: [...photos, photo] }));
     return null;
 }
 
-/** Adds pictures one by one, so that a bad one stops no other. Resolves to `limit`, `failed` or null. */
+/** Adds pictures one by one, so that a bad one stops no other. Resolves to `limit`, the reason of a fault, or null. */
 export async function addPhotos(store, caseId, uris) {
     let problem = null;
     try {
         for (const [done, uri] of uris.entries()) {
             store.setPhotoImport({ caseId, done, total: uris.length });
-            problem = (await addPhoto(store, caseId, uri).catch(() => 'failed')) ?? problem;
+            problem = (await addPhoto(store, caseId, uri).catch(reasonOf)) ?? problem;
         }
         await discardPickedPictures();
     } finally {
@@ -58,8 +64,5 @@ export async function recoverPhotos(store) {
     return { reference: store.get(caseId)?.reference, isRecovered: uris.length > 0 && !problem };
 }
 
-/** The file stays for as long as an issued sheet prints it. */
-export async function removePhoto(store, caseId, { id, path }) {
-    const isSaved = await store.edit(caseId, ({ photos }) => ({ photos: photos.filter((photo) => photo.id !== id) }));
-    if (isSaved && !isOnIssuedSheet(store.get(caseId), path)) await removeFile(path);
-}
+export const removePhoto = (store, caseId, { id }) =>
+    editDroppingFiles(store, caseId, ({ photos }) => ({ photos: photos.filter((photo) => photo.id !== id) }));

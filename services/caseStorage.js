@@ -2,6 +2,7 @@ import { CaseFault } from '../domain/cases/fault.js';
 import { caseFolder } from '../domain/cases/wasteCase.js';
 import { issueRevision } from '../domain/documents/issue.js';
 import { encodeRecord } from '../domain/records.js';
+import { printSizeProblem } from './caseExports';
 import { copyFile, fileExists, removeFolder, writeText } from './files';
 import { discardPickedPictures } from './images';
 import { readRecord, readRecords, recordKeys, removeRecord, writeRecord } from './records.js';
@@ -47,12 +48,16 @@ export async function purgeCase(caseId, { photoImport }) {
     for (const key of [...workKeys, KEY_START + caseId]) await removeRecord(key);
 }
 
+const allExist = async (paths) => (await Promise.all(paths.map(fileExists))).every(Boolean);
+
 /** Writes the files of a draft's next revision, and gives the signed case that names them. */
 export async function writeRevision(draft, profile, signing) {
     await refuseIfOutdated(draft);
     const { wasteCase, revision, frozen, logoCopy } = issueRevision(draft, profile, signing);
     const images = [profile.logoPath, ...draft.photos.map(({ path }) => path)].filter(Boolean);
-    if ((await Promise.all(images.map(fileExists))).includes(false)) throw new CaseFault('missingImage');
+    if (!(await allExist(images))) throw new CaseFault('missingImage');
+    if (!(await allExist(draft.attachments.map(({ path }) => path)))) throw new CaseFault('missingAttachment');
+    if (await printSizeProblem(draft, profile)) throw new CaseFault('tooLarge');
     if (logoCopy) await copyFile(profile.logoPath, logoCopy);
     await writeText(revision.path, encodeRecord(frozen));
     return wasteCase;

@@ -1,10 +1,7 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { cachedFiles, emptyCache, keepFile, removeTemporaryFile } from './files';
-
-export const PHOTO = { longestSide: 1280, encoding: { format: 'jpeg', compress: 0.7 } };
-// PNG keeps a logo's transparent background, which JPEG would turn black.
-export const LOGO = { longestSide: 600, encoding: { format: 'png' } };
 
 const urisOf = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 
@@ -27,6 +24,8 @@ export async function interruptedPictures() {
     const pending = urisOf(await ImagePicker.getPendingResultAsync());
     return pending.length > 0 ? pending : cachedFiles('ImagePicker');
 }
+
+export const pictureBytes = (uri) => new File(uri).bytes();
 
 /** Stores a picture at a bounded size. Only the pixels are encoded again, so its GPS tags are left behind. */
 export async function keepPicture(uri, path, { longestSide, encoding }) {

@@ -18,7 +18,7 @@ export const StatusTag = ({ status }) => (
     <Tag tone={LOOKS[status].tone} label={useText().t(`cases.status.${status}`)} />
 );
 
-export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
+export const CaseCard = memo(function CaseCard({ caseId, selected, isDue, onPress }) {
     const { t, language } = useText();
     const { wasteCase } = useCase(caseId);
     if (!wasteCase) return null;
@@ -55,6 +55,7 @@ export const CaseCard = memo(function CaseCard({ caseId, selected, onPress }) {
                 <Copy variant="caption" color="muted" style={styles.date}>
                     {`${text('date')} · ${wasteCase.reference}`}
                 </Copy>
+                {isDue && <Tag tone="warning" label={t('cases.renewal.due')} />}
                 <StatusTag status={wasteCase.status} />
             </Row>
         </Card>

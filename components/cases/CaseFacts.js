@@ -1,60 +1,72 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { OPTIONAL_GROUPS } from '../../domain/cases/fields';
 import { calculationSummary, declaredHazards, fieldText } from '../../domain/cases/values';
 import { useText } from '../../hooks/useText';
-import { Card } from '../cards';
-import { Column, Copy, Fact, Row, Section } from '../common';
+import { space } from '../../utils/tokens';
+import { Column, Copy, Fact, Row } from '../common';
 import { StoredImage } from './StoredImage';
 
-const FIELDS = [
-    ...['description', 'client', 'job', 'site', 'quantity', 'physicalState', 'destinationFacility', 'originProcess'],
-    ...['hazardBasis', ...Object.values(OPTIONAL_GROUPS).flat()],
-];
+const { producer, ...otherGroups } = OPTIONAL_GROUPS;
+const SOURCE = [...producer, 'client', 'job', 'site', 'originProcess'];
+const WASTE = ['description', 'physicalState', 'quantity', 'destinationFacility'];
+const REST = ['bases', 'hazardBasis', ...Object.values(otherGroups).flat(), 'attachments'];
+// A plant looks for these, so their absence is shown.
+const EXPECTED = ['producerTaxCode', 'site', 'originProcess', 'description', 'physicalState'];
+const LONGEST_HALF_LINE = 40;
 
-/** All that a case holds, to read. */
-export const CaseFacts = ({ wasteCase }) => {
+/** All the answers of a case, to read, but for the fields `omitted`. */
+export const CaseFacts = ({ wasteCase, omitted = [] }) => {
     const { t, language } = useText();
+    const factsOf = (fields) =>
+        fields
+            .filter((field) => !omitted.includes(field))
+            .map((field) => [
+                t(`cases.fields.${field}`),
+                fieldText(wasteCase, field, language),
+                EXPECTED.includes(field),
+            ]);
     const hazards = declaredHazards(wasteCase, language).map(({ code, name }) => `${code} ${name}`);
     const facts = [
+        ...factsOf([...SOURCE, ...WASTE]),
         [t('cases.fields.declaredHps'), hazards.join('\n')],
         [t('cases.calculation.title'), wasteCase.assessment && calculationSummary(wasteCase.assessment, language)],
-        ...FIELDS.map((field) => [t(`cases.fields.${field}`), fieldText(wasteCase, field, language)]),
-        [t('hazard.report.attachments'), wasteCase.attachments.map(({ name }) => name).join('\n')],
-    ].filter(([, value]) => value);
+        ...factsOf(REST),
+    ].filter(([, value, isExpected]) => value || isExpected);
 
     return (
-        <>
-            <Section title={t('cases.detail.data')}>
-                <Card>
-                    {facts.map(([label, value]) => (
-                        <Fact key={label} label={label}>
-                            {value}
-                        </Fact>
-                    ))}
-                </Card>
-            </Section>
-            {wasteCase.photos.length > 0 && (
-                <Section title={t('documents.sections.photos')}>
-                    <Row wrap gap="md" style={styles.photos}>
-                        {wasteCase.photos.map(({ id, path, caption }, index) => {
-                            const label = t('cases.photos.numbered', { number: index + 1 });
-                            return (
-                                <Column key={id} gap="xs" style={styles.photo}>
-                                    <StoredImage path={path} label={label} style={styles.image} />
-                                    <Copy variant="caption" color="muted">
-                                        {caption.trim() || label}
-                                    </Copy>
-                                </Column>
-                            );
-                        })}
-                    </Row>
-                </Section>
-            )}
-        </>
+        <View style={styles.facts}>
+            {facts.map(([label, value]) => (
+                <View key={label} style={value.length > LONGEST_HALF_LINE ? styles.wide : styles.half}>
+                    <Fact label={label}>{value || <Copy color="warning">{t('cases.review.notStated')}</Copy>}</Fact>
+                </View>
+            ))}
+        </View>
+    );
+};
+
+export const CasePhotos = ({ photos }) => {
+    const { t } = useText();
+    return (
+        <Row wrap gap="md" style={styles.photos}>
+            {photos.map(({ id, path, caption }, index) => {
+                const label = t('cases.photos.numbered', { number: index + 1 });
+                return (
+                    <Column key={id} gap="xs" style={styles.photo}>
+                        <StoredImage path={path} label={label} style={styles.image} />
+                        <Copy variant="caption" color="muted">
+                            {caption.trim() || label}
+                        </Copy>
+                    </Column>
+                );
+            })}
+        </Row>
     );
 };
 
 const styles = StyleSheet.create({
+    facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+    half: { flexBasis: '46%', flexGrow: 1 },
+    wide: { width: '100%' },
     photos: { alignItems: 'flex-start', justifyContent: 'space-between' },
     photo: { width: '47.5%' },
     image: { aspectRatio: 4 / 3 },

@@ -1,65 +1,88 @@
-import { DAY_FIELDS, TEXT_FIELDS } from '../../domain/cases/fields';
+import { memo } from 'react';
+import { BASES, CHOICE_FIELDS, DAY_FIELDS, TEXT_FIELDS, UNITS } from '../../domain/cases/fields';
 import { useCaseField, useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { Chip, ChipStrip } from '../buttons';
+import { CodeField } from '../catalogue';
 import { Column } from '../common';
-import { DateField } from '../inputs';
+import { ChoiceField, DateField } from '../inputs';
+import { ChangeQuestion } from './ChangeQuestion';
 import { LimitedField } from './LimitedField';
 import { useFieldProblem } from './useFieldProblem';
 
+const REQUIRED = ['code', 'client', 'quantity', 'destinationFacility'];
+
+const NAME = { autoCapitalize: 'words', autoCorrect: false };
+const CAPITALS = { autoCapitalize: 'characters', autoCorrect: false };
 const KEYBOARDS = {
-    client: { autoCapitalize: 'words', autoCorrect: false },
-    destinationFacility: { autoCapitalize: 'words', autoCorrect: false },
-    producerName: { autoCapitalize: 'words', autoCorrect: false },
-    producerTaxCode: { autoCapitalize: 'characters', autoCorrect: false },
+    client: NAME,
+    destinationFacility: NAME,
+    producerName: NAME,
+    contactPerson: NAME,
+    producerTaxCode: CAPITALS,
+    operation: CAPITALS,
     testReport: { autoCorrect: false },
     quantity: { inputMode: 'decimal', autoCorrect: false },
 };
 
-/** One typed or dated field of a draft, with what earlier cases suggest for it. `draft` comes from `useCaseDraft`. */
-export const CaseField = ({ field, draft, required, showsProblem, ref }) => {
-    const { t } = useText();
-    const { caseId, change, suggester } = draft;
-    const { maxLength, multiline, suggest } = TEXT_FIELDS[field] ?? {};
+const CHOICES = {
+    unit: { values: UNITS, labels: 'cases.units' },
+    bases: { values: BASES, labels: 'cases.bases', multiple: true },
+};
+
+const Suggestions = memo(function Suggestions({ field, draft: { caseId, change, suggester } }) {
+    const offers = useCaseValue(caseId, (wasteCase) => suggester.offersFor(field, wasteCase));
+    const take = (offer) => change((draft) => suggester.taking(field, offer, draft));
+    if (!offers?.length) return null;
+    return (
+        <ChipStrip>
+            {offers.map((offer) => (
+                <Chip key={offer.id} icon="time-outline" label={offer.label} onPress={() => take(offer)} />
+            ))}
+        </ChipStrip>
+    );
+});
+
+const Control = ({ field, draft: { caseId, change }, showsProblem, ...inputProps }) => {
+    const { t, language } = useText();
     const value = useCaseField(caseId, field);
     const error = useFieldProblem(caseId, field, showsProblem);
-    const suggestions = useCaseValue(caseId, (wasteCase) => (suggest ? suggester.valuesFor(field, wasteCase) : []));
-    const label = t(`cases.fields.${field}`) + (required ? ' *' : '');
+    const frame = { label: t(`cases.fields.${field}`) + (REQUIRED.includes(field) ? ' *' : ''), value, error };
+    const set = (next) => change({ [field]: next });
 
+    if (field === 'code') return <CodeField {...frame} onChange={set} />;
     if (DAY_FIELDS.includes(field)) {
         const clearable = field !== 'date';
-        const setDay = (day) => (day || clearable) && change({ [field]: day });
-        return <DateField label={label} value={value} clearable={clearable} onChange={setDay} />;
+        return <DateField {...frame} clearable={clearable} onChange={(day) => (day || clearable) && set(day)} />;
     }
+    if (!(field in TEXT_FIELDS)) {
+        const { values, labels, ...behaviour } = CHOICES[field] ?? { ...CHOICE_FIELDS[field], clearable: true };
+        const options = values.map((option) => ({ value: option, label: t(`${labels}.${option}`) }));
+        return <ChoiceField {...frame} {...behaviour} options={options} onChange={set} />;
+    }
+    const { maxLength, multiline } = TEXT_FIELDS[field];
+    return (
+        <LimitedField
+            {...frame}
+            field={field}
+            placeholder={t(`cases.examples.${field}`, { defaultValue: '' })}
+            maxLength={maxLength}
+            multiline={multiline}
+            onChange={field === 'quantity' ? (typed) => change({ ...typed, quantityLanguage: language }) : change}
+            {...KEYBOARDS[field]}
+            {...inputProps}
+        />
+    );
+};
 
-    // A known job brings its site into the next field, where the user sees it.
-    const take = (name) =>
-        change((wasteCase) =>
-            field === 'job' && !wasteCase.site
-                ? { job: name, site: suggester.siteOf(name, wasteCase) }
-                : { [field]: name },
-        );
-
+/** One field of a draft, with what earlier cases suggest for it. `draft` comes from `useCaseDraft`. */
+export const CaseField = ({ ref, ...props }) => {
+    const { field, draft } = props;
     return (
         <Column gap="sm" ref={ref} collapsable={false}>
-            <LimitedField
-                field={field}
-                label={label}
-                placeholder={t(`cases.examples.${field}`, { defaultValue: '' })}
-                value={value}
-                error={error}
-                maxLength={maxLength}
-                multiline={multiline}
-                onChange={change}
-                {...KEYBOARDS[field]}
-            />
-            {suggestions.length > 0 && (
-                <ChipStrip>
-                    {suggestions.map((name) => (
-                        <Chip key={name} icon="time-outline" label={name} onPress={() => take(name)} />
-                    ))}
-                </ChipStrip>
-            )}
+            <Control {...props} />
+            {TEXT_FIELDS[field]?.suggest ? <Suggestions field={field} draft={draft} /> : null}
+            {field === 'client' || field === 'code' ? <ChangeQuestion subject={field} draft={draft} /> : null}
         </Column>
     );
 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useCaseFilter } from '../../contexts/CaseFilterContext';
-import { nameKey } from '../../domain/cases/listing';
+import { nameKey } from '../../domain/cases/names';
 import { useText } from '../../hooks/useText';
 import { Chip, ChipStrip } from '../buttons';
 import { Card } from '../cards';
@@ -74,11 +74,16 @@ const NameChips = ({ field, options, chosen, onChoose }) => {
 
 /** The client, and then that client's jobs. `list` comes from `useCaseList`. */
 export const CaseFilterChips = ({ list }) => {
-    const { chooseClient, chooseJob } = useCaseFilter();
+    const { setFilter } = useCaseFilter();
     return (
         <>
-            <NameChips field="client" options={list.clients} chosen={list.client} onChoose={chooseClient} />
-            <NameChips field="job" options={list.jobs} chosen={list.job} onChoose={chooseJob} />
+            <NameChips
+                field="client"
+                options={list.clients}
+                chosen={list.client}
+                onChoose={(client) => setFilter({ client, job: null })}
+            />
+            <NameChips field="job" options={list.jobs} chosen={list.job} onChoose={(job) => setFilter({ job })} />
         </>
     );
 };

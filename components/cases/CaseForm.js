@@ -1,13 +1,18 @@
-import { CHOICE_FIELDS, OPTIONAL_GROUPS } from '../../domain/cases/fields';
+import { isFilled, OPTIONAL_GROUPS } from '../../domain/cases/fields';
+import { signingProblems } from '../../domain/cases/signing';
 import { useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { Card, Fold } from '../cards';
 import { Column, Section } from '../common';
+import { AttachmentEditor } from './Attachments';
 import { CaseField } from './CaseField';
-import { CaseChoice, CaseCode } from './ChosenFields';
-import { HazardFields } from './HazardFields';
+import { Calculation, DeclaredHps, PopGround } from './HazardFields';
+import { PhotoEditor } from './PhotoEditor';
+
+const FOLDED = { attachments: ['attachments'], ...OPTIONAL_GROUPS };
 
 const GROUP_ICONS = {
+    attachments: 'attach-outline',
     producer: 'business-outline',
     waste: 'cube-outline',
     analysis: 'flask-outline',
@@ -17,70 +22,83 @@ const GROUP_ICONS = {
     other: 'calendar-outline',
 };
 
+/** The anchor that leads to a field: a folded one has its group's. */
+export function anchorOf(field) {
+    const group = Object.keys(FOLDED).find((name) => FOLDED[name].includes(field));
+    return group ? `group:${group}` : field;
+}
+
 const Group = ({ name, children }) => (
     <Section title={useText().t(`cases.groups.${name}`)}>
         <Card>{children}</Card>
     </Section>
 );
 
-const OptionalGroup = ({ name, draft }) => {
+/** It opens by itself for a field that is `wanted`, or whose problem shows. */
+export const FoldedGroup = ({ name, draft, showsProblems, wanted }) => {
     const { t } = useText();
-    const fields = OPTIONAL_GROUPS[name];
-    const count = useCaseValue(draft.caseId, (wasteCase) => fields.filter((field) => wasteCase[field]?.trim()).length);
+    const fields = FOLDED[name];
+    const count = useCaseValue(
+        draft.caseId,
+        (wasteCase) => fields.filter((field) => isFilled(wasteCase[field])).length,
+    );
+    const hasProblem = useCaseValue(
+        draft.caseId,
+        (wasteCase) => showsProblems && Object.keys(signingProblems(wasteCase)).some((field) => fields.includes(field)),
+    );
+    const isAttachments = name === 'attachments';
+    const files = useCaseValue(draft.caseId, ({ attachments }) => isAttachments && attachments.length);
+    const summary = files ? t('cases.attachments.count', { count: files }) : t('cases.groups.filled', { count });
     return (
         <Fold
             icon={GROUP_ICONS[name]}
             title={t(`cases.groups.${name}`)}
-            subtitle={count > 0 ? t('cases.groups.filled', { count }) : t('cases.groups.optional')}
+            subtitle={count > 0 ? summary : t('cases.groups.optional')}
+            reveal={Boolean(hasProblem) || fields.includes(wanted)}
         >
-            {fields.map((field) =>
-                field in CHOICE_FIELDS ? (
-                    <CaseChoice key={field} field={field} draft={draft} />
-                ) : (
-                    <CaseField key={field} field={field} draft={draft} />
-                ),
+            {isAttachments ? (
+                <AttachmentEditor caseId={draft.caseId} />
+            ) : (
+                fields.map((field) => (
+                    <CaseField key={field} field={field} draft={draft} showsProblem={showsProblems} />
+                ))
             )}
         </Fold>
     );
 };
 
-/** The essentials, then `children`, then the folded groups. `anchor` comes from `useFieldAnchors`. */
-export const CaseForm = ({ draft, showsProblems, anchor, children }) => {
+/** The essentials, the photos, then the folded groups. `anchor` comes from `useFieldAnchors`. */
+export const CaseForm = ({ draft, showsProblems, wanted, anchor }) => {
     const { t } = useText();
-    const optional = (field) => <CaseField field={field} draft={draft} />;
-    const required = (field) => (
-        <CaseField required field={field} draft={draft} showsProblem={showsProblems} ref={anchor(field)} />
+    const fields = (...names) =>
+        names.map((field) => (
+            <CaseField key={field} field={field} draft={draft} showsProblem={showsProblems} ref={anchor(field)} />
+        ));
+    const anchored = (name, content) => (
+        <Column key={name} ref={anchor(name)} collapsable={false}>
+            {content}
+        </Column>
     );
-    const choice = (field) => <CaseChoice field={field} draft={draft} />;
 
     return (
         <>
-            <Group name="identity">
-                <Column ref={anchor('code')} collapsable={false}>
-                    <CaseCode draft={draft} showsProblem={showsProblems} />
-                </Column>
-                {optional('description')}
-                {choice('physicalState')}
-            </Group>
-            <Group name="client">
-                {required('client')}
-                {optional('job')}
-                {optional('site')}
-                {optional('originProcess')}
-            </Group>
-            <Group name="delivery">
-                {required('quantity')}
-                {choice('unit')}
-                {required('destinationFacility')}
-            </Group>
+            <Group name="identity">{fields('code', 'description', 'physicalState')}</Group>
+            <Group name="client">{fields('client', 'job', 'site', 'originProcess')}</Group>
+            <Group name="delivery">{fields('quantity', 'unit', 'destinationFacility')}</Group>
             <Group name="hazards">
-                <HazardFields draft={draft} showsProblem={showsProblems} ref={anchor('declaredHps')} />
+                {anchored('declaredHps', <DeclaredHps draft={draft} showsProblem={showsProblems} />)}
+                <PopGround draft={draft} />
+                {anchored('assessment', <Calculation draft={draft} />)}
+                {fields('bases', 'hazardBasis')}
             </Group>
-            {children}
+            {anchored('photos', <PhotoEditor draft={draft} />)}
             <Section title={t('cases.groups.more')}>
-                {Object.keys(OPTIONAL_GROUPS).map((name) => (
-                    <OptionalGroup key={name} name={name} draft={draft} />
-                ))}
+                {Object.keys(FOLDED).map((name) =>
+                    anchored(
+                        `group:${name}`,
+                        <FoldedGroup name={name} draft={draft} showsProblems={showsProblems} wanted={wanted} />,
+                    ),
+                )}
             </Section>
         </>
     );

@@ -1,5 +1,5 @@
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { codesCalledFor, hazardWarning } from '../../domain/cases/signing';
+import { calculationProblem, codesCalledFor } from '../../domain/cases/signing';
 import { calculationSummary } from '../../domain/cases/values';
 import { displayCode } from '../../domain/catalogue/entries';
 import { useCaseField, useCaseValue } from '../../hooks/useCase';
@@ -8,14 +8,14 @@ import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons';
 import { Column, Notice } from '../common';
 import { CheckField, problemText } from '../inputs';
-import { CaseField } from './CaseField';
-import { CaseChoice } from './ChosenFields';
+import { HpField } from './HpField';
+import { useFieldProblem } from './useFieldProblem';
 
-const Calculation = ({ draft: { caseId, change } }) => {
+export const Calculation = ({ draft: { caseId, change } }) => {
     const { t, language } = useText();
     const { confirm } = useFeedback();
     const open = useOpen();
-    const assessment = useCaseField(caseId, 'assessment');
+    const basis = useCaseValue(caseId, ({ assessment, code, physicalState }) => ({ assessment, code, physicalState }));
 
     function calculate() {
         change({});
@@ -32,7 +32,7 @@ const Calculation = ({ draft: { caseId, change } }) => {
         if (isAgreed) change({ assessment: null });
     }
 
-    if (!assessment) {
+    if (!basis?.assessment) {
         return (
             <ActionButton
                 variant="secondary"
@@ -42,32 +42,30 @@ const Calculation = ({ draft: { caseId, change } }) => {
             />
         );
     }
+    const problem = problemText(t, calculationProblem(basis), 'cases.problems');
     const actions = [
         { label: t('cases.calculation.review'), onPress: calculate },
         { label: t('cases.calculation.remove'), onPress: remove },
     ];
     return (
-        <Notice icon="flask-outline" actions={actions}>
-            {calculationSummary(assessment, language)}
+        <Notice icon="flask-outline" tone={problem ? 'danger' : 'info'} title={problem} actions={actions}>
+            {calculationSummary(basis.assessment, language)}
         </Notice>
     );
 };
 
-/** What the technician declares about hazard, and the calculation behind it. */
-export const HazardFields = ({ draft, showsProblem, ref }) => {
+/** The declared HPs, and the way to the hazardous mirror entry when they call for it. */
+export const DeclaredHps = ({ draft: { caseId, change }, showsProblem }) => {
     const { t } = useText();
-    const { caseId, change } = draft;
-    const declaredHps = useCaseField(caseId, 'declaredHps');
-    const popGround = useCaseField(caseId, 'popGround');
-    const codes = useCaseValue(caseId, codesCalledFor);
-    const warning = problemText(t, useCaseValue(caseId, hazardWarning), 'cases.problems');
+    const codes = useCaseValue(caseId, codesCalledFor) ?? [];
     return (
-        <Column ref={ref} collapsable={false}>
-            <CaseChoice
-                field="declaredHps"
-                draft={draft}
-                hint={declaredHps.map((hp) => `${hp} ${t(`hazard.names.${hp}`)}`).join('\n')}
-                showsProblem={showsProblem}
+        <Column>
+            <HpField
+                label={t('cases.fields.declaredHps')}
+                code={useCaseField(caseId, 'code')}
+                value={useCaseField(caseId, 'declaredHps') ?? []}
+                error={useFieldProblem(caseId, 'declaredHps', showsProblem)}
+                onChange={(declaredHps) => change({ declaredHps })}
             />
             {codes.map((code) => (
                 <ActionButton
@@ -78,14 +76,14 @@ export const HazardFields = ({ draft, showsProblem, ref }) => {
                     onPress={() => change({ code })}
                 />
             ))}
-            <CheckField
-                label={t('cases.popGround')}
-                value={popGround}
-                onChange={(isTicked) => change({ popGround: isTicked })}
-            />
-            {warning ? <Notice tone="warning">{warning}</Notice> : null}
-            <Calculation draft={draft} />
-            <CaseField field="hazardBasis" draft={draft} />
         </Column>
     );
 };
+
+export const PopGround = ({ draft: { caseId, change } }) => (
+    <CheckField
+        label={useText().t('cases.popGround')}
+        value={useCaseField(caseId, 'popGround')}
+        onChange={(popGround) => change({ popGround })}
+    />
+);

@@ -6,7 +6,7 @@ import { TextField } from '../inputs';
 /** A text field that says when it is full, and reports `{ [field]: text }`. Typing in one redraws no other. */
 export const LimitedField = memo(function LimitedField({ field, value, maxLength, onChange, ...props }) {
     const { t, language } = useText();
-    const isFull = value.length >= maxLength;
+    const isFull = value?.length >= maxLength;
     return (
         <TextField
             value={value}

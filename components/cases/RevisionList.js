@@ -6,6 +6,7 @@ import { LANGUAGES } from '../../locales';
 import { ActionButton } from '../buttons';
 import { Card } from '../cards';
 import { Column, Copy, GlyphCircle, Row, Section } from '../common';
+import { AttachmentRow } from './Attachments';
 
 /** The issued sheets, newest first. Sharing one needs no subscription. */
 export const RevisionList = ({ wasteCase }) => {
@@ -44,6 +45,9 @@ export const RevisionList = ({ wasteCase }) => {
                         />
                     ))}
                 </Row>
+                {revision.attachments.map((attachment) => (
+                    <AttachmentRow key={attachment.id} attachment={attachment} />
+                ))}
             </Card>
         );
     };

@@ -2,16 +2,17 @@ import { StyleSheet } from 'react-native';
 import { PROFILE_LIMITS } from '../../domain/cases/profile';
 import { signerProblems } from '../../domain/cases/signing';
 import { useText } from '../../hooks/useText';
-import { Column, Row } from '../common';
+import { Row } from '../common';
 import { problemText } from '../inputs';
 import { LimitedField } from './LimitedField';
 
-export const SignerFields = ({ signer, onChange, showsErrors, stacked }) => {
+/** Side by side on every screen, which leaves the height to the pad. */
+export const SignerFields = ({ signer, onChange, showsErrors }) => {
     const { t } = useText();
     const problems = showsErrors ? signerProblems(signer) : {};
     const input = (field, props) => (
         <LimitedField
-            grow={!stacked}
+            grow
             field={field}
             label={t(`cases.signature.${field}`)}
             value={signer[field]}
@@ -21,15 +22,14 @@ export const SignerFields = ({ signer, onChange, showsErrors, stacked }) => {
             {...props}
         />
     );
-    const Frame = stacked ? Column : Row;
     return (
-        <Frame style={!stacked && styles.sideBySide}>
+        <Row style={styles.fields}>
             {input('signerName', { autoCapitalize: 'words', autoComplete: 'name', autoCorrect: false })}
             {input('signerRole', { placeholder: t('cases.signature.roleExample') })}
-        </Frame>
+        </Row>
     );
 };
 
 const styles = StyleSheet.create({
-    sideBySide: { alignItems: 'flex-start' },
+    fields: { alignItems: 'flex-start' },
 });

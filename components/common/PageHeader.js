@@ -10,7 +10,7 @@ import { Copy } from './Copy';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
 
-export const PageHeader = ({ title, subtitle, icon, actions, onBack, hidesTitle, children }) => {
+export const PageHeader = ({ title, subtitle, subtitleLines, icon, actions, onBack, hidesTitle, children }) => {
     const { t } = useText();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
@@ -38,7 +38,12 @@ export const PageHeader = ({ title, subtitle, icon, actions, onBack, hidesTitle,
                             {title}
                         </Copy>
                         {subtitle ? (
-                            <Copy variant="caption" color="onPrimary" maxFontSizeMultiplier={1.4}>
+                            <Copy
+                                variant="caption"
+                                color="onPrimary"
+                                numberOfLines={subtitleLines}
+                                maxFontSizeMultiplier={1.4}
+                            >
                                 {subtitle}
                             </Copy>
                         ) : null}

@@ -8,7 +8,7 @@ import { TextField } from '../inputs';
 import { DetailRow } from './DetailRow';
 
 /** The usual reasons for a point or a choice, each one tap, and a field for any other. */
-export const ReasonChoices = ({ subject, label, onPick }) => {
+export const ReasonChoices = ({ subject, reasons = usualReasonsFor(subject), label, onPick }) => {
     const { t, language } = useText();
     const [text, setText] = useState('');
     return (
@@ -17,7 +17,7 @@ export const ReasonChoices = ({ subject, label, onPick }) => {
                 {label ?? t('hazardPoints.reason.choose')}
             </Copy>
             <RowCard>
-                {usualReasonsFor(subject).map((reason) => (
+                {reasons.map((reason) => (
                     <DetailRow key={reason.en} title={reason[language]} onPress={() => onPick(reason)} />
                 ))}
             </RowCard>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { findEntry } from '../../domain/catalogue/entries';
-import { HP_OPTIONS } from '../../domain/hazard/properties';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { isOtherWaste } from '../../domain/cases/dependents';
+import { displayCode, findEntry } from '../../domain/catalogue/entries';
 import {
     alwaysHoldsAsbestos,
     declaresHazard,
@@ -8,8 +9,10 @@ import {
     PICTOGRAMS,
     withCode,
     withHps,
+    withoutWaste,
 } from '../../domain/labels/draft';
 import { useText } from '../../hooks/useText';
+import { HpField } from '../cases';
 import { CodeField } from '../catalogue';
 import { Column, Notice } from '../common';
 import { CheckField, ChoiceField, DateField, problemText, TextField } from '../inputs';
@@ -22,10 +25,9 @@ const HazardChoices = ({ draft, error, onChange }) => {
     );
     return (
         <Column>
-            <ChoiceField
-                multiple
+            <HpField
                 label={t('labels.fields.declaredHps')}
-                options={HP_OPTIONS}
+                code={draft.code}
                 value={draft.declaredHps}
                 error={error}
                 onChange={(hps) => onChange(withHps(draft, hps))}
@@ -51,12 +53,26 @@ const HazardChoices = ({ draft, error, onChange }) => {
 /** `problems` are those of `labelProblems` that should show; `anchor` comes from `useFieldAnchors`. */
 export const LabelForm = ({ draft, problems, anchor, onChange }) => {
     const { t } = useText();
+    const { confirm } = useFeedback();
     const errorOf = (field) => problemText(t, problems[field], 'labels.problems');
     const frame = (field) => ({ label: t(`labels.fields.${field}`), value: draft[field], error: errorOf(field) });
     const setter = (field) => (value) => onChange({ ...draft, [field]: value });
 
+    async function changeCode(code) {
+        const next = withCode(draft, code);
+        onChange(next);
+        if (!isOtherWaste(draft.code, code) || !(draft.description.trim() || declaresHazard(draft))) return;
+        const isCleared = await confirm({
+            title: t('cases.change.labelTitle', { before: displayCode(draft.code) }),
+            message: [draft.description.trim(), draft.declaredHps.join(', ')].filter(Boolean).join('\n'),
+            confirmLabel: t('cases.change.labelClear'),
+            cancelLabel: t('cases.change.keep'),
+        });
+        if (isCleared) onChange(withoutWaste(next));
+    }
+
     const fields = {
-        code: <CodeField {...frame('code')} onChange={(code) => onChange(withCode(draft, code))} />,
+        code: <CodeField {...frame('code')} onChange={changeCode} />,
         description: <TextField {...frame('description')} multiline onChangeText={setter('description')} />,
         producer: <TextField {...frame('producer')} onChangeText={setter('producer')} />,
         date: <DateField {...frame('date')} onChange={setter('date')} />,

@@ -14,7 +14,7 @@ import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '../gluesta
 const ABOVE_FOOTERS = 96;
 const MAX_TOASTS = 3;
 
-const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, isNotice, answer }) => {
+const QuestionDialog = ({ title, message, confirmLabel, cancelLabel, destructive, isFault, isNotice, answer }) => {
     const { t } = useText();
     const tone = tones[destructive || isFault ? 'danger' : 'info'];
     return (
@@ -27,7 +27,13 @@ const QuestionDialog = ({ title, message, confirmLabel, destructive, isFault, is
                     variant={destructive ? 'danger' : 'primary'}
                     onPress={() => answer(true)}
                 />
-                {!isNotice && <ActionButton variant="plain" label={t('common.cancel')} onPress={() => answer(false)} />}
+                {!isNotice && (
+                    <ActionButton
+                        variant="plain"
+                        label={cancelLabel ?? t('common.cancel')}
+                        onPress={() => answer(false)}
+                    />
+                )}
             </AlertDialogContent>
         </AlertDialog>
     );

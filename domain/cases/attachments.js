@@ -12,3 +12,13 @@ export const attachmentSchema = v.object({
     name: v.string(),
     size: v.number(),
 });
+
+/** Why a picked file cannot join these attachments, before it is read. */
+export function attachmentProblem({ name, size }, attachments) {
+    if (size > MAX_ATTACHMENT_MB * 1e6) return 'tooLarge';
+    if (attachments.some((held) => held.name === name && held.size === size)) return 'held';
+    return attachments.length >= MAX_ATTACHMENTS ? 'limit' : null;
+}
+
+// Readers accept a PDF whose header is anywhere in its first kilobyte.
+export const isPdf = (bytes) => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');

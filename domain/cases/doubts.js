@@ -21,6 +21,17 @@ const USUAL_REASONS = {
     clockBehind: ['earlierDateWrong'],
 };
 
+/** Where in the editor each doubt is mended. */
+export const MENDED_AT = {
+    calculatedNotDeclared: 'declaredHps',
+    foundOnAbsolute: 'code',
+    openPoints: 'assessment',
+    oldReport: 'testReportDate',
+    reportNotNamed: 'testReport',
+    asbestosDenied: 'containsAsbestos',
+    asbestosOnNonHazardous: 'containsAsbestos',
+};
+
 const doubt = (kind, facts, values = () => ({})) => ({ kind, facts, values });
 
 function undeclaredDoubt(wasteCase, entry) {

@@ -66,4 +66,19 @@ export const OPTIONAL_GROUPS = {
     other: ['date', 'notes'],
 };
 
+/** What the wastes of one job share. */
+export const JOB_FIELDS = [
+    'client',
+    'job',
+    'site',
+    'originProcess',
+    ...OPTIONAL_GROUPS.producer,
+    'fromRemediationSite',
+];
+
+/** What belongs to one sample of one waste. */
+export const REPORT_FIELDS = [...OPTIONAL_GROUPS.analysis, 'attachments', 'assessment'];
+
+export const isFilled = (value) => Boolean(typeof value === 'string' ? value.trim() : (value?.length ?? value));
+
 export const DAY_FIELDS = ['date', 'testReportDate', 'samplingDate'];

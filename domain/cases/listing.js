@@ -1,25 +1,23 @@
-import { foldText } from '../text.js';
-import { TEXT_FIELDS } from './fields.js';
+import { nameKey, tidyName } from './names.js';
+import { replacedIds, reviewDayOf } from './renewal.js';
 
-const MAX_SUGGESTIONS = 4;
-
-/** A filter holds name keys, or null for "all". */
-export const NO_FILTER = { client: null, job: null };
-
-const tidy = (name) => name.trim().replace(/\s+/g, ' ');
-
-/** Makes "Officina Rossi" and "officina  rossi " one name. */
-export const nameKey = (name) => foldText(tidy(name));
+/** `client` and `job` are name keys, or null for "all". */
+export const NO_FILTER = { client: null, job: null, query: '', isDue: false };
 
 /** All that the list needs of a case to order and filter it. */
-export const listingRow = ({ id, date, createdAt, client, job, revisions }) => ({
-    id,
-    order: date + createdAt,
-    signedAt: revisions[revisions.length - 1]?.signedAt,
-    names: { client: tidy(client), job: tidy(job) },
-    client: nameKey(client),
-    job: nameKey(job),
-});
+export function listingRow(wasteCase) {
+    const { id, date, createdAt, client, job, revisions, renews, isDiscontinued } = wasteCase;
+    return {
+        id,
+        order: date + createdAt,
+        signedAt: revisions[revisions.length - 1]?.signedAt,
+        reviewDay: isDiscontinued ? null : reviewDayOf(wasteCase),
+        renews,
+        names: { client: tidyName(client), job: tidyName(job) },
+        client: nameKey(client),
+        job: nameKey(job),
+    };
+}
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
@@ -57,39 +55,15 @@ export function filterListing(rows, clients, filter) {
     return { rows: (job ?? client)?.rows ?? rows, clients, client, jobs, job, names };
 }
 
-/**
- * What earlier cases, given newest first, offer a new one. Each case is folded once, so typing stays quick.
- * `valuesFor` stops offering once the field holds one of its values.
- */
-export function createSuggester(cases) {
-    const byClient = groupedBy(cases, (wasteCase) => nameKey(wasteCase.client));
-    const ofClient = (draft) => (draft.client.trim() && byClient.get(nameKey(draft.client))) || [];
-
-    const valueLists = new WeakMap();
-    function distinctValues(source, field) {
-        const lists = valueLists.get(source) ?? valueLists.set(source, {}).get(source);
-        lists[field] ??= [...new Set(source.map((wasteCase) => wasteCase[field]))]
-            .map((value) => ({ key: nameKey(value), name: tidy(value) }))
-            .filter(({ key }) => key);
-        return lists[field];
-    }
-
-    return {
-        valuesFor(field, draft) {
-            const own = field === 'client' ? [] : distinctValues(ofClient(draft), field);
-            const others = TEXT_FIELDS[field].suggest === 'all' ? distinctValues(cases, field) : [];
-            const typed = nameKey(draft[field]);
-            const matches = [...own, ...others].filter(({ key }) => key.includes(typed));
-            if (matches.some(({ key }) => key === typed)) return [];
-            const names = new Map();
-            for (const { key, name } of matches) {
-                if (names.size < MAX_SUGGESTIONS && !names.has(key)) names.set(key, name);
-            }
-            return [...names.values()];
-        },
-        /** Where this client's job last took place, or "". */
-        siteOf: (job, draft) =>
-            ofClient(draft).find((wasteCase) => wasteCase.site.trim() && nameKey(wasteCase.job) === nameKey(job))
-                ?.site ?? '',
-    };
+/** The ids of a case's job, oldest first, without the sheets that a renewal has replaced. */
+export function jobIdsOf(rows, caseId) {
+    const own = rows.find(({ id }) => id === caseId);
+    const replaced = replacedIds(rows);
+    const isMember = ({ id, client, job }) => client === own.client && job === own.job && !replaced.has(id);
+    return own
+        ? rows
+              .filter(isMember)
+              .map(({ id }) => id)
+              .reverse()
+        : [];
 }

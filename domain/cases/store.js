@@ -1,7 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { edited } from './dependents.js';
 import { listingRow, newestFirst } from './listing.js';
+import { renewalOf } from './renewal.js';
 import {
+    anotherWasteOf,
     duplicateOf,
     isDraft,
     markedExported,
@@ -12,7 +15,7 @@ import {
     withAssessment,
 } from './wasteCase.js';
 
-const LISTED_FIELDS = ['date', 'client', 'job', 'revisions'];
+const LISTED_FIELDS = ['date', 'client', 'job', 'revisions', 'status', 'isDiscontinued'];
 
 const INITIAL_STATE = {
     /** `loading`, `ready` or `failed`. */
@@ -26,6 +29,8 @@ const INITIAL_STATE = {
     /** Sorts when first called after a change, so that typing under a hidden list sorts nothing. */
     listing: () => [],
     /** Why some edits are only in memory, or null. */
+    /** Counts the cases made since launch. */
+    createdCount: 0,
     saveFault: null,
     /** `{ caseId, done, total }` while photos are being added. */
     photoImport: null,
@@ -132,6 +137,12 @@ export function createCaseStore(storage) {
         return flush();
     }
 
+    function add(draft, isStored = true) {
+        if (isStored) saveDraft(draft);
+        setState(({ blank, createdCount }) => ({ blank: isStored ? blank : draft, createdCount: createdCount + 1 }));
+        return draft.id;
+    }
+
     /** `change(case)` shows only once it is stored, and a failure changes nothing. */
     const commit = (id, change) =>
         inTurn(async () => {
@@ -168,25 +179,24 @@ export function createCaseStore(storage) {
         setPhotoImport: (photoImport) => setState({ photoImport }),
 
         /** Gives the new case's id. With a `seed` it is stored at once; without, at its first edit. */
-        create(seed) {
-            const draft = newCase(seed);
-            if (seed) saveDraft(draft);
-            else setState({ blank: draft });
-            return draft.id;
-        },
+        create: (seed) => add(newCase(seed), Boolean(seed)),
 
         /** `changes` are fields, or a function from the case to fields. A signed case is never changed this way. */
         async edit(id, changes) {
             const draft = get(id);
             if (!draft || !isDraft(draft)) return false;
-            return saveDraft({ ...draft, ...(typeof changes === 'function' ? changes(draft) : changes) });
+            return saveDraft(edited(draft, typeof changes === 'function' ? changes(draft) : changes));
         },
 
-        duplicate(id) {
-            const copy = duplicateOf(get(id));
-            saveDraft(copy);
-            return copy.id;
-        },
+        duplicate: (id) => add(duplicateOf(get(id))),
+        addToJob: (id) => add(anotherWasteOf(get(id))),
+
+        /** Gives the id of the draft that renews a sheet. One that was begun earlier is taken up again. */
+        renew: (id) =>
+            getState()
+                .listing()
+                .find((row) => row.renews === id)?.id ?? add(renewalOf(get(id))),
+        discontinue: (id, isDiscontinued) => commit(id, (wasteCase) => ({ ...wasteCase, isDiscontinued })),
 
         /** Waits for the photos on their way. The files go first and the case last: until then it is a whole draft. */
         async sign(id, profile, signing) {
@@ -197,7 +207,7 @@ export function createCaseStore(storage) {
         reopen: (id) => commit(id, reopened),
         markExported: (id, revision) => commit(id, (wasteCase) => markedExported(wasteCase, revision)),
         attachAssessment: (id, assessment, changes) =>
-            commit(id, (wasteCase) => ({ ...withAssessment(wasteCase, assessment), ...changes })),
+            commit(id, (wasteCase) => withAssessment(edited(reopened(wasteCase), changes ?? {}), assessment)),
 
         /** One write, after which the case is gone. Resolves to the case, which `restore` takes until its `purge`. */
         delete: (id) =>

@@ -3,7 +3,7 @@ import { displayCode } from '../catalogue/entries.js';
 import { displayDay } from '../dates.js';
 import { hpsWith } from '../hazard/properties.js';
 import { formatNumber, parseNumber } from '../numbers.js';
-import { CHOICE_FIELDS, DAY_FIELDS } from './fields.js';
+import { CHOICE_FIELDS, DAY_FIELDS, isFilled } from './fields.js';
 import { declaredGrounds } from './hazardGrounds.js';
 
 // Enough for any number that the parser accepts, so that a quantity is never rounded.
@@ -25,6 +25,7 @@ function quantityText(wasteCase, language) {
 export function fieldText(wasteCase, field, language) {
     const value = wasteCase[field];
     if (field === 'quantity') return quantityText(wasteCase, language);
+    if (field === 'attachments') return value.map(({ name }) => name).join('\n');
     if (field === 'producerName') return value.trim() || wasteCase.client.trim();
     if (!value) return '';
     const t = translatorFor(language);
@@ -42,15 +43,27 @@ export function declaredHazards(wasteCase, language) {
     }));
 }
 
+/** Any answer of a case in a few words, or "" when it is empty. */
+export function answerText(wasteCase, field, language) {
+    const value = wasteCase[field];
+    if (!isFilled(value) || field === 'classification') return '';
+    if (field === 'declaredHps') return value.join(', ');
+    if (field === 'popGround') return 'POP';
+    const t = translatorFor(language);
+    if (field === 'assessment') return t('cases.calculation.title');
+    const text = fieldText(wasteCase, field, language);
+    return ['yes', 'no'].includes(value) ? `${t(`cases.fields.${field}`)}: ${text}` : text;
+}
+
 /** "Officina Rossi · Rifacimento copertura · 17 06 05*", as far as the case has them. */
 export const caseName = ({ client, job, code }) =>
     [client.trim(), job.trim(), code && displayCode(code)].filter(Boolean).join(' · ');
 
 /** What tells a copy from the case that it looks like, or "" for any other case. */
-export function originNote({ isConflictCopy, copyOf }, language) {
+export function originNote({ isConflictCopy, copyOf, renews }, language) {
     const t = translatorFor(language);
     if (isConflictCopy) return t('cases.detail.conflictCopy');
-    return copyOf ? t('cases.detail.copyOf', { reference: copyOf }) : '';
+    return copyOf ? t(renews ? 'cases.renewal.of' : 'cases.detail.copyOf', { reference: copyOf }) : '';
 }
 
 /** What a calculation found and what it left open, in a sentence or two. */

@@ -5,7 +5,7 @@ import { assessmentSchema } from '../hazard/assessment.js';
 import { HP_CODES } from '../hazard/properties.js';
 import { bilingual } from '../hazard/substance.js';
 import { attachmentSchema } from './attachments.js';
-import { BASES, CHOICE_FIELDS, TEXT_FIELDS, UNITS } from './fields.js';
+import { BASES, CHOICE_FIELDS, JOB_FIELDS, TEXT_FIELDS, UNITS } from './fields.js';
 import { calculatedGrounds, declarationOf, declaredGrounds } from './hazardGrounds.js';
 
 export const MAX_PHOTOS = 30;
@@ -29,6 +29,12 @@ const fieldsSchema = v.object({
     reference: v.string(),
     /** The reference of the case that this one was duplicated from. */
     copyOf: v.optional(v.nullable(v.string()), null),
+    /** The id of the case whose yearly review this one is. */
+    renews: v.optional(v.nullable(idSchema), null),
+    /** The waste is no longer produced, so its sheet never falls due. */
+    isDiscontinued: v.optional(v.boolean(), false),
+    /** The client and code that the other answers were entered for. Null means the present ones. */
+    enteredFor: v.optional(v.nullable(v.object({ client: v.string(), code: v.nullable(codeSchema) })), null),
     status: v.picklist(['draft', 'signed', 'exported']),
     createdAt: v.string(),
     updatedAt: v.string(),
@@ -101,6 +107,9 @@ function freshIdentity(now) {
         updatedAt: now.toISOString(),
         earlierVersions: [],
         isConflictCopy: false,
+        renews: null,
+        isDiscontinued: false,
+        doubtReasons: {},
         date,
         photos: [],
         attachments: [],
@@ -122,11 +131,20 @@ export const newCase = (seed = {}, now = new Date()) => ({
     assessment: null,
 });
 
+const pick = (wasteCase, fields) => Object.fromEntries(fields.map((field) => [field, wasteCase[field]]));
+
+/** The changes that make these fields as empty as in a new case. */
+export const emptied = (fields) => pick(newCase(), fields);
+
+/** A draft for another waste of the same job. */
+export const anotherWasteOf = (wasteCase, now) => ({ ...newCase({}, now), ...pick(wasteCase, JOB_FIELDS) });
+
 /** A new draft with the same answers. The photos show the earlier waste, so they stay behind with the signature. */
 export const duplicateOf = (wasteCase, now = new Date()) => ({
     ...wasteCase,
     ...freshIdentity(now),
     copyOf: wasteCase.reference,
+    enteredFor: isDraft(wasteCase) ? wasteCase.enteredFor : null,
 });
 
 /** Dates a change. `settled` is the version last read or backed up: a restore tells older from diverged by these. */
@@ -147,7 +165,8 @@ export const isDraft = (wasteCase) => wasteCase.status === 'draft';
 export const currentRevision = (wasteCase) =>
     isDraft(wasteCase) ? null : wasteCase.revisions[wasteCase.revisions.length - 1];
 
-export const reopened = (wasteCase) => ({ ...wasteCase, status: 'draft' });
+export const reopened = (wasteCase) =>
+    isDraft(wasteCase) ? wasteCase : { ...wasteCase, status: 'draft', enteredFor: null };
 
 /** Sharing the current sheet makes a signed case an exported one. */
 export const markedExported = (wasteCase, { number }) =>
@@ -168,9 +187,19 @@ export function withAssessment(wasteCase, assessment) {
     };
 }
 
-export function newPhoto(caseId, now = new Date()) {
+export function newAttachment(caseId, kind, name, size) {
     const id = newId();
-    return { id, path: `${caseFolder(caseId)}/photo-${id}.jpg`, caption: '', takenAt: now.toISOString() };
+    return { id, kind, path: `${caseFolder(caseId)}/attachment-${id}.pdf`, name, size };
+}
+
+export function newPhoto(caseId, extension = 'jpg') {
+    const id = newId();
+    return {
+        id,
+        path: `${caseFolder(caseId)}/photo-${id}.${extension}`,
+        caption: '',
+        takenAt: new Date().toISOString(),
+    };
 }
 
 export const isOnIssuedSheet = (wasteCase, path) =>

@@ -23,7 +23,7 @@ export const frozenSchema = v.object({
  * path, and `logoCopy`, where the profile's logo must be copied.
  */
 export function issueRevision(draft, profile, { signerName, signerRole, signature }, now = new Date()) {
-    if (!isDraft(draft) || !canSign(draft)) throw new Error('The case does not meet the signing rules');
+    if (!isDraft(draft) || !canSign(draft, now)) throw new Error('The case does not meet the signing rules');
     const folder = caseFolder(draft.id);
     const number = draft.revisions.length + 1;
     const logoCopy = profile.logoPath && `${folder}/logo-${number}.png`;

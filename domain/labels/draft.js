@@ -57,6 +57,15 @@ export function withHps(draft, declaredHps) {
 /** The asbestos and sharps ticks belonged to the previous waste, so they start again from the code. */
 export const withCode = (draft, code) => ({ ...draft, code, asbestos: hasBan(code, 'asbestos'), sharps: false });
 
+/** The label without what described the previous waste. */
+export const withoutWaste = (draft) => ({
+    ...draft,
+    description: '',
+    declaredHps: [],
+    popGround: false,
+    pictograms: [],
+});
+
 /** The label of a case's waste, dated today. */
 export function labelOfCase(wasteCase, today) {
     const entry = findEntry(wasteCase.code);

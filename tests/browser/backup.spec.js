@@ -1,5 +1,5 @@
 import { caseRecords, completeCase, PROFILE } from '../support/cases.js';
-import { drawSignature, photoFiles, pickFiles, printShared } from './caseSteps.js';
+import { drawSignature, goToPad, photoFiles, pickFiles, printShared } from './caseSteps.js';
 import { button, expect, openApp, openTab, shown, test } from './fixtures.js';
 
 const BACKUP = 'test-results/backup.zip';
@@ -19,7 +19,7 @@ test('a signed case with two photos moves to a fresh browser, and prints the sam
     await button(page, 'Completa e firma').click();
     await pickFiles(page, 'Galleria', await photoFiles(page, 2));
     await expect(shown(page, 'Foto (2 di 30)')).toBeVisible();
-    await button(page, /^Firma$/).click();
+    await goToPad(page);
     await drawSignature(page);
     await button(page, 'Salva la firma').click();
     const original = await printSheet(page, 'test-results/backup-original.pdf');

@@ -46,6 +46,28 @@ export async function pickFiles(page, buttonName, files) {
 
 export const signaturePad = (page) => page.getByRole('img', { name: 'Riquadro per la firma' });
 
+/** From the editor, through the review. */
+export async function goToPad(page) {
+    await button(page, 'Rivedi e firma').click();
+    await button(page, /^Firma$/).click();
+}
+
+/** Counts the pointer presses that the page itself receives, strokes on the pad aside. Gives the function that reads them. */
+export async function countTaps(page) {
+    await page.evaluate(() => {
+        window.tapCount = 0;
+        const count = ({ target }) => target.closest('[aria-label="Riquadro per la firma"]') || window.tapCount++;
+        addEventListener('pointerdown', count, true);
+    });
+    return () => page.evaluate(() => window.tapCount);
+}
+
+/** As a person types: `fill` would reach the field without a tap. */
+export async function tapAndType(input, text) {
+    await input.click();
+    await input.page().keyboard.insertText(text);
+}
+
 export async function drawSignature(page) {
     // Hovering waits until the screen has stopped sliding.
     await signaturePad(page).hover();

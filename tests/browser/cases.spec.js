@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { withAssessment } from '../../domain/cases/wasteCase.js';
 import { assessmentOf, caseRecords, completeCase, PROFILE } from '../support/cases.js';
-import { drawSignature, photoFiles, pickFiles, printShared, signaturePad } from './caseSteps.js';
+import { drawSignature, goToPad, photoFiles, pickFiles, printShared, signaturePad } from './caseSteps.js';
 import { button, expect, field, openApp, openTab, PHONE, shown, TABLET, test } from './fixtures.js';
 
 const AWKWARD = 'Piombo <LOQ; "virgolette" & <b>grassetto</b>\n=1+1 è testo. ';
@@ -45,7 +45,7 @@ test('a case with awkward text and 12 photos prints whole', async ({ page }) => 
     await button(page, 'Completa e firma').click();
     await pickFiles(page, 'Galleria', await photoFiles(page, 12));
     await field(page, 'Didascalia della foto 12').fill(AWKWARD.repeat(3), { timeout: 90_000 });
-    await button(page, /^Firma$/).click();
+    await goToPad(page);
     await drawSignature(page);
     await button(page, 'Salva la firma').click();
 
@@ -95,7 +95,7 @@ test('acceptance check 10: the CSV holds only the rows of the filtered client', 
 test('acceptance check 8: a refused Sign brings the missing destination into view', async ({ page }) => {
     await openOnlyCase(page, completeCase({ destinationFacility: '' }));
     await button(page, 'Completa e firma').click();
-    await button(page, /^Firma$/).click();
+    await button(page, 'Rivedi e firma').click();
     await expect(shown(page, "Indica l'impianto di destinazione.")).toBeInViewport({ ratio: 1 });
     await expect(signaturePad(page)).toBeHidden();
 });
@@ -120,7 +120,7 @@ test('a draft and its photo survive a reload, and a file that is no picture is r
 test('turning the screen keeps the shape of the signature', async ({ page }) => {
     await openOnlyCase(page, completeCase());
     await button(page, 'Completa e firma').click();
-    await button(page, /^Firma$/).click();
+    await goToPad(page);
     await drawSignature(page);
     const ink = signaturePad(page).locator('path');
     const upright = await ink.getAttribute('d');

@@ -1,7 +1,7 @@
 import { caseRecords, PROFILE } from '../support/cases.js';
 import { printSamples } from '../support/printSamples.js';
 import { soilCase } from '../support/soil.js';
-import { drawSignature, printHtml, printShared } from './caseSteps.js';
+import { drawSignature, goToPad, printHtml, printShared } from './caseSteps.js';
 import { button, expect, openApp, openTab, test } from './fixtures.js';
 
 test('soil with a report on dry matter prints its sheet and its technical report', async ({ page }) => {
@@ -9,7 +9,7 @@ test('soil with a report on dry matter prints its sheet and its technical report
     await openTab(page, 'Pratiche');
     await button(page, /Bozza/).click();
     await button(page, 'Completa e firma').click();
-    await button(page, /^Firma$/).click();
+    await goToPad(page);
     await drawSignature(page);
     await button(page, 'Salva la firma').click();
 

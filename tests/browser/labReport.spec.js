@@ -1,6 +1,6 @@
 import { caseRecords, completeCase, PROFILE } from '../support/cases.js';
 import { SOIL_HEADINGS, SOIL_ROWS, SOIL_TITLE } from '../support/soilReport.js';
-import { drawSignature, pickFiles, printShared } from './caseSteps.js';
+import { drawSignature, goToPad, pickFiles, printShared } from './caseSteps.js';
 import { button, expect, openApp, openTab, shown, test } from './fixtures.js';
 
 const soilCase = () =>
@@ -44,7 +44,7 @@ test('a 60-line PDF report gives a saved verdict in 5 taps, and then a signed sh
     await button(page, 'Apri la pratica').click();
 
     await button(page, 'Completa e firma').click();
-    await button(page, /^Firma$/).click();
+    await goToPad(page);
     await drawSignature(page);
     await button(page, 'Salva la firma').click();
     const sheet = await printShared(page, () => button(page, 'Condividi la scheda').click());

@@ -1,7 +1,7 @@
 import { withAssessment } from '../../domain/cases/wasteCase.js';
 import { encodeRecord } from '../../domain/records.js';
 import { assessmentOf, caseRecords, completeCase, PROFILE } from '../support/cases.js';
-import { drawSignature, signaturePad } from './caseSteps.js';
+import { drawSignature, goToPad, signaturePad } from './caseSteps.js';
 import { button, expect, field, openApp, openTab, shown, test } from './fixtures.js';
 
 async function openDraft(page) {
@@ -21,7 +21,7 @@ test('of two tabs, the one that is not in use waits, and then shows what the oth
     await expect(field(page, 'Cliente *')).toHaveCount(0);
 
     await openDraft(second);
-    await button(second, /^Firma$/).click();
+    await goToPad(second);
     await drawSignature(second);
     await button(second, 'Salva la firma').click();
     await expect(shown(second, 'Revisione 1')).toBeVisible();
@@ -53,6 +53,8 @@ for (const gap of [0, 150, 300]) {
         await openTab(page, 'Pratiche');
         await doubleTap(/Bozza/);
         await doubleTap('Duplica');
+        await doubleTap('Rivedi e firma');
+        await expect(signaturePad(page)).toBeHidden();
         await doubleTap(/^Firma$/);
         await expect(signaturePad(page)).toBeVisible();
         await expect(shown(page, 'Firma nel riquadro prima di salvare.')).toHaveCount(0);

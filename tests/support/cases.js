@@ -29,6 +29,7 @@ export const completeCase = (changes, now) => ({
     quantity: '2400',
     destinationFacility: 'Discarica Esempio S.p.A., Montichiari (BS)',
     declaredHps: ['HP7'],
+    bases: ['knownOrigin'],
     ...changes,
 });
 

@@ -27,7 +27,7 @@ describe('a draft', () => {
         expect(await storedCases()).toMatchObject([seed]);
         await type('Estimated quantity *', '1.250');
         expect(await storedCases()).toMatchObject([{ ...seed, quantity: '1.250', declaredHps: [] }]);
-        await press('Sign');
+        await press('Review and sign');
         expect(screen.getByText(/1250.*1[.,]25/)).toBeOnTheScreen();
     });
 

@@ -63,7 +63,7 @@ test('signing waits for the photos, with progress, after leaving the editor and 
     await press('Back');
     await goTo('CaseEditor', { caseId });
     expect(screen.getByText(/^Adding photo \d of 12/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Review and sign' })).toBeDisabled();
 
     await settle(12_000);
     await signFromEditor();
@@ -140,14 +140,14 @@ test.each([0, 150, 300])('two taps %i ms apart at one place are one action', asy
         });
     tap('Duplicate', 0);
     await settle(gap);
-    tap(/^(Duplicate|Sign)$/, gap);
+    tap(/^(Duplicate|Review and sign)$/, gap);
     await settle();
     expect(await storedCases()).toHaveLength(2);
-    expect(screen.queryByLabelText('Signature pad')).toBeNull();
+    expect(screen.queryByText('Review before signing')).toBeNull();
 
-    tap('Sign', gap + 1000);
+    tap('Review and sign', gap + 1000);
     await settle();
-    expect(screen.getByLabelText('Signature pad')).toBeOnTheScreen();
+    expect(screen.getByText('Review before signing')).toBeOnTheScreen();
 });
 
 test('kept work survives a restart until it is discarded, and work that no longer fits starts afresh', async () => {

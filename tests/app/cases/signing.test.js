@@ -30,18 +30,21 @@ test('acceptance check 8: a case without a destination is blocked with an error 
     await type('Client *', 'Officina Rossi');
     await type('Estimated quantity *', '0,5');
     expect(screen.queryByRole('alert')).toBeNull();
-    await press('Sign');
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter the destination facility.');
+    await press('Review and sign');
+    expect(screen.getAllByRole('alert')[0]).toHaveTextContent('Enter the destination facility.');
     expect(screen.queryByLabelText('Signature pad')).toBeNull();
 
     await type('Destination facility *', 'Cava');
+    await press('Review and sign');
+    await press('Known origin and composition', 'checkbox');
     await press('Sign');
     expect(screen.getByLabelText('Signature pad')).toBeOnTheScreen();
 });
 
 test('soil with a hazard property moves to its hazardous mirror entry in one tap', async () => {
     await renderApp({ route: 'CaseEditor', params: { seed: { code: '170504' } } });
-    await press('HP14', 'checkbox');
+    await press('All HPs');
+    await press('HP14 Ecotoxic', 'checkbox');
     await press('Switch to code 17 05 03*');
     expect(await storedCases()).toMatchObject([{ code: '170503', declaredHps: ['HP14'] }]);
 });
@@ -66,8 +69,9 @@ test('acceptance check 9: the signed sheet has logo, signature and photos, and t
 
 test('the pad refuses an empty signature and a missing name, and remembers the signer', async () => {
     const record = completeCase();
-    await renderApp({ route: 'Signature', params: { caseId: record.id }, records: caseRecords(record) });
+    await renderApp({ route: 'Review', params: { caseIds: [record.id] }, records: caseRecords(record) });
     expect(screen.getByText(/no letterhead/)).toBeOnTheScreen();
+    await press('Sign');
     await drawSignature();
     await press('Clear');
     await type('Role', 'Chemist');
@@ -99,6 +103,7 @@ test('editing asks first, and no later change alters an issued sheet', async () 
     await press('Edit');
     await press('Return to draft');
     await type('Client *', 'Someone else');
+    await press('Keep all');
     await press('Remove photo 1');
     await press('Remove');
     await goTo('CompanyProfile');

@@ -14,7 +14,7 @@ export async function openCase(route, changes) {
     const record = completeCase(changes);
     const app = await renderApp({
         route,
-        params: { caseId: record.id },
+        params: { caseId: record.id, caseIds: [record.id] },
         records: { profile: PROFILE, ...caseRecords(record) },
     });
     return { ...app, caseId: record.id };
@@ -29,6 +29,7 @@ export async function drawSignature() {
 }
 
 export async function signFromEditor() {
+    await press('Review and sign');
     await press('Sign');
     await drawSignature();
     await press('Save signature');

@@ -1,8 +1,12 @@
 import { duplicateOf, newCase, withAssessment } from '../../../domain/cases/wasteCase.js';
-import { hazardWarning, signingProblems } from '../../../domain/cases/signing.js';
+import { describeDoubts, doubtsOf, settling, usualReasonsForDoubt } from '../../../domain/cases/doubts.js';
+import { canSign, signingProblems } from '../../../domain/cases/signing.js';
+import { usualHpsOf } from '../../../domain/cases/usualHps.js';
+import { fieldText } from '../../../domain/cases/values.js';
 import { ENTRIES } from '../../../domain/catalogue/entries.js';
 import { issueRevision } from '../../../domain/documents/issue.js';
-import { assessmentOf, clearAssessment, completeCase, PROFILE, SIGNING } from '../../support/cases.js';
+import { assessDraft, EMPTY_DRAFT } from '../../../domain/hazard/draft.js';
+import { assessmentOf, clearAssessment, completeCase, PROFILE, row, SIGNING } from '../../support/cases.js';
 
 const LEAD = assessmentOf({ 'lead-compounds': '3500' });
 const CLEAN = clearAssessment('170504');
@@ -62,15 +66,100 @@ describe('signing rules', () => {
         ).toEqual([]);
     });
 
+    const NOW = new Date(2027, 0, 6, 10);
+    const OPEN = assessmentOf({ benzene: '1' });
+    const OILY = assessDraft(
+        {
+            ...EMPTY_DRAFT,
+            physicalState: 'solid',
+            ph: '12,2',
+            rows: [row('hydrocarbons-heavy', '5000'), row('benzo-a-pyrene', '150')],
+        },
+        'it',
+    ).assessment;
+
     test.each([
-        [completeCase({ assessment: LEAD }), { error: 'calculatedNotDeclared', grounds: 'HP10, HP14' }],
-        [completeCase({ code: '010101' }), { error: 'absoluteWithHps', grounds: 'HP7' }],
-        [cleanSoil({ assessment: assessmentOf({ benzene: '1' }) }), { error: 'calculationOpen' }],
-        [cleanSoil({ assessment: CLEAN, physicalState: 'liquid' }), { error: 'calculationOtherState' }],
-        [cleanSoil({ assessment: CLEAN }), null],
-    ])('doubt %# is a warning, not a refusal', (record, warning) => {
-        expect(signingProblems(record)).toEqual({});
-        expect(hazardWarning(record)).toEqual(warning);
+        ['HP14 on tyres', { code: '160103', declaredHps: ['HP14'] }, 'declaredHps', 'hpOnNonHazardous'],
+        ['POPs on tyres', { code: '160103', popGround: true }, 'declaredHps', 'hpOnNonHazardous'],
+        ['an old membrane on no basis', { code: '170302', bases: [], hazardBasis: 'x' }, 'bases', 'basisMissing'],
+        ['an open calculation', { assessment: OPEN }, 'assessment', 'calculationOpen'],
+        [
+            "a solid's calculation",
+            { assessment: CLEAN, physicalState: 'liquid' },
+            'assessment',
+            'calculationOtherState',
+        ],
+        ['a report of next year', { testReportDate: '2028-01-04' }, 'testReportDate', 'futureDate'],
+        ['a sampling tomorrow', { samplingDate: '2027-01-07' }, 'samplingDate', 'futureDate'],
+        ['a case dated tomorrow', { date: '2027-01-07' }, 'date', 'futureDate'],
+        [
+            'a report before its sample',
+            { testReportDate: '2027-01-04', samplingDate: '2027-01-05' },
+            'samplingDate',
+            'sampledAfterReport',
+        ],
+        ['POPs denied', { code: '170503', popGround: true, containsPops: 'no' }, 'containsPops', 'popsDenied'],
+    ])('refuses %s', (_name, changes, field, error) => {
+        const draft = cleanSoil({ date: '2027-01-06', ...changes });
+        expect(signingProblems(draft, NOW)).toEqual({ [field]: expect.objectContaining({ error }) });
+        expect(() => issueRevision(draft, PROFILE, SIGNING, NOW)).toThrow('signing rules');
+    });
+
+    test('soil with heavy hydrocarbons, benzo(a)pyrene and an extreme pH is never signed as non-hazardous', () => {
+        expect(OILY.rows.map(({ role }) => role)).not.toContain('unclassified');
+        expect(canSign(cleanSoil({ assessment: OILY }))).toBe(false);
+        expect(canSign(cleanSoil({ assessment: CLEAN }))).toBe(true);
+    });
+
+    test('a calculation for another state does not hide an undeclared HP', () => {
+        const draft = completeCase({ assessment: LEAD, physicalState: 'liquid' });
+        expect(signingProblems(draft).assessment.error).toBe('calculationOtherState');
+        expect(doubtsOf(draft).map(({ kind }) => kind)).toContain('calculatedNotDeclared');
+    });
+
+    test('"12,480" typed in Italian is the same quantity in every document', () => {
+        const draft = completeCase({ quantity: '12,480', quantityLanguage: 'it', unit: 't' });
+        expect([canSign(draft), fieldText(draft, 'quantity', 'en')]).toEqual([true, '12.48 t']);
+        expect(signingProblems({ ...draft, quantityLanguage: 'en' }).quantity.error).toBe('ambiguous');
+    });
+
+    const LATER = { number: 1, signedAt: new Date(2027, 2, 1).toISOString(), imagePaths: [], attachments: [] };
+
+    test.each([
+        ['calculatedNotDeclared', { assessment: LEAD }],
+        ['foundOnAbsolute', { code: '160103', declaredHps: [], assessment: LEAD }],
+        ['openPoints', { assessment: OPEN }],
+        ['oldReport', { testReportDate: '2024-03-06' }],
+        ['reportNotNamed', { bases: ['analysis'] }],
+        ['asbestosDenied', { containsAsbestos: 'no' }],
+        ['asbestosOnNonHazardous', { code: '170904', declaredHps: [], containsAsbestos: 'yes' }],
+        ['clockBehind', { revisions: [LATER] }],
+    ])('the doubt %s stops the signing until it has a reason, which is kept with the sheet', (kind, changes) => {
+        let draft = completeCase(changes, NOW);
+        expect(signingProblems(draft, NOW)).toEqual({});
+        expect(doubtsOf(draft, NOW).map((doubt) => doubt.kind)).toContain(kind);
+        for (const doubt of doubtsOf(draft, NOW)) {
+            expect(canSign(draft, NOW)).toBe(false);
+            draft = { ...draft, ...settling(draft, doubt.key, usualReasonsForDoubt(doubt.kind)[0]) };
+        }
+        const { wasteCase, frozen } = issueRevision(draft, PROFILE, SIGNING, NOW);
+        const { text, advice, reason } = describeDoubts(wasteCase, 'it').find((doubt) => doubt.kind === kind);
+        const printed = JSON.stringify(frozen.sheet.it);
+        expect([text, reason, advice].map((words) => printed.includes(words))).toEqual([true, true, false]);
+    });
+
+    test('a reason holds only for the facts and the case that it was given for', () => {
+        const draft = completeCase({ testReportDate: '2024-03-06' });
+        const settled = { ...draft, ...settling(draft, doubtsOf(draft)[0].key, usualReasonsForDoubt('oldReport')[0]) };
+        const variants = [settled, { ...settled, testReportDate: '2021-03-06' }, duplicateOf(settled)];
+        expect(variants.map((one) => canSign(one))).toEqual([true, false, false]);
+    });
+
+    test('a report is old from the day after its first year', () => {
+        const counts = ['2026-01-06', '2026-01-05'].map(
+            (testReportDate) => doubtsOf(completeCase({ testReportDate }), NOW).length,
+        );
+        expect(counts).toEqual([0, 1]);
     });
 
     test('neither an incomplete case nor a signed one can be issued', () => {
@@ -84,6 +173,14 @@ describe('a case', () => {
     test('declares nothing until the user or a calculation does', () => {
         expect(newCase({ code: '170605' })).toMatchObject({ declaredHps: [], popGround: false, physicalState: null });
     });
+
+    test.each([
+        ['170605', ['HP5', 'HP7']],
+        ['130205', ['HP4', 'HP5', 'HP14']],
+        ['180103', ['HP9']],
+        ['170504', []],
+        ['101310', []],
+    ])('is offered the usual HPs of %s', (code, hps) => expect(usualHpsOf(code)).toEqual(hps));
 
     test("takes a new assessment's findings in place of the old one's, and keeps the user's own", () => {
         const leaded = withAssessment(completeCase(), LEAD);

@@ -1,12 +1,7 @@
-import {
-    createSuggester,
-    filterListing,
-    listingRow,
-    namesIn,
-    newestFirst,
-    NO_FILTER,
-} from '../../../domain/cases/listing.js';
+import { filterListing, listingRow, namesIn, newestFirst, NO_FILTER } from '../../../domain/cases/listing.js';
 import { createCaseStore } from '../../../domain/cases/store.js';
+import { caseSearch } from '../../../domain/cases/search.js';
+import { createSuggester } from '../../../domain/cases/suggestions.js';
 import { newCase } from '../../../domain/cases/wasteCase.js';
 import { completeCase } from '../../support/cases.js';
 
@@ -50,14 +45,35 @@ describe('the list', () => {
         expect(ids({ client: 'officina rossi', job: 'pulizia' })).toBe('B');
     });
 
+    test('makes one client of straight and curly apostrophes', () => {
+        const spellings = ["Cava dell'Adda", 'Cava dell’Adda'].map((client) => listingRow(completeCase({ client })));
+        expect(namesIn(spellings, 'client')).toHaveLength(1);
+    });
+
+    test.each([
+        ['SOCIETA cava', 'C'],
+        ['via po', 'B'],
+        ['17 06 05*', 'ABCD'],
+        ['17.06', 'ABCD'],
+        ['17 05 06', ''],
+        ['amianto scavo', 'C'],
+    ])('finds %s', (query, found) => {
+        expect(
+            CASES.filter(caseSearch(query))
+                .map(({ id }) => id)
+                .join(''),
+        ).toBe(found);
+    });
+
     test('drops a filter whose last case has gone', () => {
         expect(ids({ client: 'nobody', job: 'pulizia' })).toBe('BCAD');
     });
 });
 
 describe('suggestions', () => {
-    const suggester = createSuggester(CASES);
-    const offered = (field, changes) => suggester.valuesFor(field, { ...newCase(), ...changes });
+    const suggester = createSuggester(CASES.map(listingRow), (id) => CASES.find((one) => one.id === id));
+    const offered = (field, changes) =>
+        suggester.offersFor(field, { ...newCase(), ...changes }).map(({ label }) => label);
 
     test('follow what is typed, whatever its accents, and stop at a match', () => {
         expect(offered('client')).toEqual(['Officina Rossi', 'Società Edile']);
@@ -72,7 +88,17 @@ describe('suggestions', () => {
             'Cava',
             CASES[0].destinationFacility,
         ]);
-        expect(suggester.siteOf('pulizia', CASES[0])).toBe('Via Po 1');
+    });
+
+    test('a job brings its client and site, and replaces nothing typed', () => {
+        const [, offer] = suggester.offersFor('job', newCase());
+        expect(offer.label).toBe('Pulizia · officina rossi');
+        expect(suggester.taking('job', offer, newCase())).toMatchObject({
+            client: CASES[1].client,
+            job: 'Pulizia',
+            site: 'Via Po 1',
+        });
+        expect(suggester.taking('job', offer, { ...newCase(), site: 'Altrove' })).not.toHaveProperty('site');
     });
 });
 

@@ -1,0 +1,9 @@
+import { foldText } from '../text.js';
+
+export const tidyName = (name) => name.trim().replace(/\s+/g, ' ');
+
+/** Makes one name of "Officina Dell'Orto" and "officina  dell’orto ": iOS curls quotes as they are typed. */
+export const nameKey = (name) =>
+    foldText(tidyName(name))
+        .replace(/[‘’ʼ`´]/g, "'")
+        .replace(/[“”«»]/g, '"');

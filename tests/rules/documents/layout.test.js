@@ -90,7 +90,10 @@ describe("Android's limit", () => {
         const full = Object.entries(TEXT_FIELDS).map(([field, { maxLength }]) => [field, '"'.repeat(maxLength)]);
         const photos = Array.from({ length: 30 }, (_, index) => ({ path: `${index}`, caption: '"'.repeat(200) }));
         const soil = soilCase({ ...Object.fromEntries(full), quantity: '1', photos });
-        const rows = Array.from({ length: 600 }, (_, index) => soil.assessment.rows[index % 12]);
+        const rows = Array.from(
+            { length: 600 },
+            (_, index) => soil.assessment.rows[index % soil.assessment.rows.length],
+        );
         const { frozen } = issueRevision({ ...soil, assessment: { ...soil.assessment, rows } }, PROFILE, SIGNING);
 
         let size = 400_000;

@@ -6,17 +6,16 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { LocalModel } from '../services/LocalModel.js';
-import { readFieldRows } from '../training/score.js';
+import { readValidationRows } from '../training/score.js';
 
 const HERMES = { 'linux x64': 'linux64-bin', 'darwin x64': 'osx-bin', 'darwin arm64': 'osx-bin' };
 // What Hermes 0.12 lacks, or gets wrong untransformed.
 const TRANSFORMS = ['class-properties', 'classes', 'block-scoping', 'unicode-regex', 'async-to-generator'];
 const ODD_TEXTS = ['🛢️🔥 __proto__ constructor', '17 05 03* 1234567890', 'отходы бетона 废物', 'UMIDITÀ: perché così?'];
 
-const inputs = [...readFieldRows(), ...ODD_TEXTS.map((text) => ({ text }))].map(({ text, state = null }) => [
-    text,
-    state,
-]);
+const inputs = [...readValidationRows(['field']), ...ODD_TEXTS.map((text) => ({ text }))].map(
+    ({ text, state = null }) => [text, state],
+);
 
 function bundle() {
     const contents = `

@@ -1,7 +1,9 @@
 import loadWeights from '../data/classifier/loadWeights.cjs';
-import { classify } from '../domain/classifier/classify.js';
+import { findHeading } from '../domain/catalogue/entries.js';
+import { classify, findExclusion } from '../domain/classifier/classify.js';
+import { HAZARD_ANSWERS } from '../domain/classifier/followUp.js';
 import { LONGEST_DESCRIPTION } from '../domain/classifier/limits.js';
-import { openNetwork } from '../domain/classifier/network.js';
+import { openModel } from '../domain/classifier/model.js';
 import { isInForce } from '../domain/classifier/ranking.js';
 import { answerQuestion, LONGEST_QUESTION } from '../domain/laws/assistant.js';
 import { PHYSICAL_STATES } from '../domain/physicalStates.js';
@@ -10,18 +12,29 @@ const ATTEMPTS = 2;
 
 export class ModelUnavailableError extends Error {}
 
-let network;
+let model;
 
-function openedNetwork() {
+function openedModel() {
     try {
-        network ??= openNetwork(loadWeights());
-        return network;
+        model ??= openModel(loadWeights());
+        return model;
     } catch (cause) {
         throw new ModelUnavailableError('The classifier model is missing or damaged', { cause });
     }
 }
 
-function checkInput(text, state) {
+function checkAnswer({ hazard, origin, kind, streams = [] }) {
+    if (hazard && !HAZARD_ANSWERS.includes(hazard))
+        throw new RangeError(`The answer on hazard must be one of: ${HAZARD_ANSWERS.join(', ')}`);
+    for (const start of [origin, kind].filter(Boolean)) {
+        if (!findHeading(start) && !isInForce(start))
+            throw new RangeError(`The answer "${start}" is not a chapter, a subchapter or a code in force`);
+    }
+    streams.filter(Boolean).forEach(checkAnswer);
+}
+
+function checkInput(text, state, answer) {
+    if (answer) checkAnswer(answer);
     if (typeof text !== 'string') throw new TypeError('The description must be a string');
     if (text.length > LONGEST_DESCRIPTION)
         throw new RangeError(`The description is over ${LONGEST_DESCRIPTION} characters`);
@@ -31,18 +44,24 @@ function checkInput(text, state) {
 
 export const LocalModel = {
     /**
-     * Resolves to `{ code, reasoning, confidence, alternatives, followUp }`, or to null for "No reliable proposal".
+     * Resolves to `{ code, reasoning, confidence, alternatives, followUp, figures, streams? }`, or to null for "No reliable proposal".
      * Whatever model stands behind it, a code that is not in force is discarded and asked for once more.
      */
     async classify(text, state, answer) {
-        checkInput(text, state);
+        checkInput(text, state, answer);
         for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-            const result = classify(openedNetwork(), text, state, answer);
+            const result = classify(openedModel(), text, state, answer);
             if (!result) return null;
             const alternatives = result.alternatives.filter(({ code }) => isInForce(code));
             if (isInForce(result.code)) return { ...result, alternatives };
         }
         return null;
+    },
+
+    /** Why `classify` gave null, if the description is outside waste law: `{ ground, quote }`. Otherwise null. */
+    async exclusion(text) {
+        checkInput(text);
+        return findExclusion(openedModel(), text);
     },
 
     /**

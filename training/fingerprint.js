@@ -1,34 +1,38 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { ENTRIES_IN_FORCE } from '../domain/catalogue/entries.js';
-import { CORPUS, designationPhrases, filesUnder } from './corpus.js';
-import { LEXICON } from './lexicon.js';
+import { readerKey } from '../domain/classifier/reader.js';
+import { tokenise } from '../domain/classifier/tokens.js';
+import { stem } from '../domain/stem.js';
+import { buildModel } from './buildModel.js';
+import { SETTINGS } from './settings.js';
 
-const SOURCES = [
-    'domain/spelling.js',
-    'domain/stem.js',
-    ...[
-        'counterparts',
-        'hazardPhrases',
-        'hazardStance',
-        'hazardWords',
-        'labelScores',
-        'packing',
-        'terms',
-        'tokens',
-        'wording',
-    ].map((name) => `domain/classifier/${name}.js`),
-    ...['buildModel', 'fit', 'labelTable', 'lexicon', 'random', 'settings', 'vectors', 'vocabulary'].map(
-        (name) => `training/${name}.js`,
-    ),
-];
+const SAMPLE_SIZE = 400;
 
-/** A digest of everything that the weights depend on. White space is left out, so that line endings do not matter. */
-export function fingerprint() {
+const sampleOf = (list) => list.filter((_, at) => at % Math.ceil(list.length / SAMPLE_SIZE) === 0);
+
+/**
+ * A digest of what training would do, not of its source code: the settings, every text as its words are read, and the
+ * weights that one pass over a sample gives. A comment leaves it alone; a change in reading or arithmetic does not.
+ */
+export async function fingerprint(data) {
+    const { phrases, designations, sentences, common, lexicon } = data;
     const hash = createHash('sha256');
-    for (const file of [...SOURCES, ...filesUnder(CORPUS, '.jsonl'), ...filesUnder(LEXICON, '.txt')]) {
-        hash.update(readFileSync(file, 'utf8').replace(/\s+/g, ' '));
+    const add = (value) => hash.update(JSON.stringify(value));
+    const vocabulary = new Set();
+    for (const { text, label, also, kind, codes, spans } of [...phrases, ...designations, ...sentences]) {
+        const words = tokenise(text).map(({ word }) => word);
+        words.forEach((word) => vocabulary.add(word));
+        add([words, label, also, kind, codes, spans?.map(({ role, words }) => [role, words.length])]);
     }
-    hash.update(JSON.stringify([designationPhrases(), ENTRIES_IN_FORCE.map((entry) => entry.mirrorPartners)]));
+    add([...vocabulary].map((word) => [stem(word), readerKey(word)]));
+    add([SETTINGS, common, [...lexicon].map(([key, concepts]) => [key, ...concepts])]);
+
+    const sample = {
+        ...data,
+        phrases: sampleOf(phrases),
+        designations: sampleOf(designations),
+        sentences: sampleOf(sentences),
+    };
+    const { reader, namer } = SETTINGS;
+    add(await buildModel(sample, { reader: { ...reader, epochs: 1 }, namer: { ...namer, epochs: 1 } }));
     return hash.digest('hex');
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { stem } from '../domain/stem.js';
 import { foldedWords } from '../domain/text.js';
-import { filesUnder } from './corpus.js';
+import { filesUnder } from './files.js';
 
 export const LEXICON = 'training/lexicon';
 

@@ -1,4 +1,24 @@
-export const SETTINGS = {
+const READER = {
+    // One network is trained for each.
+    seeds: [1, 2],
+    // Multiples of four. The time that a note takes grows with their products.
+    sizes: { word: 48, state: 48, feature: 64 },
+    epochs: 10,
+    batch: 32,
+    rate: 0.004,
+    partRate: 0.1,
+    roleWeight: 0.3,
+    dropout: 0.2,
+    partDropout: 0.15,
+    // A word seen this often passes as unknown half of the time.
+    unknownRate: 1,
+    minimumCount: 2,
+    phraseCountWeight: 0.3,
+    // The shares of sentences that are varied in each way, and the examples added for each sentence.
+    shares: { renamed: 0.3, chatty: 0.08, unpunctuated: 0.1, phrases: 0.35, chatter: 0.05, lists: 0.03 },
+};
+
+const NAMER = {
     seed: 1,
     // A multiple of four. The model's size grows in step with it.
     dimensions: 96,
@@ -10,7 +30,7 @@ export const SETTINGS = {
     termRate: 0.05,
     labelRate: 0.15,
     // Examples between two updates of the label vectors.
-    labelBatch: 128,
+    batch: 256,
     sharedLabelWeight: 0.9,
     partWeights: { own: 1, root: 0.7, fragment: 0.25, concept: 0.7, pair: 0.8 },
     partDropout: 0.4,
@@ -21,3 +41,5 @@ export const SETTINGS = {
     minimumWordsPerFragment: 8,
     minimumSpellingCount: 2,
 };
+
+export const SETTINGS = { reader: READER, namer: NAMER };

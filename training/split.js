@@ -1,10 +1,18 @@
 import { createHash } from 'node:crypto';
-import { readDescription } from '../domain/classifier/terms.js';
+import { carriesMeaning } from '../domain/classifier/terms.js';
+import { tokenise } from '../domain/classifier/tokens.js';
+import { stem } from '../domain/stem.js';
 
 const ONE_IN = 14;
 const NEAR_DUPLICATE = 0.75;
 
-const wordsOf = (text) => [...new Set(readDescription(text).words.map(({ key }) => key))].sort();
+/** A text's distinct content words, stemmed and sorted: two texts with the same ones are the same phrase. */
+export function contentWordsOf(text) {
+    const words = tokenise(text).map(({ word }) => word);
+    return [...new Set(words.filter(carriesMeaning).map(stem))].sort();
+}
+
+export const isHeldOut = (name) => createHash('sha1').update(name).digest().readUInt16BE() % ONE_IN === 0;
 
 function overlap(first, second) {
     const shared = first.filter((word) => second.includes(word)).length;
@@ -20,11 +28,11 @@ export function splitCorpus(phrases) {
     const trainedWords = new Map();
     const heldOut = new Map();
     for (const phrase of phrases) {
-        const words = wordsOf(phrase.text);
+        const words = contentWordsOf(phrase.text);
         const signature = words.join(' ');
-        if (createHash('sha1').update(signature).digest().readUInt16BE() % ONE_IN === 0) {
+        if (isHeldOut(signature)) {
             if (!heldOut.has(signature)) heldOut.set(signature, { ...phrase, words, codes: [] });
-            heldOut.get(signature).codes.push(phrase.label);
+            heldOut.get(signature).codes.push(phrase.label, ...(phrase.also ?? []));
         } else {
             training.push(phrase);
             if (!trainedWords.has(phrase.label)) trainedWords.set(phrase.label, []);

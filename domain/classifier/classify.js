@@ -1,38 +1,46 @@
+import { codesCitedIn } from './citedCodes.js';
 import { followUpFor } from './followUp.js';
+import { readHazard } from './hazard.js';
+import { decidingClause, hasRole, likeliestOf, readNote, wordsUnder } from './note.js';
 import { propose } from './proposal.js';
-import { isInForce, rankCodes } from './ranking.js';
+import { rankCodes } from './ranking.js';
+import { EXCLUSIONS, NOTE_KINDS } from './readings.js';
 import { explainAlternative, explainProposal } from './reasoning.js';
-import { readDescription } from './terms.js';
+import { splitList } from './streams.js';
+import { quoteOf, tokenise } from './tokens.js';
 
-// Six digits may be a date or a weight, so they count only when named as a code, starred, or spaced as the list does.
-const CITED_CODE =
-    /\b(?:cer|eer|ewc|low|cod(?:e|ice)?)\W{0,3}(?:\d\d[ .]?){3}(?!\d)|\b(?:\d\d[ .]?){3}\*|\b\d\d \d\d \d\d\b/gi;
+export const LEAST_CHANCE_OF = { exclusion: 0.5, possibleExclusion: 0.15, several: 0.5 };
+const SILENCE = Object.fromEntries(NOTE_KINDS.map((kind) => [kind, kind === 'silent' ? 1 : 0]));
 
-const codesCitedIn = (text) =>
-    (text.match(CITED_CODE) ?? []).map((cited) => cited.replace(/\D/g, '')).filter(isInForce);
+function noteOf({ read }, text) {
+    const tokens = tokenise(text);
+    return tokens.length > 0 ? readNote(read, text, tokens) : null;
+}
 
-/** An answer to the hazard question counts as a verdict on the whole waste, whatever the text says. */
-const answeredHazard = (hazard, stance) => ({
-    ...hazard,
-    stance,
-    kind: stance === 'stated' ? 'declared' : 'cleared',
-    contested: false,
-    answered: true,
-});
+const exclusionOf = ({ kinds }, least) =>
+    EXCLUSIONS.reduce((sum, name) => sum + kinds[name], 0) >= least ? likeliestOf(EXCLUSIONS, kinds) : null;
 
-/**
- * Proposes a code for a description, or returns null. `answer` replies to an earlier result's `followUp`:
- * `{ origin: '1601' }` or `{ hazard: 'stated' | 'denied' }`.
- */
-export function classify(network, text, state, answer) {
-    const description = readDescription(text);
-    const hazard = answer?.hazard ? answeredHazard(description.hazard, answer.hazard) : description.hazard;
-    const clues = { hazard, citedCodes: codesCitedIn(text), state, origin: answer?.origin };
-    const { scores, words } = network.weigh(description);
-    const ranking = rankCodes(network, scores, clues);
+/** The namer's scores for a note about one waste, with the `clues` that the rules add to them. */
+function weighNote({ read, namer }, note, { state, answer, sharedWords = [] }) {
+    const { hazard, words } = readHazard(note, read, { state, answer: answer?.hazard });
+    const { tokens, text } = note;
+    const clues = {
+        ...codesCitedIn(quoteOf(text, tokens[0], tokens[tokens.length - 1])),
+        note,
+        hazard,
+        state,
+        scope: answer?.kind ?? answer?.origin ?? '',
+        possibleExclusion: exclusionOf(note, LEAST_CHANCE_OF.possibleExclusion),
+    };
+    // A figure says which side a waste is on, not which waste it is.
+    const stance = hazard.isOnlyElements ? 'silent' : hazard.stance;
+    return { clues, ...namer.weigh([...words, ...sharedWords], stance) };
+}
+
+function resultOf({ namer }, { clues, scores, words }) {
+    const ranking = rankCodes(namer, scores, clues);
     const proposal = propose(ranking, clues);
     if (!proposal) return null;
-
     return {
         code: proposal.code,
         reasoning: explainProposal(proposal, words, clues),
@@ -41,6 +49,63 @@ export function classify(network, text, state, answer) {
             code,
             reasoning: explainAlternative(code, proposal, words),
         })),
-        followUp: answer ? null : followUpFor(proposal, ranking),
+        followUp: followUpFor(proposal, ranking, clues),
+        figures: clues.hazard.rows,
     };
+}
+
+/** One item of a list, as a note of its own. It is read again only if something in it speaks of hazard. */
+function itemNote({ read }, text, tokens) {
+    if (tokens.some((token) => hasRole(token, 'clause'))) return readNote(read, text, tokens);
+    return { text, tokens, kinds: SILENCE, leastKinds: SILENCE };
+}
+
+/** A result for each waste of a list. Wastes listed together tend to share an origin, so each sways the others. */
+function streamsOf(model, note, answers = []) {
+    const { heading, items } = splitList(note.tokens);
+    if (items.length < 2) return null;
+    const sharedWords = wordsUnder('silent', { tokens: heading });
+    // A verdict in the heading is about every item.
+    const sharedClause = heading.some((token) => hasRole(token, 'clause')) ? heading : [];
+    const weighed = items.map((tokens, at) =>
+        weighNote(model, itemNote(model, note.text, [...sharedClause, ...tokens]), {
+            answer: answers[at],
+            sharedWords,
+        }),
+    );
+    const rankings = weighed.map(({ scores, clues }) => rankCodes(model.namer, scores, clues));
+
+    return weighed.map((own, at) => {
+        const chapterShares = {};
+        for (const { leaders, chanceOf } of rankings.filter((_, other) => other !== at)) {
+            for (const code of leaders) {
+                const chapter = code.slice(0, 2);
+                chapterShares[chapter] = (chapterShares[chapter] ?? 0) + chanceOf(code) / (items.length - 1);
+            }
+        }
+        const text = quoteOf(note.text, items[at][0], items[at][items[at].length - 1]);
+        return { text, code: null, ...resultOf(model, { ...own, clues: { ...own.clues, chapterShares } }) };
+    });
+}
+
+/**
+ * Proposes a code for a description, or returns null. `answer` replies to earlier results' `followUp`, by topic:
+ * `{ origin: '1601', hazard: 'denied' }`. Its `streams` hold such an answer for each waste of a list.
+ */
+export function classify(model, text, state, answer) {
+    const note = noteOf(model, text);
+    if (!note || exclusionOf(note, LEAST_CHANCE_OF.exclusion)) return null;
+    const whole = resultOf(model, weighNote(model, note, { state, answer }));
+    const streams = note.kinds.several >= LEAST_CHANCE_OF.several && streamsOf(model, note, answer?.streams);
+    const proposed = streams ? streams.filter(({ code }) => code) : [];
+    if (new Set(proposed.map(({ code }) => code)).size < 2) return whole;
+    const { text: _, ...first } = proposed[0];
+    return { ...(whole ?? { ...first, confidence: 'low' }), streams };
+}
+
+/** Why a description gets no code, if it is outside waste law: `{ ground, quote }`, with one of EXCLUSIONS. Else null. */
+export function findExclusion(model, text) {
+    const note = noteOf(model, text);
+    const ground = note && exclusionOf(note, LEAST_CHANCE_OF.exclusion);
+    return ground ? { ground, quote: decidingClause(note) } : null;
 }

@@ -1,34 +1,51 @@
-import { findEntry } from '../catalogue/entries.js';
-import { readDescription } from './terms.js';
-import { subjectOf } from './wording.js';
+import { counterpartsOf } from './counterparts.js';
 
-const RIVAL_SHARE = 0.08;
-const MOST_ORIGINS = 6;
-const EMPTY_WORDS = ['waste', 'other', 'mixed', 'mixtur', 'material', 'treatment', 'solid', 'otherwis', 'specified'];
+export const HAZARD_ANSWERS = ['stated', 'denied'];
 
-const subjectWords = (code) =>
-    readDescription(subjectOf(findEntry(code)))
-        .words.map(({ key }) => key)
-        .filter((key) => !EMPTY_WORDS.includes(key));
+const MOST_OPTIONS = 4;
+const CHAPTER = 2;
+const SUBCHAPTER = 4;
+const ENTRY = 6;
+// An option must have this much chance for each point of the proposal's.
+export const RIVAL = { share: 0.02, sideChance: 0.05, sideBonus: 0.05 };
 
-/** True if two entries of different subchapters name the same thing, such as glass or effluent sludge. */
-function differOnlyByOrigin(code, other) {
-    if (code.slice(0, 4) === other.slice(0, 4)) return false;
-    const words = subjectWords(code);
-    return subjectWords(other).some((word) => words.includes(word));
+/** The shortest start of a code that no other of `codes` shares. */
+const prefixAmong = (code, codes) =>
+    code.slice(
+        0,
+        [CHAPTER, SUBCHAPTER, ENTRY].find((length) =>
+            codes.every((other) => other === code || !other.startsWith(code.slice(0, length))),
+        ),
+    );
+
+/** The leading codes that are different wastes: a mirror pair counts once, as its side is another question. */
+function distinctLeaders(code, { leaders, chanceOf }) {
+    const distinct = [code];
+    for (const other of leaders) {
+        if (distinct.length === MOST_OPTIONS || chanceOf(other) < RIVAL.share * chanceOf(code)) break;
+        const isSameWaste = (kept) => kept === other || counterpartsOf(kept).includes(other);
+        if (!distinct.some(isSameWaste)) distinct.push(other);
+    }
+    return distinct;
 }
 
-/** The one question that would best separate the leading codes: `origin` with its subchapters, `hazard`, or null. */
-export function followUpFor({ code, side, alternatives, confidence }, ranking) {
+/**
+ * The question whose answer is likeliest to change the proposal, or null. Its options are `stated` and `denied` for the
+ * topic `hazard`. Otherwise they are starts of codes: chapters and subchapters for `origin`, entries too for `kind`.
+ */
+export function followUpFor({ code, side, confidence }, ranking, { hazard, scope }) {
     if (confidence === 'high') return null;
-    const rivals = ranking.leaders
-        .slice(1, 2 * MOST_ORIGINS)
-        .filter((other) => ranking.chanceOf(other) >= RIVAL_SHARE * ranking.chanceOf(code))
-        .filter((other) => differOnlyByOrigin(code, other));
-    if (rivals.length > 0) {
-        const options = [...new Set([code, ...rivals].map((rival) => rival.slice(0, 4)))].slice(0, MOST_ORIGINS);
-        return { topic: 'origin', options };
+    const codes = scope ? [code] : distinctLeaders(code, ranking);
+    const rivalsChance = codes.slice(1).reduce((sum, other) => sum + ranking.chanceOf(other), 0);
+
+    if (side.status === 'open' && hazard.source !== 'answer') {
+        // A note that speaks of hazard without settling it always gets this question first.
+        const isRaised = hazard.stance !== 'silent' || hazard.rows.length > 0;
+        if (isRaised || ranking.chanceOf(side.counterpart) + RIVAL.sideBonus >= rivalsChance) {
+            return { topic: 'hazard', options: HAZARD_ANSWERS };
+        }
     }
-    const isOpen = side.status === 'open' && alternatives.includes(side.counterpart);
-    return isOpen ? { topic: 'hazard', options: ['stated', 'denied'] } : null;
+    if (codes.length === 1) return null;
+    const options = codes.map((own) => prefixAmong(own, codes));
+    return { topic: options.some(({ length }) => length === ENTRY) ? 'kind' : 'origin', options };
 }

@@ -1,21 +1,24 @@
 import { findEntry, isResidual } from '../catalogue/entries.js';
 import { counterpartsOf } from './counterparts.js';
-import { GRAVE_SUBSTANCES } from './hazardStance.js';
+import { chanceOfOneWaste } from './note.js';
+import { NO_WASTE } from './readings.js';
 import { likeliest, sideOf } from './side.js';
-import { CODES_NAMING, isCalledFor } from './substances.js';
+import { CODES_NAMING, GRAVE_SUBSTANCES, isCalledFor } from './substances.js';
 
 // Set on the validation rows and on real descriptions: see docs/classifier.md.
-const LEAST_CLARITY = { proposal: 4.4, high: 6 };
-const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
+export const LEAST_CLARITY = { proposal: 3.6, high: 6, perChanceOfNoWaste: 6 };
+export const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
+// No more than this may speak for a note that is not about one waste, or for the other side of the hazard line.
+export const MOST_DOUBT = { kind: 0.15, side: 0.08 };
 const ALTERNATIVES = 2;
 const SOILING_SUBSTANCES = ['oil', 'tar'];
 
 /** For each substance that the text suggests and does not deny, the hazardous code that must be shown. */
-function warningCodes(code, ranking, { mentioned, kind }) {
+function warningCodes(code, ranking, { mentioned, stance }) {
     const ownSide = findEntry(code).hazardous ? [code] : counterpartsOf(code);
     const poolFor = (substance) => {
         if (GRAVE_SUBSTANCES.includes(substance)) return CODES_NAMING[substance];
-        return SOILING_SUBSTANCES.includes(substance) && kind !== 'cleared'
+        return SOILING_SUBSTANCES.includes(substance) && stance !== 'no'
             ? [...ownSide, ...CODES_NAMING[substance]]
             : [];
     };
@@ -29,23 +32,34 @@ function rivalsOf(code, { leaders, chanceOf }, hazard) {
     return leaders.filter((other) => isCalledFor(other, hazard) || isSerious(other));
 }
 
-function confidenceOf(code, side, ranking, { hazard, citedCodes }) {
+/** True if any part of the model has a doubt, however likely the code. */
+function isDoubted(code, side, { hazard, citedCodes, note }) {
+    const { yes, no, open } = hazard.chances;
+    const against = open + (findEntry(code).hazardous ? no : yes);
+    return (
+        side.status === 'open' ||
+        side.status === 'disputed' ||
+        against > MOST_DOUBT.side ||
+        (hazard.source === 'text' && hazard.hasAmount) ||
+        1 - chanceOfOneWaste(note) > MOST_DOUBT.kind ||
+        isResidual(code) ||
+        citedCodes.includes(code)
+    );
+}
+
+function confidenceOf(code, side, ranking, clues) {
     const chance = ranking.chanceOf(code);
-    const mayBeHigh =
-        side.status !== 'open' &&
-        side.status !== 'disputed' &&
-        hazard.stance !== 'open' &&
-        !isResidual(code) &&
-        !citedCodes.includes(code);
-    if (mayBeHigh && ranking.clarity >= LEAST_CLARITY.high && chance >= LEAST_CHANCE.high) return 'high';
+    const isLikely = ranking.clarity >= LEAST_CLARITY.high && chance >= LEAST_CHANCE.high;
+    if (isLikely && !isDoubted(code, side, clues)) return 'high';
     const withCounterpart = chance + (side.counterpart ? ranking.chanceOf(side.counterpart) : 0);
     return withCounterpart >= LEAST_CHANCE.medium ? 'medium' : 'low';
 }
 
 /** The code to propose with its alternatives, or null if the words give too little to rely on. */
 export function propose(ranking, clues) {
-    const { hazard, citedCodes, origin } = clues;
-    const isClear = ranking.clarity >= LEAST_CLARITY.proposal || origin;
+    const { hazard, citedCodes, scope, note } = clues;
+    const needed = LEAST_CLARITY.proposal + LEAST_CLARITY.perChanceOfNoWaste * note.kinds[NO_WASTE];
+    const isClear = ranking.clarity >= needed || scope;
     const code = ranking.leaders.find((leader) => isClear || citedCodes.includes(leader));
     if (!code) return null;
 

@@ -1,7 +1,27 @@
 import { ENTRIES_IN_FORCE } from '../catalogue/entries.js';
-import { GRAVE_SUBSTANCES } from './hazardStance.js';
-import { NAMED_SUBSTANCES } from './hazardWords.js';
 import { ownWording } from './wording.js';
+
+/** Substances that entries of the list are named after: how people write them, and how the designations do. */
+const NAMED_SUBSTANCES = {
+    asbestos: {
+        written: /^(?:amiant|asbest|crisotil)|^(?:eternit|chrysotile|amosite|crocidolite|mca|acms?|aib)$/,
+        designated: /asbestos/,
+    },
+    pcb: { written: /^(?:pcbs?|pcts?|askarel|apirolio|aroclor)$|^policlorobifenil/, designated: /PCB/ },
+    oil: {
+        written: /^(?:oli[oi]?|oils?|oily|tph|gasolio|diesel|nafta)$|^(?:oleos|idrocarbur|hydrocarbon)/,
+        designated: /\boil/,
+    },
+    tar: { written: /^(?:tar|tarry|ipa|pahs?|pak)$|^(?:catram|creosot)/, designated: /\btars?\b/ },
+    mercury: { written: /^(?:mercurio|mercury|hg)$/, designated: /mercury/ },
+    solvent: { written: /^(?:solvent|diluent|thinner)/, designated: /solvent/ },
+};
+const NAMES = Object.keys(NAMED_SUBSTANCES);
+
+/** Naming one of these keeps the hazard in play, whatever else the text says of the waste as a whole. */
+export const GRAVE_SUBSTANCES = ['asbestos', 'pcb'];
+
+export const substanceNamedBy = (word) => NAMES.find((name) => NAMED_SUBSTANCES[name].written.test(word));
 
 const HAZARDOUS_WORDINGS = ENTRIES_IN_FORCE.filter(({ hazardous }) => hazardous).map(({ code, description }) => ({
     code,
@@ -10,9 +30,11 @@ const HAZARDOUS_WORDINGS = ENTRIES_IN_FORCE.filter(({ hazardous }) => hazardous)
 
 const codesWhere = (test) =>
     Object.fromEntries(
-        Object.entries(NAMED_SUBSTANCES).map(([substance, { designated }]) => [
-            substance,
-            HAZARDOUS_WORDINGS.filter(({ wording }) => test(wording, designated)).map(({ code }) => code),
+        NAMES.map((name) => [
+            name,
+            HAZARDOUS_WORDINGS.filter(({ wording }) => test(wording, NAMED_SUBSTANCES[name].designated)).map(
+                ({ code }) => code,
+            ),
         ]),
     );
 

@@ -1,7 +1,5 @@
 import { stem } from '../stem.js';
-import { isDenial, readHazard } from './hazardStance.js';
-import { HAZARD_TALK, PROPERTY, SUBSTANCE } from './hazardWords.js';
-import { isPause, tokenise } from './tokens.js';
+import { isPause } from './tokens.js';
 
 const setOf = (words) => new Set(words.split(/\s+/));
 
@@ -10,9 +8,11 @@ const FUNCTION_WORDS = setOf(`di del della dello dei degli delle dell il lo la g
     dagli dalle dall che si ci tra the of and or an to for from with on at by is are was were be been it its as that
     this these including do does did has have had`);
 const NEGATORS = setOf('senza non tranne eccetto escluso esclusa esclusi escluse not no without excluding except');
-const SPECIFIC_HAZARD = new RegExp(`^(?:${SUBSTANCE}|${PROPERTY})$`);
-const TALK = new RegExp(`^${HAZARD_TALK}$`);
 const FRAGMENT_LENGTHS = [3, 4, 5];
+
+/** How much a word in each role counts towards what the waste is. */
+export const ROLE_WEIGHTS = { context: 0.8, wasteStart: 1, waste: 1, aside: 0.2, clause: 0.6 };
+const ROLE_NAMES = Object.keys(ROLE_WEIGHTS);
 
 // A word's key is its stem. The other kinds of term are told apart by a sign.
 export const NEGATED = '!';
@@ -20,40 +20,34 @@ export const STANCE = '=';
 const PAIRED = '+';
 const FRAGMENT = '#';
 
-const carriesMeaning = (word) => word.length > 1 && !FUNCTION_WORDS.has(word) && !/^\d/.test(word);
+export const carriesMeaning = (word) => word.length > 1 && !FUNCTION_WORDS.has(word) && !/^\d/.test(word);
 
-/** The key, if any, of a word in a phrase about hazard: "analisi in corso" says nothing of what the waste is. */
-function keyInPhrase(word, kind) {
-    if (SPECIFIC_HAZARD.test(word)) return (isDenial(kind) ? NEGATED : '') + stem(word);
-    return kind !== 'absent' && carriesMeaning(word) && !TALK.test(word) ? stem(word) : null;
-}
-
-/** The words that describe the waste, as { typed, clause, key }, and what the text says about hazard. */
-export function readDescription(description) {
-    const text = tokenise(description);
-    const hazard = readHazard(text);
+/**
+ * The words that describe the waste, as `{ token, typed, key, weight, isDenied }`, from tokens that carry their `roles`.
+ * A word that follows a negator, or that `denies` picks out, is a different term from the plain one.
+ */
+export function wordsOf(tokens, denies) {
     const words = [];
-    let clause = 0;
     let negator = null;
-    for (const token of text.tokens) {
-        const { typed, word } = token;
-        const { kind, quote } = hazard.phraseOf.get(token) ?? {};
-        if (word === ',') clause += 1;
-        if (kind && kind !== 'present' && kind !== 'clean') {
-            const key = keyInPhrase(word, kind);
-            if (key) words.push({ typed: key.startsWith(NEGATED) ? quote : typed, clause, key });
-            negator = null;
-        } else if (NEGATORS.has(word)) {
+    for (const token of tokens) {
+        const { typed, word, roles } = token;
+        if (NEGATORS.has(word)) {
             negator = typed;
         } else if (isPause(word)) {
             negator = null;
         } else if (carriesMeaning(word)) {
-            const key = (negator ? NEGATED : '') + stem(word);
-            words.push({ typed: negator ? `${negator} ${typed}` : typed, clause, key });
+            const isDenied = Boolean(negator) || denies(token);
+            words.push({
+                token,
+                typed: negator ? `${negator} ${typed}` : typed,
+                key: (isDenied ? NEGATED : '') + stem(word),
+                weight: ROLE_NAMES.reduce((sum, role) => sum + ROLE_WEIGHTS[role] * roles[role], 0),
+                isDenied,
+            });
             negator = null;
         }
     }
-    return { words, hazard };
+    return words;
 }
 
 /** Order is dropped, so that "steel drums" and "drums, steel" meet. */

@@ -1,40 +1,29 @@
 import { foldText } from '../text.js';
 
 const LETTERS = '[A-Za-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u017f\u0300-\u036f]+';
+const ACRONYM = '\\b(?:[A-Za-z]\\.){1,5}[A-Za-z]\\b\\.?|\\b[A-Za-z]&[A-Za-z]\\b';
+const CONTRACTION = "[A-Za-z]*[nN]['’][tT]\\b";
 const WORD = `${LETTERS}(?:(?<=\\d)[.,](?=\\d)${LETTERS})*`;
-const TOKEN = new RegExp(`\\b[A-Za-z]&[A-Za-z]\\b|${WORD}|[,;:.!?()<>\\n]| [-–] `, 'g');
-const DOTTED_ACRONYM = /\b(?:[A-Za-z]\.){1,5}[A-Za-z]\b\.?/g;
+const SIGN = '[,;:.!?()<>≤≥+&/%*\\n•]|(?<=^|\\s)[-–—](?=\\s)';
+const TOKEN = new RegExp(`${ACRONYM}|${CONTRACTION}|${WORD}|${SIGN}`, 'g');
 
-// Punctuation is read as "," where it ends a clause and as ":" where what follows may be a verdict on what went before.
-const SIGNS = [
-    [/^[,;.!?()\n]/, ','],
-    [/^[: ]/, ':'],
-    [/^</, 'below'],
-    [/^>/, 'above'],
-];
+const SAME_SIGNS = { '\n': ';', '•': '-', '–': '-', '—': '-', '!': '.', '≤': '<', '≥': '>', '&': '+' };
 
-export const isPause = (word) => word === ',' || word === ':';
-
-const tidy = (text) =>
-    text.replace(DOTTED_ACRONYM, (acronym) => acronym.replace(/\./g, '')).replace(/(can)['’]t\b|n['’]t\b/gi, '$1 not');
-
-const fold = (typed) => SIGNS.find(([sign]) => sign.test(typed))?.[1] ?? foldText(typed).replace(/[.,]/g, '');
-
-/**
- * A text as `tokens` ({ typed, word, start }) and as a `line` of their folded words, each with a space on both sides.
- * Patterns run over the line, and `start` leads from a match back to its tokens; `quoteOf` gives those as typed.
- */
-export function tokenise(text) {
-    let line = ' ';
-    const source = tidy(text);
-    const tokens = [...source.matchAll(TOKEN)].map(({ 0: typed, index }) => {
-        const token = { typed, word: fold(typed), start: line.length, index };
-        line += `${token.word} `;
-        return token;
-    });
-    const quoteOf = (span) => {
-        const last = span[span.length - 1];
-        return source.slice(span[0].index, last.index + last.typed.length).replace(/\s+/g, ' ');
-    };
-    return { tokens, line, quoteOf };
+function fold(typed) {
+    if (typed.length === 1) return SAME_SIGNS[typed] ?? foldText(typed);
+    return /['’]/.test(typed) ? 'not' : foldText(typed).replace(/[.,]/g, '');
 }
+
+/** A text's words and signs as `{ typed, word, start, end }`, where `word` is folded. */
+export const tokenise = (text) =>
+    [...text.matchAll(TOKEN)].map(({ 0: typed, index }) => ({
+        typed,
+        word: fold(typed),
+        start: index,
+        end: index + typed.length,
+    }));
+
+export const isPause = (word) => ',;:.?()-'.includes(word);
+
+/** The text from one token to another, as it was typed. */
+export const quoteOf = (text, first, last) => text.slice(first.start, last.end).replace(/\s+/g, ' ');

@@ -1,73 +1,47 @@
 import { correctSpelling } from '../spelling.js';
-import { addRow, rowLength } from './packing.js';
+import { lengthOf } from './matrix.js';
 import { fragmentKeys, NEGATED, pairKey } from './terms.js';
 
 // An unknown word may be a slip or a new word, so its correction and its letters both have a say.
 const CORRECTION_WEIGHT = 0.6;
 const LETTERS_BESIDE_CORRECTION = 0.4;
 const TYPICAL_LENGTH = 2;
-
-export function dot(vector, matrix, row = 0) {
-    let sum = 0;
-    for (let index = 0, at = row * vector.length; index < vector.length;) sum += vector[index++] * matrix[at++];
-    return sum;
-}
-
-function positionIn(sorted, key) {
-    let low = 0;
-    let high = sorted.length;
-    while (low < high) {
-        const middle = (low + high) >> 1;
-        if (sorted[middle] < key) low = middle + 1;
-        else high = middle;
-    }
-    return sorted[low] === key ? low : -1;
-}
+/** A word that counts for less than this is left out altogether. */
+export const LEAST_WEIGHT = 0.1;
 
 /** Draws a vector towards the typical length, so that one rare word cannot drown the others. */
-function tempered(vector) {
-    const length = Math.sqrt(dot(vector, vector));
-    const scale = length > 0 ? Math.sqrt(Math.sqrt(TYPICAL_LENGTH / length)) : 0;
-    return vector.map((weight) => scale * weight);
+function tempered(vector, weight) {
+    const length = lengthOf(vector);
+    const scale = length > 0 ? weight * Math.sqrt(Math.sqrt(TYPICAL_LENGTH / length)) : 0;
+    return vector.map((value) => scale * value);
 }
 
-/** The model's table of terms. Throws if its keys and rows do not match. */
-export function openTermTable({ dimensions, keys, rows, spellings }) {
-    const sorted = keys.split(' ');
-    if (rows.length !== sorted.length * rowLength(dimensions) || !spellings) throw new Error('The terms are damaged');
-
-    /** Adds a term to a vector, and says whether the table holds it. */
-    function addTerm(vector, key, weight) {
-        const row = positionIn(sorted, key);
-        if (row >= 0) addRow(vector, rows, row, weight);
-        return row >= 0;
-    }
-
+/** Returns a function that gives each distinct word its `vector`, which includes half of each pair that it stands in. */
+export function wordVectors(table, { dimensions, spellings }) {
     function lookUp(key) {
         const vector = new Array(dimensions).fill(0);
-        if (addTerm(vector, key, 1)) return { key, vector, known: true };
-        if (key.startsWith(NEGATED)) return { key, vector, known: positionIn(sorted, key.slice(1)) >= 0 };
+        if (table.add(vector, key, 1)) return { key, vector, known: true };
+        if (key.startsWith(NEGATED)) return { key, vector, known: table.has(key.slice(1)) };
         const corrected = correctSpelling(key, spellings);
-        if (corrected) addTerm(vector, corrected, CORRECTION_WEIGHT);
-        for (const fragment of fragmentKeys(key)) addTerm(vector, fragment, corrected ? LETTERS_BESIDE_CORRECTION : 1);
+        if (corrected) table.add(vector, corrected, CORRECTION_WEIGHT);
+        for (const fragment of fragmentKeys(key))
+            table.add(vector, fragment, corrected ? LETTERS_BESIDE_CORRECTION : 1);
         return { key: corrected ?? key, vector, known: Boolean(corrected) };
     }
 
-    /** Each distinct word with its `vector`, which includes half of each pair that the word stands in. */
-    function vectorsOf(words) {
+    return (words) => {
         const byKey = new Map();
         let previous;
-        for (const word of words) {
+        for (const word of words.filter(({ weight }) => weight >= LEAST_WEIGHT)) {
             if (!byKey.has(word.key)) {
                 const found = { ...word, ...lookUp(word.key) };
                 for (const half of previous ? [previous, found] : [])
-                    addTerm(half.vector, pairKey(previous.key, found.key), 0.5);
+                    table.add(half.vector, pairKey(previous.key, found.key), 0.5);
                 byKey.set(word.key, found);
             }
             previous = byKey.get(word.key);
+            previous.weight = Math.max(previous.weight, word.weight);
         }
-        return [...byKey.values()].map((word) => ({ ...word, vector: tempered(word.vector) }));
-    }
-
-    return { addTerm, vectorsOf };
+        return [...byKey.values()].map((word) => ({ ...word, vector: tempered(word.vector, word.weight) }));
+    };
 }

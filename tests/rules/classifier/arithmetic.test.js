@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { LABEL_LENGTH, labelScorer } from '../../../domain/classifier/labelScores';
+import { gate, squash } from '../../../domain/classifier/gru';
+import { openMatrix, storeMatrix } from '../../../domain/classifier/matrix';
 import { addRow, packRow, rowLength } from '../../../domain/classifier/packing';
 import { correctSpelling, shelfOf } from '../../../domain/spelling';
 
@@ -25,16 +26,25 @@ test('a packed row is plain ASCII that JSON need not escape, and keeps its direc
     );
 });
 
-test('scoring three labels at a time gives each its own cosine, even at +1 and -1', () => {
+test('multiplying three rows at a time gives each its own product, even at a cosine of +1 and -1', () => {
     fc.assert(
         fc.property(fc.array(vectors, { minLength: 1, maxLength: 6 }), (raw) => {
             const query = scaledTo(1, raw[0]);
-            const units = [...raw.map((vector) => scaledTo(1, vector)), query.map((value) => -value)];
-            const stored = units.flat().map((value) => Math.round(value * LABEL_LENGTH));
-            const scores = labelScorer(stored, SIZE)(query);
+            const rows = [...raw.map((vector) => scaledTo(1, vector)), query.map((value) => -value)];
+            const biases = rows.map((_, at) => at);
+            const products = openMatrix(storeMatrix(rows.flat(), SIZE, biases), SIZE)(query);
 
-            expect(scores).toHaveLength(units.length);
-            units.forEach((unit, at) => expect(Math.abs(scores[at] - dot(unit, query))).toBeLessThan(0.02));
+            expect(products).toHaveLength(rows.length);
+            rows.forEach((row, at) => expect(Math.abs(products[at] - at - dot(row, query))).toBeLessThan(0.02));
+        }),
+    );
+});
+
+test('the activations stay close to tanh and the logistic curve', () => {
+    fc.assert(
+        fc.property(fc.double({ min: -50, max: 50, noNaN: true }), (x) => {
+            expect(Math.abs(squash(x) - Math.tanh(x))).toBeLessThan(0.03);
+            expect(Math.abs(gate(x) - 1 / (1 + Math.exp(-x)))).toBeLessThan(0.015);
         }),
     );
 });

@@ -117,7 +117,10 @@ describe('the follow-up question', () => {
         expect(followUp.options.length).toBeGreaterThan(1);
         for (const origin of followUp.options) {
             const entry = findEntry((await classify('rottami di vetro', null, { origin })).code);
-            expect([entry.subchapter, entry.description.en]).toEqual([origin, expect.stringContaining('glass')]);
+            expect([entry.code.slice(0, origin.length), entry.description.en]).toEqual([
+                origin,
+                expect.stringContaining('glass'),
+            ]);
         }
     });
 });

@@ -1,0 +1,100 @@
+import { findFigures, hasAmount } from './figures.js';
+import { judgeFigures } from './figureVerdict.js';
+import { chanceOfOneWaste, decidingClause, hasRole, readNote, stanceOf, wordsUnder } from './note.js';
+import { STANCES } from './readings.js';
+import { GRAVE_SUBSTANCES, substanceNamedBy } from './substances.js';
+import { quoteOf } from './tokens.js';
+
+// Every one of the reader's networks must give a verdict this chance before it settles a side. See docs/classifier.md.
+export const SURE = { verdict: 0.97, silence: 0.85 };
+// The name of a measured substance says little of what the waste is.
+const FIGURE_WEIGHT = 0.3;
+const ANSWERED_STANCES = { stated: 'yes', denied: 'no' };
+
+const certainly = (stance) => Object.fromEntries(STANCES.map((name) => [name, name === stance ? 1 : 0]));
+
+function byText(note) {
+    const stance = stanceOf(note);
+    const total = chanceOfOneWaste(note) || 1;
+    const least = (stance === 'part' ? note.leastKinds.no : 0) + note.leastKinds[stance];
+    return {
+        source: 'text',
+        stance,
+        chances: Object.fromEntries(STANCES.map((name) => [name, note.kinds[name] / total])),
+        isSure: least / total >= (stance === 'silent' ? SURE.silence : SURE.verdict),
+        quote: decidingClause(note),
+    };
+}
+
+/** A harmless figure proves nothing either way, so the stance is what the note says without it. */
+function besideHarmlessFigures(note, figures, read) {
+    const rest = note.tokens.filter((token) => !figures.some(({ tokens }) => tokens.includes(token)));
+    const own = byText(note);
+    if (own.stance !== 'yes' || rest.length === 0) return { ...own, isSure: false };
+    return { ...byText(readNote(read, note.text, rest)), isSure: false, quote: own.quote };
+}
+
+function verdictOf(note, figures, { grounds, over, doubt, lean }, read) {
+    if (figures.length === 0) return byText(note);
+    if (over.length === 0) {
+        const worded = besideHarmlessFigures(note, figures, read);
+        return worded.stance === 'silent' ? { ...worded, lean } : worded;
+    }
+    const stated = stanceOf(note);
+    return {
+        source: 'figure',
+        stance: 'yes',
+        chances: certainly('yes'),
+        isSure: !doubt && (stated === 'yes' || stated === 'silent'),
+        grounds,
+        doubt,
+        isOnlyElements: over.every(({ parameter }) => parameter.kind === 'element'),
+    };
+}
+
+function substancesIn(words) {
+    const named = (isDenied) =>
+        words.filter((word) => word.isDenied === isDenied).flatMap(({ token }) => substanceNamedBy(token.word) ?? []);
+    const mentioned = [...new Set(named(false))];
+    return { mentioned, excluded: named(true).filter((name) => !mentioned.includes(name)) };
+}
+
+/**
+ * What a note says about hazard, and its `words` as read in that light. An `answer` outranks a figure over a limit,
+ * which outranks the wording.
+ * - `stance` is one of STANCES, `chances` gives each its own, and `source` says what decided: text, figure or answer.
+ * - `isSure` is true only if nothing in the reading casts doubt on the stance.
+ * - `mentioned` and `excluded` list the substances that the note names without and with a denial.
+ */
+export function readHazard(note, read, { state, answer }) {
+    const ownText = quoteOf(note.text, note.tokens[0], note.tokens[note.tokens.length - 1]);
+    const figures = findFigures(note.text, note.tokens).filter(
+        ({ tokens }) => !tokens.every((token) => hasRole(token, 'aside')),
+    );
+    const judged = judgeFigures(figures, ownText, state);
+    const found = verdictOf(note, figures, judged, read);
+    const answered = ANSWERED_STANCES[answer];
+    const verdict = answered
+        ? { source: 'answer', stance: answered, chances: certainly(answered), overruled: found }
+        : found;
+
+    const isIn = (some, token) => some.some(({ nameTokens }) => nameTokens.includes(token));
+    const isMeasured = (token) => isIn(figures, token) && !hasRole(token, 'waste') && !hasRole(token, 'wasteStart');
+    const isGrave = (token) => GRAVE_SUBSTANCES.includes(substanceNamedBy(token.word));
+    const isCleared = (token) =>
+        isMeasured(token) && isGrave(token) && (answered === 'no' || !isIn(judged.over, token));
+    const words = wordsUnder(verdict.stance, note, isCleared).map((word) =>
+        isMeasured(word.token) ? { ...word, weight: isGrave(word.token) ? 1 : FIGURE_WEIGHT } : word,
+    );
+    const quoted = judged.over.length > 0 ? judged.over : figures;
+    const hazard = {
+        ...verdict,
+        // An answer against what the note states is obeyed, but one of the two is wrong.
+        ...(answered && { isSure: found.stance === answered || (found.stance !== 'yes' && found.stance !== 'no') }),
+        ...substancesIn(words.filter(({ token }) => !hasRole(token, 'aside'))),
+        hasAmount: hasAmount(ownText),
+        rows: figures.map(({ rows }) => rows[0]),
+        figureQuotes: quoted.map(({ tokens }) => quoteOf(note.text, tokens[0], tokens[tokens.length - 1])),
+    };
+    return { hazard, words };
+}

@@ -1,82 +1,98 @@
-import { useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ActionButton } from '../components/buttons';
 import { ClassifierOutcome } from '../components/classifier';
-import { Page, ResponsibilityNotice } from '../components/common';
-import { ChoiceField, TextField } from '../components/inputs';
-import { useFeedback } from '../contexts/FeedbackContext';
+import { Column, Page, ResponsibilityNotice } from '../components/common';
+import { ChoiceField, problemText, TextField } from '../components/inputs';
+import { asking, EMPTY_ENQUIRY, enquirySchema } from '../domain/classifier/enquiry';
 import { lengthProblem, LONGEST_DESCRIPTION } from '../domain/classifier/limits';
 import { PHYSICAL_STATES } from '../domain/physicalStates';
+import { useClassification } from '../hooks/useClassification';
+import { useKeptWork } from '../hooks/useKeptWork';
 import { useText } from '../hooks/useText';
-import { LocalModel, ModelUnavailableError } from '../services/LocalModel';
 import { space } from '../utils/tokens';
 
-export default function ClassifierScreen({ route }) {
+export default function ClassifierScreen({ route, navigation }) {
     const { t } = useText();
-    const { showFault } = useFeedback();
     const scrollRef = useRef(null);
     const outcomeTop = useRef(0);
-    const [typed, setTyped] = useState(route.params.text ?? '');
-    const [state, setState] = useState(null);
+    const { value: enquiry, setValue: setEnquiry, loaded } = useKeptWork('classifier', enquirySchema, EMPTY_ENQUIRY);
     const [submitted, setSubmitted] = useState(false);
-    const [outcome, setOutcome] = useState(null);
+    const outcome = useClassification(enquiry);
 
-    const text = typed.trim();
+    const passedText = route.params.text;
+    useEffect(() => {
+        if (!loaded || !passedText) return;
+        setEnquiry({ ...EMPTY_ENQUIRY, typed: passedText });
+        navigation.setParams({ text: undefined });
+    }, [loaded, passedText, setEnquiry, navigation]);
+
+    const text = enquiry.typed.trim();
     const problem = lengthProblem(text);
-    const showsProblem = problem && (submitted || problem.key === 'tooLong');
-    // A proposal is shown only beside the words and the state that it was made for.
-    const isCurrent = outcome?.text === text && outcome.state === state;
+    const showsProblem = problem && (submitted || problem.error === 'tooLong');
 
-    const revealOutcome = () => scrollRef.current?.scrollTo({ y: outcomeTop.current - space.md });
-
-    async function ask(followUp, chosen) {
-        try {
-            const answer = chosen ? { [followUp.topic]: chosen } : undefined;
-            const result = await LocalModel.classify(text, state, answer);
-            setOutcome({ text, state, result, followUp: followUp ?? result?.followUp, chosen });
-            revealOutcome();
-        } catch (error) {
-            if (error instanceof ModelUnavailableError) setOutcome({ text, state, unavailable: true });
-            else showFault(error);
-        }
-    }
+    const revealOutcome = useCallback(() => scrollRef.current?.scrollTo({ y: outcomeTop.current - space.md }), []);
+    useEffect(() => {
+        if (outcome?.result && !outcome.result.streams) revealOutcome();
+    }, [outcome, revealOutcome]);
 
     function submit() {
         setSubmitted(true);
         if (problem) return;
         Keyboard.dismiss();
-        ask();
+        setEnquiry((before) => asking(before, text));
+        revealOutcome();
     }
 
-    return (
-        <Page title={t('catalogue.classifier')} subtitle={t('classifier.subtitle')} scrollRef={scrollRef}>
-            <TextField
-                multiline
-                label={t('classifier.description')}
-                placeholder={t('classifier.placeholder')}
-                hint={t('classifier.length', { length: text.length, limit: LONGEST_DESCRIPTION })}
-                error={showsProblem ? t(`classifier.${problem.key}`, problem) : undefined}
-                value={typed}
-                onChangeText={setTyped}
-            />
+    const stateField = useMemo(
+        () => (
             <ChoiceField
                 clearable
                 label={t('classifier.state')}
                 options={PHYSICAL_STATES.map((value) => ({ value, label: t(`common.states.${value}`) }))}
-                value={state}
-                onChange={setState}
+                value={enquiry.state}
+                onChange={(state) => setEnquiry((before) => ({ ...before, state }))}
             />
+        ),
+        [t, enquiry.state, setEnquiry],
+    );
+
+    return (
+        <Page title={t('catalogue.classifier')} subtitle={t('classifier.subtitle')} scrollRef={scrollRef}>
+            {loaded && (
+                <TextField
+                    multiline
+                    label={t('classifier.description')}
+                    placeholder={t('classifier.placeholder')}
+                    hint={t('classifier.length', { length: text.length, limit: LONGEST_DESCRIPTION })}
+                    error={showsProblem ? problemText(t, problem, 'classifier') : undefined}
+                    value={enquiry.typed}
+                    onChangeText={(typed) => setEnquiry((before) => ({ ...before, typed }))}
+                />
+            )}
+            {stateField}
             <ActionButton icon="sparkles-outline" label={t('classifier.classify')} onPress={submit} />
-            {isCurrent && (
-                <View
-                    aria-live="polite"
+            {/* A proposal is shown only beside the words that it was made for. */}
+            {outcome?.text === text && (
+                <Column
+                    gap="lg"
                     onLayout={({ nativeEvent }) => {
+                        if (nativeEvent.layout.y === outcomeTop.current) return;
                         outcomeTop.current = nativeEvent.layout.y;
                         revealOutcome();
                     }}
                 >
-                    <ClassifierOutcome outcome={outcome} onAnswer={(chosen) => ask(outcome.followUp, chosen)} />
-                </View>
+                    <ClassifierOutcome outcome={outcome} isOneWaste={enquiry.isOneWaste} onChange={setEnquiry} />
+                    <ActionButton
+                        variant="secondary"
+                        icon="refresh-outline"
+                        label={t('classifier.startOver')}
+                        onPress={() => {
+                            setSubmitted(false);
+                            setEnquiry(EMPTY_ENQUIRY);
+                        }}
+                    />
+                </Column>
             )}
             <ResponsibilityNotice />
         </Page>

@@ -1,64 +1,42 @@
-import { useOpen } from '../../hooks/useOpen';
+import { memo } from 'react';
+import { displayCode } from '../../domain/catalogue/entries';
+import { answering, answersAt, WHOLE_NOTE } from '../../domain/classifier/enquiry';
 import { useText } from '../../hooks/useText';
-import { Card } from '../cards';
-import { Bullets, Column, EmptyState, Section } from '../common';
-import { AlternativeCard } from './AlternativeCard';
-import { FollowUpCard } from './FollowUpCard';
-import { ProposalCard } from './ProposalCard';
+import { ActionButton } from '../buttons';
+import { Announced } from '../common';
+import { NoCode } from './NoCode';
+import { Proposal } from './Proposal';
+import { StreamList } from './StreamList';
 
-const DeadEnd = ({ icon, reason }) => {
+/** What the classifier made of a description. `onChange` takes a function from the enquiry to its next state. */
+export const ClassifierOutcome = memo(function ClassifierOutcome({ outcome, isOneWaste, onChange }) {
     const { t } = useText();
-    const open = useOpen();
-    return (
-        <EmptyState
-            icon={icon}
-            title={t(`classifier.${reason}`)}
-            message={t(`classifier.${reason}Help`)}
-            action={{ label: t('classifier.openGuide'), variant: 'secondary', onPress: () => open('ChoiceGuide') }}
-        />
-    );
-};
+    const { text, state, result, answers } = outcome;
+    if (!result) return <NoCode {...outcome} />;
 
-/** What the classifier made of a description. Whichever code the user takes, the description travels with it. */
-export const ClassifierOutcome = ({ outcome, onAnswer }) => {
-    const { t, language } = useText();
-    const open = useOpen();
-    const { unavailable, text, state, result, followUp, chosen } = outcome;
-    if (unavailable) return <DeadEnd icon="hardware-chip-outline" reason="unavailable" />;
-    if (!result) return <DeadEnd icon="help-circle-outline" reason="noProposal" />;
-
-    const { code, confidence, reasoning, alternatives } = result;
-    const seed = {
-        description: text,
-        ...(state && { physicalState: state }),
-        classification: { text, code, confidence, reasoning },
-    };
+    const questionsAt = (place) => ({
+        answers: answersAt(answers, place),
+        onAnswer: (question, chosen) => onChange((enquiry) => answering(enquiry, place, question, chosen)),
+    });
+    const count = result.streams?.length;
+    const isList = count > 0 && !isOneWaste;
+    const summary = isList
+        ? t('classifier.streams.title', { count })
+        : `${displayCode(result.code)}, ${t(`classifier.confidence.${result.confidence}`)}`;
     return (
-        <Column gap="lg">
-            <Section title={t('classifier.proposal')}>
-                <ProposalCard
-                    result={result}
-                    onUse={() => open('CaseEditor', { seed: { ...seed, code } })}
-                    onOpen={() => open('CodeDetail', { code, seed })}
-                />
-            </Section>
-            {followUp && <FollowUpCard followUp={followUp} chosen={chosen} onAnswer={onAnswer} />}
-            <Section title={t('classifier.why')}>
-                <Card>
-                    <Bullets items={reasoning[language].split('\n')} />
-                </Card>
-            </Section>
-            {alternatives.length > 0 && (
-                <Section title={t('classifier.alternatives')}>
-                    {alternatives.map((alternative) => (
-                        <AlternativeCard
-                            key={alternative.code}
-                            alternative={alternative}
-                            onPress={() => open('CodeDetail', { code: alternative.code, seed })}
-                        />
-                    ))}
-                </Section>
+        <Announced text={summary} gap="lg">
+            {isList ? (
+                <StreamList streams={result.streams} questionsAt={questionsAt} />
+            ) : (
+                <Proposal result={result} text={text} state={state} {...questionsAt(WHOLE_NOTE)} />
             )}
-        </Column>
+            {count > 0 && (
+                <ActionButton
+                    variant="secondary"
+                    label={t(isList ? 'classifier.streams.asOne' : 'classifier.streams.apart', { count })}
+                    onPress={() => onChange((enquiry) => ({ ...enquiry, isOneWaste: isList }))}
+                />
+            )}
+        </Announced>
     );
-};
+});

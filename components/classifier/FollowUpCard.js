@@ -1,16 +1,18 @@
-import { headingLine } from '../../domain/catalogue/codeSheet';
+import { displayCode } from '../../domain/catalogue/entries';
+import { choiceName } from '../../domain/classifier/wording';
 import { useText } from '../../hooks/useText';
 import { colors } from '../../utils/tokens';
 import { LinkRow, RowCard } from '../cards';
 import { Copy, Glyph, Section } from '../common';
 
-/** The classifier's one question. `onAnswer` receives the tapped option, or null when the chosen one is tapped again. */
-export const FollowUpCard = ({ followUp: { topic, options }, chosen, onAnswer }) => {
+/** One of the classifier's questions. `onAnswer` gets it with the tapped option, or with null if that was the chosen one. */
+export const FollowUpCard = ({ question, onAnswer }) => {
     const { t, language } = useText();
+    const { topic, options, chosen } = question;
     const wording = (option) =>
-        topic === 'origin'
-            ? { title: t(`classifier.chapters.c${option.slice(0, 2)}`), subtitle: headingLine(option, language) }
-            : { title: t(`classifier.followUp.${option}`) };
+        topic === 'hazard'
+            ? { title: t(`classifier.followUp.${option}`) }
+            : { title: choiceName(option, t, language), subtitle: displayCode(option) };
 
     return (
         <Section title={t(`classifier.followUp.${topic}`)}>
@@ -27,7 +29,7 @@ export const FollowUpCard = ({ followUp: { topic, options }, chosen, onAnswer })
                                 color={colors.primary}
                             />
                         }
-                        onPress={() => onAnswer(option === chosen ? null : option)}
+                        onPress={() => onAnswer(question, option === chosen ? null : option)}
                     />
                 ))}
             </RowCard>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { LocalModel, ModelUnavailableError } from '../../../services/LocalModel';
 import { press, renderApp, type } from '../../support/renderApp';
@@ -27,7 +28,9 @@ test('a proposal shows its code, confidence, reasons and the notice, and goes in
     const reasoning = { it: expect.stringContaining('«asbestos»'), en: expect.stringContaining('“asbestos”') };
     expect(navigationRef.getCurrentRoute().name).toBe('CaseEditor');
     expect(screen.getAllByDisplayValue(text).length).toBeGreaterThan(0);
-    expect(navigationRef.getCurrentRoute().params.seed).toEqual({
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const [, record] = stored.find(([key]) => key.includes(navigationRef.getCurrentRoute().params.caseId));
+    expect(JSON.parse(record).data).toMatchObject({
         code: '170605',
         description: text,
         physicalState: 'solid',
@@ -47,10 +50,42 @@ test('an alternative opens its Code Detail, with the description and what was fi
 test('the follow-up question is answered with a tap, and taken back with another', async () => {
     await propose(SOIL);
     await press('Yes, it is hazardous', 'radio');
-    expect(screen.getByText(/You answered that the waste is hazardous.*17 05 04/)).toBeVisible();
+    expect(screen.getByText(/You answered that the waste is hazardous/)).toBeVisible();
 
     await press('Yes, it is hazardous', 'radio');
     expect(screen.getByText(/leaves the hazard open \(“not yet tested”\)/)).toBeVisible();
+});
+
+test('an answer survives a change of state', async () => {
+    await propose(SOIL);
+    await press('Yes, it is hazardous', 'radio');
+    await press('Solid', 'radio');
+    expect(screen.getByRole('radio', { name: 'Yes, it is hazardous' })).toBeChecked();
+    expect(screen.getByText(/You answered that the waste is hazardous/)).toBeVisible();
+});
+
+test('figures in the description are carried into the HP Assessment', async () => {
+    const { navigationRef } = await propose('excavated soil, lead 30000 mg/kg');
+    await press(/HP Assessment/);
+    expect(navigationRef.getCurrentRoute().name).toBe('HpAssessment');
+    expect(screen.getAllByText(/HP10/).length).toBeGreaterThan(0);
+});
+
+test('a list shows each waste with its code, and can be taken as one waste', async () => {
+    await propose('old tyres, oil filters and lead batteries');
+    for (const code of [/^16 01 03/, /^16 01 07\*/, /^16 06 01\*/]) expect(screen.getByText(code)).toBeVisible();
+
+    await press(/one mixed waste/i);
+    expect(screen.getByRole('button', { name: 'Use in case' })).toBeVisible();
+});
+
+test('a material outside waste law gets no code, and the article that says so', async () => {
+    const { navigationRef } = await propose('radioactive steel scrap');
+    expect(screen.getByText(/radioactive waste/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Use in case' })).toBeNull();
+
+    await press(/art\. 185/, 'link');
+    expect(navigationRef.getCurrentRoute().params).toMatchObject({ article: '185' });
 });
 
 test('a proposal is hidden once the description no longer matches it', async () => {

@@ -58,7 +58,7 @@ test('a case with awkward text and 12 photos prints whole', async ({ page }) => 
     await button(page, /^Esporta$/).click();
     await page.getByRole('radio', { name: 'Inglese' }).click();
     const report = await printShared(page, share(/Relazione della pratica/), 'test-results/report.pdf');
-    expect(report.text).toContain('<0,5 mg/kg');
+    expect(report.text).toContain('<0.5 mg/kg');
     expect(report.text).not.toContain('weighed most');
 });
 

@@ -3,6 +3,7 @@ import { describeDoubts } from '../cases/doubts.js';
 import { openGrounds, verdictOf } from '../hazard/assessment.js';
 import { describeAssessment, describeEntries, describePoints, describeVerdict } from '../hazard/describe.js';
 import { listOf, rowNames } from '../hazard/describePoints.js';
+import { rowName } from '../hazard/describeRows.js';
 import { inCurrentShape } from '../hazard/formatOne.js';
 import { tableBlock } from './content.js';
 
@@ -33,11 +34,23 @@ export function noticesOf(saved, language) {
     }));
 }
 
+/** For an assessment with no list of POP checks: it measured none, or format 1 kept only their outcome. */
+function unlistedPopText(saved, language) {
+    const t = translatorFor(language);
+    const { rows, popExceeded } = inCurrentShape(saved);
+    const measured = describeEntries(saved, language).filter(
+        (_, index) => rows[index].substance?.pop && rows[index].lowMgKg !== null,
+    );
+    if (measured.length === 0) return t('documents.pops.none');
+    const results = listOf(measured.map(({ name, printed }) => `${name} ${printed}`));
+    return t(popExceeded ? 'documents.pops.earlierOver' : 'documents.pops.earlierUnder', { results });
+}
+
 /** One line for each outcome. A POP that was not measured is never reported as under its limit. */
 export function popText(assessment, language) {
     const t = translatorFor(language);
     const { pops } = describeAssessment(assessment, language);
-    if (pops.length === 0) return t('documents.pops.none');
+    if (pops.length === 0) return unlistedPopText(assessment, language);
     const lineOf = (label) => {
         const results = pops.filter(({ outcomeLabel }) => outcomeLabel === label);
         return `${label}: ${listOf(results.map((pop) => t('documents.pops.result', pop)))}.`;
@@ -47,11 +60,24 @@ export function popText(assessment, language) {
 
 function calculationJudgements({ assessment, code }, language) {
     const t = translatorFor(language);
-    const { results, conditions } = inCurrentShape(assessment);
+    const { results, conditions, rows } = inCurrentShape(assessment);
     const points = describePoints(assessment, language, code);
     const analyses = points.filter(({ kind }) => kind === 'analysis');
     const setAsideFor = (given) => listOf(analyses.filter(({ reason }) => reason === given).map(({ text }) => text));
+    const origin = conditions.hydrocarbonOrigin;
+    const originText = () =>
+        t(`hazard.notes.${origin.substance ? 'product' : 'vegetable'}`, { product: origin.substance?.name[language] });
     return [
+        ...rows
+            .filter(({ reason, substance }) => reason && substance)
+            .map((row) => ({
+                text: t('documents.judgements.compound', {
+                    name: rowName(row, language),
+                    compound: row.substance.name[language],
+                }),
+                reason: row.reason[language],
+            })),
+        ...(origin ? [{ text: originText(), reason: origin.reason[language] }] : []),
         ...results
             .filter(({ reason }) => reason === 'test')
             .map(({ hp, outcome }) => ({
@@ -94,7 +120,7 @@ export function calculationText({ assessment, code }, language) {
         .join(' ');
 }
 
-/** Each doubt, test and point with the technician's reason. The sheet only sums up the points that are still open. */
+/** Each doubt, choice, test and point with the technician's reason. The sheet only sums up the points that are still open. */
 export function judgementsBlock(wasteCase, language, { withOpenPoints = false } = {}) {
     const judgements = [
         ...(wasteCase.assessment ? calculationJudgements(wasteCase, language) : []),

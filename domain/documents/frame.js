@@ -10,9 +10,15 @@ const BANNER = { code: 135, wording: 365, verdict: 125, frame: 20 };
 const SIGNING = { signer: 195, ink: 235, frame: 14 };
 const SIGNATURE_BOX_MM = { width: 58, height: 15 };
 const PEN_MM = 0.35;
+const MOST_LINES = 6;
 
 const tallest = (...parts) => Math.max(...parts.map((part) => part.height ?? part));
-const oneLineEach = (text) => text.replace(/\n\s*\n/g, '\n');
+
+/** For a text in a part that is never cut, which a run of short lines could make taller than a page. */
+function inFewLines(text) {
+    const lines = text.split('\n').filter((line) => line.trim());
+    return lines.join(lines.length > MOST_LINES ? ' · ' : '\n');
+}
 
 export const heading = (number, title) => ({
     html: markup`<h2><span>${number}</span>${title}</h2>`,
@@ -23,7 +29,7 @@ export const heading = (number, title) => ({
 export function letterhead({ company, title, identity, dateLine }, images) {
     const logo = company.logoPath && markup`<img class="logo" alt="" src="${images[company.logoPath]}">`;
     const width = PAGE.width - IDENTITY_WIDTH - COLUMN_GAP - (logo ? LOGO.width + COLUMN_GAP : 0);
-    const name = stack(width, ['company', company.name], ['label', oneLineEach(company.details)]);
+    const name = stack(width, ['company', company.name], ['label', inFewLines(company.details)]);
     const number = stack(IDENTITY_WIDTH, ['strong', identity], ['label', dateLine]);
     const height = tallest(name, number, logo ? LOGO.height : 0) + 10;
     return [
@@ -72,7 +78,7 @@ export function signingBoxes(signing, signature) {
 /** Two to a row. A draft's mark is on each, as the page's own is too faint to show over a picture. */
 export function photoRows({ photos, draftMark }, images) {
     const figures = photos.map(({ path, label, caption }) => {
-        const text = stack(widthOf(1 / 2), ['remark', [label, oneLineEach(caption)].filter(Boolean).join(' · ')]);
+        const text = stack(widthOf(1 / 2), ['remark', [label, inFewLines(caption)].filter(Boolean).join(' · ')]);
         const picture = markup`<img alt="${label}" src="${images[path]}">${draftMark && markup`<b>${draftMark}</b>`}`;
         return {
             html: markup`<figure><div class="picture">${picture}</div>${text.html}</figure>`,

@@ -4,7 +4,7 @@ import { listOf } from '../hazard/describePoints.js';
 import { inCurrentShape } from '../hazard/formatOne.js';
 import { exactNumber } from '../hazard/wording.js';
 import { tableBlock, textBlock } from './content.js';
-import { noticesOf } from './findings.js';
+import { noticesOf, popText } from './findings.js';
 
 const linesOf = (...texts) => texts.filter(Boolean).join('\n');
 const casLine = (cas) => (cas ? `CAS ${cas}` : '');
@@ -112,7 +112,7 @@ export function calculationSections({ assessment: saved, declaredHps }, language
         ],
         pops: [
             tableBlock(language, { pop: 36, calculated: 22, limit: 16, finding: 26 }, pops.map(popRow)),
-            textBlock(t(pops.length > 0 ? 'documents.pops.scope' : 'documents.pops.none')),
+            textBlock(pops.length > 0 ? t('documents.pops.scope') : popText(assessment, language)),
         ],
     };
 }

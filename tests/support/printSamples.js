@@ -10,7 +10,7 @@ const ANY_IMAGE = new Proxy({}, { get: () => LOGO_URI });
 const COMPANY = { ...PROFILE, logoPath: 'logo.png' };
 const PHOTOS = Array.from({ length: 7 }, (_, index) => ({
     path: `${index}.jpg`,
-    caption: 'Cumulo '.repeat(4 * index),
+    caption: (index % 2 ? 'a\n' : 'Scavo ').repeat(index * (index % 2 ? 20 : 5)),
 }));
 
 const filledWith = (filler) =>

@@ -53,3 +53,7 @@ export function keepEndWithNext(pieces, height) {
     while (start > 0 && heightOf(pieces.slice(start)) < height) start -= 1;
     return pieces.map((piece, index) => (index < start ? piece : { ...piece, keepWithNext: true }));
 }
+
+/** Keeps pieces on one page, unless they are taller than `height`. */
+export const keepWholeUpTo = (pieces, height) =>
+    heightOf(pieces) > height ? pieces : [...keepEndWithNext(pieces.slice(0, -1), height), ...pieces.slice(-1)];

@@ -2,11 +2,13 @@ import { piecesOf, wideRow } from './blocks.js';
 import { banner, heading, letterhead, photoRows, signingBoxes } from './frame.js';
 import { htmlDocument, markup } from './html.js';
 import { HEIGHTS, PAGE } from './metrics.js';
-import { keepEndWithNext, paginate } from './paginate.js';
+import { keepEndWithNext, keepWholeUpTo, paginate } from './paginate.js';
 import { DOCUMENT_CSS } from './styles.js';
 
 // How much of what is signed shares the signature's page: three rows or so.
 const WITH_SIGNATURE = 100;
+// A heading and three rows.
+const SHORT_SECTION = 140;
 
 /** The image files that `renderPages` needs for this content. */
 export const imagePathsOf = ({ company, photos }) =>
@@ -17,10 +19,9 @@ const wholeRow = (text, extra) => ({ ...wideRow([text], { className: 'plain', ..
 
 function piecesOfDocument(content, images, signature) {
     const { sections, signing, photos } = content;
-    const body = sections.flatMap(({ title, blocks }, index) => [
-        heading(index + 1, title),
-        ...blocks.flatMap(piecesOf),
-    ]);
+    const body = sections.flatMap(({ title, blocks }, index) =>
+        keepWholeUpTo([heading(index + 1, title), ...blocks.flatMap(piecesOf)], SHORT_SECTION),
+    );
     const signed = signing && [
         heading(sections.length + 1, signing.title),
         wholeRow(['remark', signing.declaration], { keepWithNext: true }),

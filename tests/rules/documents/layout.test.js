@@ -47,6 +47,16 @@ test.each(['originProcess', 'notes'])(
     },
 );
 
+test('a short section stays on one page', () => {
+    for (let count = 0; count < 60; count++) {
+        const content = sheetContent(soilCase({ originProcess: lines(count) }), PROFILE, 'en');
+        const page = renderPages(content, {})
+            .map(String)
+            .find((one) => one.includes('Delivery and destination'));
+        expect(page).toContain('>R5<');
+    }
+});
+
 test('a table repeats its head on each of its pages', () => {
     const pages = renderPages(reportContent(soilCase(), PROFILE, 'en'), {}).map(String);
     const withResults = pages.filter((page) => page.includes('>CAS '));

@@ -55,16 +55,16 @@ export const Page = ({ headerContent, footer, footerHoldsField, scroll = true, s
 };
 
 /** The virtualised body of a `Page` with `scroll={false}`. `name` and `showing` are those of `useListPlace`. */
-export const PageList = ({ name, showing, ...props }) => {
+export const PageList = ({ name, showing, isTable, ...props }) => {
     const place = useListPlace({ name, showing, data: props.data });
     const { contentContainerStyle, ...scrollProps } = useScrollProps();
     return (
         <FlatList
             {...scrollProps}
             {...place}
-            contentContainerStyle={[contentContainerStyle, styles.list]}
-            ListHeaderComponentStyle={styles.listHeader}
-            ListFooterComponentStyle={styles.listFooter}
+            contentContainerStyle={[contentContainerStyle, isTable ? styles.table : styles.list]}
+            ListHeaderComponentStyle={isTable ? styles.tableHeader : styles.listHeader}
+            ListFooterComponentStyle={isTable ? styles.tableFooter : styles.listFooter}
             {...LIST_DRAWING}
             {...props}
         />
@@ -79,6 +79,9 @@ const styles = StyleSheet.create({
     list: { gap: space.sm },
     listHeader: { marginBottom: space.xs },
     listFooter: { marginTop: space.xs },
+    table: { gap: 0 },
+    tableHeader: { marginBottom: space.md },
+    tableFooter: { marginTop: space.md },
     footer: {
         paddingTop: space.md,
         backgroundColor: colors.surface,

@@ -121,7 +121,7 @@ export const AssessmentEditor = ({
                 data={items}
                 keyExtractor={(id) => id}
                 renderItem={renderItem}
-                ItemSeparatorComponent={null}
+                isTable
                 ListHeaderComponent={header}
                 ListFooterComponent={footer || null}
                 onEndReached={() => setReachedEnd(true)}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShownFeedback } from '../../contexts/FeedbackContext';
 import { useText } from '../../hooks/useText';
@@ -21,7 +21,9 @@ const QuestionDialog = ({ title, message, confirmLabel, cancelLabel, destructive
         <AlertDialog isOpen onClose={() => answer(false)}>
             <AlertDialogBackdrop onPress={(event) => isSecondTap(event) || answer(false)} />
             <AlertDialogContent aria-label={title} style={styles.dialog}>
-                <Headline icon={tone.icon} color={tone.ink} title={title} message={message} />
+                <ScrollView>
+                    <Headline icon={tone.icon} color={tone.ink} title={title} message={message} />
+                </ScrollView>
                 <ActionButton
                     label={confirmLabel}
                     variant={destructive ? 'danger' : 'primary'}
@@ -98,6 +100,7 @@ const styles = StyleSheet.create({
     dialog: {
         width: '88%',
         maxWidth: 420,
+        maxHeight: '90%',
         gap: space.md,
         padding: space.xl,
         borderRadius: radii.sheet,

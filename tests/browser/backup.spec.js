@@ -26,13 +26,13 @@ test('a signed case with two photos moves to a fresh browser, and prints the sam
 
     await button(page, 'Indietro').click();
     await expect(shown(page, /non è in nessun backup/)).toBeVisible();
-    await page.screenshot({ path: 'test-results/backup-notice.png', animations: 'disabled' });
+    await button(page, 'Crea un backup').hover();
+    await page.screenshot({ path: 'test-results/screens/backup-notice.png' });
     await (await startBackup(page)).cancel();
     await button(page, 'Annulla').click();
     await expect(shown(page, /non è in nessun backup/)).toBeVisible();
     await (await startBackup(page)).saveAs(BACKUP);
     await button(page, 'Sì, è salvato').click();
-    await page.screenshot({ path: 'test-results/backup-made.png', animations: 'disabled' });
     await button(page, 'Chiudi').click();
     await expect(shown(page, /non è in nessun backup/)).toHaveCount(0);
 
@@ -42,10 +42,10 @@ test('a signed case with two photos moves to a fresh browser, and prints the sam
     await pickFiles(fresh, /Ripristina da un backup/, BACKUP);
     await expect(shown(fresh, /1 pratica da aggiungere/)).toBeVisible();
     await button(fresh, /^Ripristina$/).hover();
-    await fresh.screenshot({ path: 'test-results/backup-preview.png' });
+    await fresh.screenshot({ path: 'test-results/screens/backup-preview.png' });
     await button(fresh, /^Ripristina$/).click();
     await expect(shown(fresh, 'Backup ripristinato')).toBeVisible();
-    await fresh.screenshot({ path: 'test-results/backup-settings.png' });
+    await fresh.screenshot({ path: 'test-results/screens/backup-settings.png' });
     await openTab(fresh, 'Pratiche');
     await button(fresh, /Esportata/).click();
     const restored = await printSheet(fresh, 'test-results/backup-restored.pdf');

@@ -6,7 +6,7 @@ const transformFor = (platform) => ({
 });
 
 const transformIgnorePatterns = [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gluestack|@legendapp|@notifee|@orama|nanoid|iconv-lite|unzipit|p-limit|yocto-queue|valibot))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gluestack|@legendapp|@notifee|@orama|nanoid|@exodus|unzipit|p-limit|yocto-queue|valibot))',
 ];
 
 const SHARED_SETUP = ['./tests/support/seed.js', './tests/support/strictStrings.js'];

@@ -1,15 +1,15 @@
-import { decode } from 'iconv-lite/web';
+// Expo's own TextDecoder knows only UTF-8, and libraries that build on it fail on phones.
+import { legacyHookDecode as decode } from '@exodus/bytes/encoding-lite.js';
 import { readReportPages, readReportText } from '../domain/lab/report.js';
 import { pdfPages } from './pdfText.js';
 
 /** Excel saves text as UTF-16 with a mark, as UTF-8, or in the Windows code page. */
 function textOf(bytes) {
-    if (bytes[0] + bytes[1] === 0xff + 0xfe) return decode(bytes, 'utf-16');
     const text = decode(bytes, 'utf-8');
     return text.includes('\ufffd') ? decode(bytes, 'windows-1252') : text;
 }
 
-export const isPdf = (bytes) => decode(bytes.subarray(0, 1024), 'latin1').includes('%PDF-');
+export const isPdf = (bytes) => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
 
 /** Reads a PDF, CSV or text file from its bytes, whatever its name. Resolves as `readReportText` returns. */
 export async function readReportBytes(bytes) {

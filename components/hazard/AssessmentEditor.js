@@ -74,9 +74,9 @@ export const AssessmentEditor = ({
     const header = (
         <Column gap="lg">
             {verdict}
-            <ReportIntake work={work} caseId={caseId} onTaken={onReportTaken} />
             {assessment && <PointList {...{ assessment, code }} groups={PENDING} onOpen={openPoint} />}
             <Section title={t('hazard.sections.results')}>
+                <ReportIntake work={work} caseId={caseId} onTaken={onReportTaken} />
                 <RecordNotice record={substances.record} title={t('hazard.custom.unreadable')} />
                 <ConditionFields
                     work={work}

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import * as limits from '../../domain/lab/limits';
+import { readReportText } from '../../domain/lab/report';
 import { useText } from '../../hooks/useText';
+import { openReportFile } from '../../services/reportFile';
 import { ActionButton } from '../buttons/ActionButton';
 import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { PasteSheet } from './PasteSheet';
 import { ReviewSheet } from './ReviewSheet';
-
-// The reader is loaded on first use, so that the assessment opens without it.
-const openReportFile = async () => require('../../services/reportFile').openReportFile();
-const readReportText = (text) => require('../../domain/lab/report').readReportText(text);
 
 /**
  * Opens or takes a pasted report and has the user check it. `onImport` then gets

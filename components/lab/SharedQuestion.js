@@ -6,7 +6,9 @@ import { BASES, figureText, UNITS } from './wording';
 function answersTo(t, language, doubt, entries) {
     if (doubt === 'unit') return UNITS.map((unit) => [unit, () => ({ unit })]);
     if (doubt === 'basis') return BASES.map((basis) => [t(`lab.bases.${basis}`), () => ({ basis })]);
-    if (doubt === 'aside' || doubt === 'unread') return [[t('lab.leaveAll'), () => ({ status: 'left' })]];
+    const leaveAll = [t('lab.leaveAll'), () => ({ status: 'left' })];
+    if (doubt === 'aside' || doubt === 'unread') return [leaveAll];
+    if (doubt === 'otherReport') return [leaveAll, [t('lab.sameSample'), () => ({})]];
 
     // Rows with another number of figures have empty cells, so the same place may be another column.
     const countOf = (example) => entries.filter(({ choices }) => choices.length === example.choices.length).length;

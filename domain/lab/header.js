@@ -1,6 +1,7 @@
 import { foldText } from '../text.js';
 import { NUMERIC_ROLES, phrasesIn } from './headings.js';
-import { hasType, isSigned, overlap } from './tokens.js';
+import { hasType, overlap } from './tokens.js';
+import { basesIn } from './unit.js';
 
 const MAX_HEADER_LINES = 24;
 const TITLE = /^(?:risultati|results|analytical results|test results|esiti|analisi|prove)\b[^\t]*$/;
@@ -58,19 +59,24 @@ function headingsOn(line) {
     });
 }
 
+const isMeasured = ({ type, folded }) => type === 'value' && /\d[.,]\d|^[<≤]|^\d{3}/.test(folded);
+
 function isHeaderLine(line) {
     const isProse =
         line.cells.length < 3 &&
         /[a-z]{5}\.$/.test(line.folded) &&
         !/(?:quant|incert|rilev|accred)\.$/.test(line.folded);
     if (line.name?.parameter || isProse || /[a-z]: *\S/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
-    if (hasType(line.tokens, 'cas') || line.cells.some(({ text }) => /^\d+[.,]\d+$/.test(text))) return false;
-    if (line.tokens.some((token) => token.type === 'value' && /\d[.,]\d|^</.test(token.folded) && isSigned(token)))
-        return false;
+    // The end of a wrapped name: "composti (come Pb)".
+    if (/^[^(]*[a-z]\)|\(come\b/.test(line.folded) && /compost/.test(line.folded)) return false;
+    if (hasType(line.tokens, 'cas', 'spread') || line.tokens.some(isMeasured)) return false;
     const phrases = phrasesIn(line.folded);
     const known = phrases.filter(({ role }) => role !== 'other');
     const roles = new Set(known.map(({ role }) => role).filter((role) => !WEAK.includes(role)));
     if (line.cells.length > 2 && roles.size >= 3) return true;
+    // "Parametri sul tal quale" is a section's title.
+    const isOnBasis = basesIn(line.folded).length > 0 && !hasType(line.tokens, 'unit');
+    if (line.cells.length === 1 && isOnBasis && roles.size === 1 && roles.has('name')) return false;
     if (hasType(line.tokens, 'date') && roles.size < 3) return false;
     if (TITLE.test(line.folded) && phrases.length > 1 && !roles.has('unit') && !roles.has('loq')) return false;
     if (

@@ -15,7 +15,7 @@ const ROLES = {
     outcome: raw`esit[oi]`,
     sample: raw`(?:campione|sample|camp\.)(?: (?:n[.°]* ?)?[a-z]{0,3}-?\d[\w/-]*| [a-z](?![a-z.]))?`,
     name: raw`parametr[oi]|prov[ae]|analit[ai]|determinazion[ei]|descriz(?:ione)?|sostanz[ae](?! secca)|compost[oi]|elemento|denominazione|esam[ei]|caratteristica(?: misurata)?|misurando|analisi|parameters?|determinands?|analytes?|tests?|compounds?|substances?|description|component[ei]?`,
-    measure: raw`(?:${UNIT})(?:\)?,? ?${BASIS})?|${BASIS}`,
+    measure: raw`(?:${UNIT})(?:\)?,? ?${BASIS})?|${BASIS}|eluat[oi](?: (?:${UNIT}))?`,
     filler: raw`di|del|della|e|ed|in|of|and|the|su|sul|per|riscontrat[oaie]|rilevat[oaie]|trovat[oaie]|ottenut[oi]|analitic[oaih]e?|analytical|estesa|dat[oi]|espresso|riferito|riferimento|rif\.|normativ[oi]|legge|ricercat[oi]|determinat[oi]|eseguit[ae]|found|measured|status|standard|expanded|name|nome|discarica|rifiuti|waste|landfill|reg\.|[cu]e|clp|d\.? ?lgs\.?|d\.?m\.?|all\.?|\d+\/[\d/]+`,
 };
 const NAMES = Object.keys(ROLES);

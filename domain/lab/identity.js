@@ -1,5 +1,7 @@
 // The report's own number and date, among the many that it prints.
 import { dayAtHour, dayOf } from '../dates.js';
+import { foldText } from '../text.js';
+import { overlap } from './tokens.js';
 
 const { raw } = String;
 const MONTHS = [
@@ -22,6 +24,9 @@ const NUMBER_WORD = raw`(?:numero|number|num\.?|nr\.?|no\.?|n\.? ?°|n\.?|ref\.?
 const NUMBER = raw`(?:${NUMBER_WORD}\s+(?:del |di )?${REPORT}|${REPORT}[\s:-]*${NUMBER_WORD}?)[\s:.]*((?:[a-z]{1,5}[-/_.]?)?\d[\w/.-]*(?: ?\/ ?\d+)?)`;
 const ISSUED = raw`(?:data (?:di |del )?(?:emissione|rapporto|rdp|refertazione|certificato|stampa)(?: (?:del )?(?:rapporto|rdp))?(?: di prova)?|emess[oa] (?:il|in data)|date (?:of )?(?:issued?|report(?:ed)?)|(?:issue|report|reporting) date|(?:report )?issued(?: on)?|\bl[iì](?=[\s,]))[\s:,]*${DATE}`;
 const AFTER_NUMBER = raw`^[\s,-]*(?:rev\.? ?\d+[\s,-]*)?(?:del|of|dated|in data|data|date)[\s:]*${DATE}`;
+// "Brescia, 23/11/2026".
+const DATELINE = raw`^(?!.*(?:campion|preliev|ricev|accett|inizio|fine|arriv))[a-z' ]{3,30}(?: \([a-z]{2}\))?, (?:il )?${DATE}$`;
+const TITLE_LINES = 40;
 const ANOTHER_REPORT = /annulla|sostitui|supersed|replac|supplemento al|accredit|istisan/;
 
 function dayFrom(text) {
@@ -36,26 +41,62 @@ function dayFrom(text) {
     return dayOf(dayAtHour(day, 12)) === day ? day : null;
 }
 
-/** `{ reportNumber, reportDate }`, each null when the lines do not label it. */
+let patterns;
+
+/** The report's number on a line, as `{ number, rest }`, or null. */
+function numberOn({ text, folded }) {
+    const match = patterns.number.exec(folded);
+    if (!match || ANOTHER_REPORT.test(folded.slice(0, match.index))) return null;
+    if (patterns.date.test(match[1].replace(/^\d\d-\d+-\d+$/, ''))) return null;
+    const end = match.index + match[0].length;
+    return { number: text.slice(end - match[1].length, end).replace(/[-./]+$/, ''), rest: folded.slice(end) };
+}
+
+/** Labels over their values, as lines of one label and one value each. */
+function labelledPairs(lines) {
+    return lines.slice(1).flatMap((line, at) => {
+        const labels = lines[at];
+        if (labels.cells.length < 2 || labels.isHeader || /\d/.test(labels.text)) return [];
+        return labels.cells.flatMap((label) => {
+            const text = `${label.text} ${line.cells.find((cell) => overlap(cell, label) > 0)?.text ?? ''}`;
+            return { text, folded: foldText(text) };
+        });
+    });
+}
+
+/**
+ * `{ reportNumber, reportDate }`, each null when the lines do not label it. A line that stands under another report's
+ * number gets `isOfOtherReport`.
+ */
 export function identityOf(lines) {
-    const [number, issued, afterNumber] = [NUMBER, ISSUED, AFTER_NUMBER].map((pattern) => new RegExp(pattern));
-    let [reportNumber, reportDate] = [null, null];
-    for (const { text, folded } of lines) {
-        const match = number.exec(folded);
-        if (
-            match &&
-            !ANOTHER_REPORT.test(folded.slice(0, match.index)) &&
-            !new RegExp(`^${DATE}$`).test(match[1].replace(/^\d\d-\d+-\d+$/, ''))
-        ) {
-            const end = match.index + match[0].length;
-            const printed = text.slice(end - match[1].length, end).replace(/[-./]+$/, '');
-            reportNumber ??= printed;
-            const date = printed === reportNumber && afterNumber.exec(folded.slice(end));
-            if (date) reportDate ??= dayFrom(date[1]);
-        }
-        const date = issued.exec(folded);
-        if (date && !/\bmod\b|\brev\b/.test(folded.slice(0, date.index))) reportDate ??= dayFrom(date[1]);
-        if (reportNumber && reportDate) break;
+    patterns ??= {
+        number: new RegExp(NUMBER),
+        date: new RegExp(`^${DATE}$`),
+        issued: new RegExp(ISSUED),
+        afterNumber: new RegExp(AFTER_NUMBER),
+        dateline: new RegExp(DATELINE),
+    };
+    const prose = lines.filter((line) => !line.isTaken);
+    const labelled = [...prose, ...labelledPairs(prose.slice(0, TITLE_LINES))];
+    const numbers = new Map(labelled.map((line) => [line, numberOn(line)]));
+    const reportNumber = [...numbers.values()].find(Boolean)?.number ?? null;
+
+    let isOther = false;
+    for (const line of lines) {
+        const number = line.folded.split(' ').length < 12 && numbers.get(line)?.number;
+        if (number) isOther = !number.startsWith(reportNumber);
+        line.isOfOtherReport = isOther;
     }
-    return { reportNumber, reportDate };
+    const dateOn = (line) => {
+        const own = numbers.get(line);
+        const issued = patterns.issued.exec(line.folded);
+        const isOfForm = issued && /\bmod\b|\brev\b/.test(line.folded.slice(0, issued.index));
+        return (own?.number === reportNumber && patterns.afterNumber.exec(own.rest)) || (!isOfForm && issued);
+    };
+    const datelines = prose
+        .slice(0, TITLE_LINES)
+        .flatMap(({ folded }) => folded.split('\t'))
+        .map((cell) => patterns.dateline.exec(cell));
+    const days = [...labelled.map(dateOn), ...datelines].map((match) => match && dayFrom(match[1]));
+    return { reportNumber, reportDate: days.find(Boolean) ?? null };
 }

@@ -11,6 +11,11 @@ const tidy = (text) =>
         .replace(/[\u200b-\u200d\ufeff]/g, '')
         .replace(/[\u00ad‐-―−]/g, '-')
         .replace(/＜/g, '<')
+        .replace(
+            /([x×·*] ?10)(⁻?[⁰¹²³⁴-⁹]+)/g,
+            (_, base, power) => `${base}^${power.normalize('NFKC').replace('−', '-')}`,
+        )
+        .replace(/(kg)_/gi, '$1 ')
         .replace(/º|˚/g, '°')
         .replace(/\s+/g, ' ')
         .trim();

@@ -1,11 +1,13 @@
 // Turns rows into readings: a value, a unit and a basis, with a doubt for whatever the report does not decide.
 import { foldText } from '../text.js';
+import { parameterById } from './parameters.js';
 import { ELUATE, QUALITY_CONTROL } from './sections.js';
 import { hasType, ofType, overlap } from './tokens.js';
 import { basesIn, isByMass, isByVolume, readUnit, UNIT } from './unit.js';
 import { readValue } from './value.js';
 
 const TWO_READINGS = /^\D*[1-9]\d{0,2}[.,]\d{3}$/;
+const DITTO = /^(?:["“”〃]|''|idem)$/;
 const LEACHED_KINDS = ['element', 'general'];
 
 /** The decimal mark that the results, their uncertainties and their limits agree on, or null. */
@@ -55,7 +57,7 @@ function unitOf(row, doubts) {
     if (token) {
         const read = (own) => readUnit(own.text) ?? { unit: own.text, basis: null };
         const isSecond = units.some((other) => read(other).unit !== read(token).unit && other.folded !== '%');
-        if (isSecond && follows(token) !== result) doubts.add('unit');
+        if (isSecond && (follows(token) !== result || token.folded === '%')) doubts.add('unit');
         return read(token);
     }
     const inText = (text) => readUnit(new RegExp(`(?:^|[^a-z])(${UNIT})(?![a-z])`).exec(text)?.[1] ?? '');
@@ -67,6 +69,7 @@ function unitOf(row, doubts) {
         (all.length > 0 && !stated)
     )
         doubts.add('unit');
+    if (!stated && row.stated.isUnitUnclear) doubts.add('unit');
     return { unit: stated?.unit ?? row.stated.unit ?? null, basis: null, isInherited: true };
 }
 
@@ -154,7 +157,7 @@ function numberStyleOf(rows) {
 
 function isEluate(row, { hasEluateHeading, hasMass }, doubts) {
     const { section, measure } = row;
-    if (ELUATE.test(foldText(row.line.isPart ? row.name : row.line.text))) return true;
+    if (ELUATE.test(`${foldText(row.line.isPart ? row.name : row.line.text)} ${row.name}`)) return true;
     if (isByVolume(measure.unit)) {
         if (section.kind !== 'eluate' && hasMass && !hasEluateHeading && !/12457/.test(row.line.text))
             doubts.add('basis');
@@ -186,7 +189,10 @@ function isEluate(row, { hasEluateHeading, hasMass }, doubts) {
 /** A reading for each row: `{ name, parameterId, value, sign, unit, basis, doubts, choices, isAside }`. */
 export function readingsOf(rows) {
     const style = numberStyleOf(rows);
-    rows.forEach((row) => (row.measure = unitOf(row, row.doubts)));
+    rows.forEach((row, at) => {
+        const repeats = at > 0 && !hasType(row.tokens, 'unit') && row.tokens.some(({ folded }) => DITTO.test(folded));
+        row.measure = repeats ? rows[at - 1].measure : unitOf(row, row.doubts);
+    });
     const report = {
         hasEluateHeading: rows.some(({ section }) => section.kind === 'eluate'),
         hasMass: rows.some(({ measure }) => measure.unit?.endsWith('/kg')),
@@ -195,13 +201,24 @@ export function readingsOf(rows) {
         const { parameter, measure, doubts } = row;
         const isCondition = parameter?.kind === 'condition';
         const figure = valueOf(row, style, doubts);
-        const basis = isEluate(row, report, doubts) ? 'eluate' : basisOf(row, measure, doubts);
+        const isLeached = isEluate(row, report, doubts);
+        const basisFor = (own, ...rest) =>
+            isLeached || (row.choices && ELUATE.test(resultHeading(own))) ? 'eluate' : basisOf(own, ...rest);
+        const basis = basisFor(row, measure, doubts);
         let { unit } = measure;
         if (isCondition && (measure.isInherited || parameter.id === 'ph')) unit = parameter.id === 'ph' ? null : '%';
         if (parameter?.id === 'ph') doubts.delete('unit');
         else if (unit === null && figure.value !== null) doubts.add('unit');
         if (parameter?.id.endsWith('matter') && isCondition && measure.isInherited && figure.value <= 1)
             doubts.add('unit');
+        // "PCB 153" may be a congener whose result is elsewhere.
+        if (
+            parameter?.id === 'pcb' &&
+            /^pcb$/i.test(row.name) &&
+            row.result === row.tokens[0] &&
+            parameterById(`pcb-${row.result.folded}`)
+        )
+            doubts.add('name');
         if (parameter?.id === 'moisture' && measure.basis === 'dry') doubts.add('basis');
         if (hasType(row.tokens, 'word') && row.tokens.some(({ folded }) => /^x ?10|^e[-+]\d/.test(folded)))
             doubts.add('number');
@@ -214,7 +231,7 @@ export function readingsOf(rows) {
                 ...valueOf(own, style, ownDoubts),
                 doubts: [...ownDoubts],
                 unit: isCondition ? unit : ownMeasure.unit,
-                basis: basis === 'eluate' ? basis : basisOf(own, ownMeasure, new Set()),
+                basis: basisFor(own, ownMeasure, new Set()),
             };
         };
         const printedTwice = doubts.has('number') && TWO_READINGS.test(row.result.folded);

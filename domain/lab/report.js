@@ -13,27 +13,30 @@ import { findRows } from './rows.js';
 import { findSections } from './sections.js';
 import { hasType, tokensOf } from './tokens.js';
 import { toMgPerKg } from './unit.js';
+import { markWrappedMethods } from './wrappedMethods.js';
 
 const MAX_LINE_LENGTH = 1000;
 const WHOLE_SAMPLE = 1e6;
 
 const shown = (lines) => lines.map(({ text }) => text.replace(/\t/g, '  ')).join('\n');
 
-function analysed(line, index) {
-    const tokens = tokensOf(line);
+const inOrder = (lines) => [...lines].sort((a, b) => a.index - b.index);
+
+function withNames(line, index) {
+    const { tokens } = line;
     const names = namesIn(tokens);
     const known = names.find(
         (name) =>
             name.parameter && (name.text.length > 2 || hasType(tokens, 'value')) && name === names[0] && name.start < 3,
     );
-    return { ...line, index, folded: foldText(line.text), tokens, names, name: known };
+    return { ...line, index, folded: foldText(line.text), names, name: known };
 }
 
 /** Doubts that only the whole report shows: one parameter with two results, or a figure that cannot be. */
 function addCrossChecks(readings) {
     const seen = new Map();
     for (const reading of readings) {
-        const { parameterId, value, sign, unit, basis, doubts } = reading;
+        const { parameterId, value, unit, basis, doubts } = reading;
         const isPossible = isCondition(reading)
             ? isPossibleCondition(reading)
             : !(toMgPerKg(value ?? 0, unit) > WHOLE_SAMPLE);
@@ -43,14 +46,7 @@ function addCrossChecks(readings) {
         const key = parameterById(parameterId).cas || isCondition(reading) ? parameterId : foldText(reading.name);
         const first = seen.get(key) ?? reading;
         seen.set(key, first);
-        if (
-            first.value === value &&
-            first.sign === sign &&
-            first.unit === unit &&
-            first.basis === basis &&
-            first === reading
-        )
-            continue;
+        if (first === reading) continue;
         for (const own of [first, reading]) if (!own.doubts.includes('repeated')) own.doubts.push('repeated');
     }
 }
@@ -59,7 +55,11 @@ function readLines(given, unreadPages = []) {
     const filled = given.filter(({ text }) => text !== '');
     if (filled.length === 0) return { error: 'empty' };
     const overlong = filled.filter(({ text }) => text.length > MAX_LINE_LENGTH);
-    const analysedLines = filled.filter(({ text }) => text.length <= MAX_LINE_LENGTH).map(analysed);
+    const cut = filled
+        .filter(({ text }) => text.length <= MAX_LINE_LENGTH)
+        .map((line) => ({ ...line, tokens: tokensOf(line) }));
+    markWrappedMethods(cut);
+    const analysedLines = cut.map(withNames);
     findHeaders(analysedLines);
     const lines = analysedLines.length > 0 ? findRows(analysedLines) : [];
     findSections(lines);
@@ -69,9 +69,11 @@ function readLines(given, unreadPages = []) {
     const rows = allRows.filter((row) => !row.isUnread);
     for (const section of new Set(rows.map((row) => row.section)))
         section.rows = section.rows.filter((row) => !row.isUnread);
+    const identity = identityOf(lines);
+    rows.forEach((row) => row.line.isOfOtherReport && row.doubts.add('otherReport'));
     const all = readingsOf(rows).map((reading, at) => ({
         ...reading,
-        source: shown([...rows[at].lines].sort((a, b) => a.index - b.index)),
+        source: shown(inOrder(rows[at].lines)),
     }));
     const readings = all.filter(({ isAside }) => !isAside);
     addCrossChecks(readings);
@@ -80,7 +82,7 @@ function readLines(given, unreadPages = []) {
             .filter((line) => line.isUnread || line.row?.isUnread)
             .map((line) => ({
                 reason: 'unread',
-                source: shown([line]),
+                source: shown(line.row ? inOrder(line.row.lines) : [line]),
                 name: line.name?.text ?? '',
                 parameterId: line.name?.parameter?.id ?? null,
             })),
@@ -91,7 +93,7 @@ function readLines(given, unreadPages = []) {
     const bareNames = lines.filter((line) => line.isUnread && line.name?.parameter && line.rest.length === 0);
     if (bareNames.length > 3 && bareNames.length > 2 * readings.length) return { error: 'byColumn' };
     if (readings.length === 0 && unread.length === 0) return { error: 'noResults' };
-    return { ...identityOf(lines), readings, unread };
+    return { ...identity, readings, unread };
 }
 
 /**

@@ -51,7 +51,9 @@ function inGrid(rows, { columns }) {
         const limits = valuesOf(row)
             .map((item) => ({ item, column: columnOver(item, columns) }))
             .filter(({ column }) => column?.role === 'loq');
-        const hasWords = row.tokens.some((token) => token.type === 'word' && token.cell === results[0]?.cell);
+        const hasWords = row.tokens.some(
+            (token) => ['word', 'dash'].includes(token.type) && token.cell === results[0]?.cell,
+        );
         if (results.length === 0) row.isUnread = true;
         else if (isSeveral) doubt(row, results, 'sample');
         else if (results.length > 1 || hasWords || row.line.cells[row.line.cells.length - 1].right > row.header.width)

@@ -25,7 +25,7 @@ export const withChanges = (entries, key, changes) =>
     entries.map((entry) => (entry.key === key ? { ...entry, ...changes } : entry));
 
 // Doubts that one answer settles for every line that has them.
-const SHARED = ['sample', 'unit', 'basis', 'number', 'aside', 'unread'];
+const SHARED = ['otherReport', 'sample', 'unit', 'basis', 'number', 'aside', 'unread'];
 
 /** The first doubt that several open entries share, as `{ doubt, entries }`, or null. */
 export function sharedDoubt(entries) {

@@ -1,28 +1,9 @@
 // Gathers lines into rows: one name with its figures, however they were wrapped.
+import { addCutDoubts, isUnread } from './leftovers.js';
+import { GROUP_KINDS, hasFigure, isBareName, isLoose, isProse, neighbour } from './lineKinds.js';
 import { lookUp, mainName } from './names.js';
-import { ELUATE, GROUP } from './sections.js';
-import { hasType, isSigned, ofType } from './tokens.js';
-
-const MAX_NAME_WORDS = 11;
-const NOT_A_RESULT =
-    /^(?:pag|page|foglio|mod\b|rev\b|tel|fax|via\b|p\.? ?iva|cod(?:ice|\.)|c\.?e\.?r|e\.?e\.?r|ewc|rapporto|report|certificat|data|date|campion|sample|verbale|committente|client|produttore|ordine|order|lotto|quantita|lab\b|laborator|accettazione|job|project|depth|profondita|n[°.r]|segue|allegato|tab|not[ae]\b|k$|iscri|cap\b|ora\b|temperatura (?:al|di|del|in)\S* ?(?:ricev|arriv|trasp|accett|camp|conserv))/;
-const SENTENCE =
-    /\b(?:sono|risulta(?:no)?|supera(?:no)?|viene|stat[aei]|is|are|was|were|exceeds?|espress[ei]|pari|corrisponde)\b|^(?:il|la|lo|le|i|gli|the|per|si)\s|^l['’]|\sè\s|(?:confidenza|copertura|probabilità|confidence)/;
-const LEACHING_TITLE = /^(?:test|prova|analisi)\b.*(?:cessione|eluat|eluiz|lisciv)/;
-const GROUP_KINDS = ['sum', 'hydrocarbon', 'general'];
-
-const hasFigure = (line) => hasType(line.rest, 'value');
-const isBareName = (line) => Boolean(line?.name) && !line.isHeader && !line.isTaken && !hasFigure(line);
-const isContinuation = (text) => /^(?:\(.*[a-zA-Z]|[a-z]{2}|[aei] |C ?[\d<>≤]|\d+ ?°|[^(]*\)$)/.test(text);
-const isUnfinished = (text) =>
-    text.split('(').length > text.split(')').length || /(?:[-,+]| (?:di|a|e|come|da|of|and))$/.test(text);
-const isProse = ({ folded, name, isPart }) =>
-    (LEACHING_TITLE.test(folded) && !/g ?\/ ?(?:l|kg)\b/.test(folded)) ||
-    (NOT_A_RESULT.test(folded) && !isPart) ||
-    SENTENCE.test(name.text.toLowerCase()) ||
-    /\bk ?= ?2|accreditat|subappalt/.test(folded) ||
-    name.text.split(' ').length > MAX_NAME_WORDS;
-const isLoose = (line) => Boolean(line) && !line.name && !line.isHeader && !line.isTaken;
+import { hasType, ofType } from './tokens.js';
+import { addWrappedName, addWrappedTokens, take } from './wrappedRows.js';
 
 function withName(line) {
     const main = line.isHeader ? null : mainName(line);
@@ -74,14 +55,6 @@ function splitAtNames(line) {
     });
 }
 
-/** The nearest line in a direction that holds a name or a figure. */
-function neighbour(lines, from, step) {
-    for (let at = from + step; lines[at] && Math.abs(at - from) <= 8; at += step) {
-        if (lines[at].isHeader || lines[at].name || hasFigure(lines[at])) return lines[at];
-    }
-    return null;
-}
-
 /** Whether figures on a line of their own come after their name (1), before it (-1), or could do either (0). */
 function nameOrder(lines) {
     const isOrphan = (line) => isLoose(line) && hasFigure(line);
@@ -97,88 +70,8 @@ function nameOrder(lines) {
         ).length;
     const [after, before] = [misfits(1), misfits(-1)];
     const first = lines.find((line) => line.header && (isKnown(line) || orphans.has(line)));
-    if (after < before || (isKnown(first) && after === before)) return 1;
-    return 2 * before < after && !isKnown(first) ? -1 : 0;
-}
-
-function take(row, line, tokens = []) {
-    line.isTaken = true;
-    row.lines.push(line);
-    row.tokens.push(...tokens.map((token) => ({ ...token, isWrapped: true })));
-}
-
-function joinName(row, line, text) {
-    const parameter = lookUp(text);
-    if (row.parameter && !parameter && !/^\(/.test(line.name.text)) row.doubts.add('name');
-    Object.assign(row, { name: text, parameter: parameter ?? row.parameter });
-    take(
-        row,
-        line,
-        line.rest.filter(({ type }) => type === 'unit' || type === 'basis'),
-    );
-}
-
-function addWrappedName(row, lines, first, last) {
-    const isBeside = (line) =>
-        line.layout !== 'grid' &&
-        (line.layout !== 'page'
-            ? (line.name.start <= 1 && line.name.left < row.left + 8) || Math.abs(line.name.left - row.left) < 3
-            : line.name.left < row.left + 25);
-    // Another column's wrapped text can stand between the lines of a name.
-    const isBetween = (line) => line.layout === 'text' && isLoose(line) && !hasFigure(line) && line.cells[0].left > 0;
-    const above = lines.slice(Math.max(0, first - 3), first).findLast((line) => !isBetween(line));
-    if (isBareName(above) && isBeside(above) && !isProse(above)) {
-        const text = `${above.name.text} ${row.name}`;
-        const joined = lookUp(text);
-        const completes =
-            joined &&
-            joined !== above.name.parameter &&
-            joined !== row.parameter &&
-            (!row.parameter || isContinuation(row.name));
-        const isEnding = joined && isContinuation(row.name) && (!row.parameter || joined === row.parameter);
-        if (completes || isEnding || isUnfinished(above.name.text)) joinName(row, above, text);
-    }
-    for (const below of lines.slice(last + 1, last + 4)) {
-        if (isBetween(below)) continue;
-        const closes = isUnfinished(row.name) && below.name?.text.endsWith(')') && !hasType(below.rest, 'unit');
-        if (!closes && (!isBareName(below) || !isBeside(below) || isProse(below))) break;
-        const text = `${row.name}${/\S-$/.test(row.name) ? '' : ' '}${below.name.text}`;
-        const joined = lookUp(text);
-        const completes =
-            joined &&
-            (joined !== row.parameter || joined.cas) &&
-            (!below.name.parameter || isContinuation(below.name.text));
-        const runsOn =
-            isContinuation(below.name.text) &&
-            !/^\(?(?:segue|continu|not[ae]\b)/i.test(below.text) &&
-            (!below.name.parameter || joined === row.parameter) &&
-            !hasType(below.rest, 'method');
-        if (!completes && !runsOn && !isUnfinished(row.name)) break;
-        joinName(row, below, text);
-    }
-}
-
-/** A unit, a basis or an uncertainty that fell onto the line above or below. */
-function addWrappedTokens(row, lines, first, last) {
-    const isInProse = (line, { cell }) => ofType(line.rest, 'word').filter((word) => word.cell === cell).length > 1;
-    const wanted = (line) =>
-        line.rest
-            .filter(({ type }) => type === 'basis' || (type === 'unit' && !hasType(row.tokens, 'unit')))
-            .filter((token) => !isInProse(line, token));
-    const above = lines[first - 1];
-    if (isLoose(above) && !hasFigure(above) && above.layout !== 'grid' && hasType(wanted(above), 'unit'))
-        take(row, above, wanted(above));
-    for (const below of lines.slice(last + 1, last + 4)) {
-        if (below.isTaken) continue;
-        if (
-            !isLoose(below) ||
-            hasFigure(below) ||
-            below.layout === 'grid' ||
-            (/^su[l ]/.test(below.folded) && below.text === below.text.toUpperCase())
-        )
-            break;
-        if (wanted(below).length > 0) take(row, below, wanted(below));
-    }
+    if (2 * before < after) return isKnown(first) ? 0 : -1;
+    return after < before || isKnown(first) ? 1 : 0;
 }
 
 function rowOf(line, name) {
@@ -236,73 +129,14 @@ function looksLikeResult(line, lines, at) {
     if (line.name.parameter) return true;
     const name = line.name.text.toLowerCase();
     if (isProse(line)) return false;
+    const [above, below] = [lines[at - 1], lines[at + 1]].map((near) => (isBareName(near) ? near.name.text : ''));
+    if (lookUp(`${above} ${name}`)?.cas || lookUp(`${name} ${below}`)?.cas) return true;
     if (hasType(line.rest, 'unit') || ofType(line.rest, 'value').some((value) => /^[<≤]/.test(value.folded)))
         return true;
     const isUnitless = (near) =>
         near?.name?.parameter && hasFigure(near) && !hasType(near.rest, 'unit') && near.name.parameter.id !== 'ph';
     const isNear = lines.slice(Math.max(0, at - 6), at + 7).some(isUnitless);
     return isNear && name.length > 2 && (line.cells.length > 1 || !hasType(line.rest, 'word', 'date'));
-}
-
-/** Whether a line that made no row may still hold a result, so that the user must be shown it. */
-function isUnread(line, lines, at) {
-    if (line.isTaken || line.isHeader) return false;
-    const values = ofType(line.rest, 'value');
-    if (!line.name)
-        return (
-            !NOT_A_RESULT.test(line.folded) &&
-            values.some((value) => isSigned(value) || /[.,]/.test(value.folded) || hasType(line.rest, 'unit'))
-        );
-    const { parameter } = line.name;
-    if (parameter && !GROUP_KINDS.includes(parameter.kind))
-        return (
-            !(
-                neighbour(lines, at, 1)?.row &&
-                parameter.id.match(/^(?:pcb|asbestos|xylenes|cyanide-salts)$/) &&
-                line.rest.length === 0
-            ) && !line.folded.includes('=')
-        );
-    if (values.length > 0) {
-        const isConcentration = ofType(line.rest, 'unit').some(({ folded }) => /g ?\/|pp[mb]/.test(folded));
-        return (
-            isConcentration &&
-            (line.tokens.some(({ type, text }) => type === 'word' && text.length > 2 && lookUp(text)) ||
-                !SENTENCE.test(line.folded))
-        );
-    }
-    const hasOwnUnit = ofType(line.rest, 'unit').some(({ folded }) => !/^[([]/.test(folded));
-    const isAmongNames =
-        [lines[at - 1], lines[at + 1]].filter((near) => isBareName(near) && near.name.parameter).length >
-        (parameter ? 0 : 1);
-    const isListed =
-        hasType(neighbour(lines, at, 1)?.rest ?? [], 'unit') || hasType(neighbour(lines, at, -1)?.rest ?? [], 'unit');
-    const hasOddFigure = line.rest.some(
-        ({ type, folded }) => type === 'range' || (type === 'word' && /^[<>-]?\d/.test(folded)),
-    );
-    return (
-        isAmongNames ||
-        (Boolean(parameter) && hasOddFigure) ||
-        (hasOwnUnit && isListed && !SENTENCE.test(line.folded) && !line.folded.includes('='))
-    );
-}
-
-/** A row that may have been cut short: figures follow it that belong to no name, or its unknown name may be a part. */
-function addCutDoubts(lines) {
-    const isStray = (line) =>
-        isLoose(line) && hasFigure(line) && !NOT_A_RESULT.test(line.folded) && !hasType(line.rest, 'note');
-    const isFragment = (line) =>
-        isBareName(line) && !isProse(line) && !GROUP.test(line.folded) && !ELUATE.test(line.folded);
-    const rows = lines.flatMap((line) => line.row ?? []);
-    const spans = rows.map((row) => row.lines.map(({ at }) => at));
-    const strays = spans.map((span) => neighbour(lines, Math.max(...span), 1)).map((line) => isStray(line) && line);
-    const areRowsCut = strays.filter(Boolean).length > Math.max(2, rows.length / 4);
-    rows.forEach((row, index) => {
-        if (row.line.layout === 'grid') return;
-        if (areRowsCut || strays[index].isUnread) row.doubts.add('column');
-        const beside = [lines[Math.min(...spans[index]) - 1], lines[Math.max(...spans[index]) + 1]];
-        if (!row.parameter && (isUnfinished(row.name) || /^[^(]*\)/.test(row.name) || beside.some(isFragment)))
-            row.doubts.add('name');
-    });
 }
 
 /** Returns the lines, each with its `row` if it holds one's figures, or `isUnread` if it might. */

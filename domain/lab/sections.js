@@ -9,7 +9,7 @@ export const QUALITY_CONTROL =
     /controll[oi] (?:di |della )?qualita|quality (?:control|assurance)|\bq[ac]\b|\bcq\b|\bbianc(?:o|hi)\b(?! *[,.])|\bblanks?\b|duplicat|surrogat|material[ei] di riferimento|reference material|\b(?:crm|lcs)\b|\bspike/;
 const OPINION =
     /^(?:giudizio|parere|pareri|conclusion|opinion|classificazione (?:del|ai|di)|valutazione|calcolo del|limiti di (?:legge|riferimento)|valori limite)/;
-export const GROUP =
+const GROUP =
     /metal|idrocarbur|hydrocarbon|\bipa\b|\bpahs?\b|solvent|aromatic|clorurat|fenol|phenol|anion|organic|pesticid|fitofarm|diossin|\bpcb|btex|\bs?vocs?\b|\bpops?\b|altr[ie] |amianto|asbestos|parametri|elementi/;
 const STATES =
     /espress|riferit|riportat|calcolat|determinat|express|report|correct|quoted|si riferiscono|si intendono|basis/;
@@ -23,6 +23,9 @@ const isLabelled = ({ folded }) =>
     /^(?:descrizione|committente|oggetto|campion|analisi richiest|prove richiest|matrice|tipo|note|aspetto|colore|sample|client|project|denominazione|luogo|produttore|codice)/.test(
         folded,
     );
+
+const isTitle = (line) =>
+    !line.isHeader && line.tokens.length < 6 && line.tokens.every(({ type }) => type === 'word' || type === 'mark');
 
 function unitOn(line) {
     const inWords = line.tokens
@@ -66,6 +69,11 @@ function readNotes(lines) {
     return notes;
 }
 
+function isOnEluate({ columns }, role) {
+    const headings = columns.filter((column) => column.role === role);
+    return headings.length > 0 && headings.every(({ text }) => ELUATE.test(text));
+}
+
 function sectionOpenedBy(line) {
     const start = line.folded.split(/\s/).slice(0, 8).join(' ');
     if (
@@ -74,10 +82,7 @@ function sectionOpenedBy(line) {
         isLabelled(line)
     )
         return null;
-    if (line.isHeader)
-        return line.header.columns.some(({ role, text }) => ['name', 'result'].includes(role) && ELUATE.test(text))
-            ? 'eluate'
-            : null;
+    if (line.isHeader) return ['name', 'result'].some((role) => isOnEluate(line.header, role)) ? 'eluate' : null;
     if (ELUATE.test(start)) return 'eluate';
     if (isSentence(line)) return null;
     if (QUALITY_CONTROL.test(start)) return 'qualityControl';
@@ -111,7 +116,12 @@ export function findSections(lines) {
             line.row.stated = {
                 unit: group.unit ?? general.unit ?? (section.kind === 'eluate' ? null : notes.unit),
                 basis: basis ?? notes.basis,
-                isBasisUnclear: !basis && Boolean(notes.isBasisUnclear || general.isBasisUnclear),
+                isUnitUnclear: Boolean(group.unit && group.mayHaveEnded),
+                isBasisUnclear: Boolean(
+                    basis
+                        ? !marked && group.basis && group.mayHaveEnded
+                        : notes.isBasisUnclear || general.isBasisUnclear,
+                ),
             };
             line.row.section = section;
             line.row.followsHeading = section.hasSubheading;
@@ -149,6 +159,7 @@ export function findSections(lines) {
             };
         } else if (isGroup || line.isHeader) section.hasSubheading = section.rows.length > 0;
         if (isGroup) group = {};
+        else if (isTitle(line) && lines[line.at + 1]?.row && lines[line.at - 1]?.isTaken) group.mayHaveEnded = true;
         if (
             line.isHeader ||
             line.isNote ||

@@ -8,13 +8,15 @@ const DAY = raw`(?:\d{1,2}\/\d{1,2}\/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]\d{4}|\d\d[.-
 const YEAR = raw`(?:19[6-9]|20[0-3])\d(?![\d.,]| ?${PLUS_MINUS})`;
 
 // A method is a run of bodies that issue standards, each with its number, and of numbered parts ("Vol 3", "All. 1").
-const BODY = raw`(?:uni(?:chim)?|en|iso|cen|iec|ts|tr|(?:us ?)?epa|cnr|irsa|apat|apha|astm|din|bs|nf|niosh|oecd|istisan|d\.? ?m\.?|d\.? ?lgs\.?|d\.?p\.?r\.?|reg\.|m\.u\.|m\.?i\.?|m\.?p\.?|mip|mpi|pos?|sop|sm|met\.:?|met(?= [ivx]+\.\d)|metodo:?|method:?|rapporti|in[- ]house|(?:gu|so)(?= n°)|[ivx]+\.\d+(?![\d,])|[a-h]\d(?= \+))`;
-const PART = raw`(?:q(?:uad)?|vol|man(?:uale)?|all(?:egato)?|app|rev|ed|par(?:te|t)?|p\.to|cap|pag|sez|tab|n°?|so|gu|interno|del|\([cu]e\))\.?`;
+const BODY = raw`(?:uni(?:chim)?|en|iso|cen|iec|ts|tr|(?:us ?)?epa|cnr|irsa|apat|apha|astm|din|bs|nf|niosh|oecd|istisan|d\.? ?m\.?|d\.? ?lgs\.?|d\.?p\.?r\.?|reg\.|m\.u\.|m\.?i\.?|m\.?p\.?|mip|mpi|pos?|sop|sm|met\.:?|met(?= [ivx]+\.\d)|metodo:?|method:?|rapporti|in[- ]house|(?:gu|so)(?= n°))`;
+const PART = raw`(?:q(?:uad)?|vol|man(?:uale)?|all(?:egato)?|app|rev|ed|par(?:te|t)?|p\.to|cap|pag|sez|tab|n(?!\. ?[rdqa]\b)°?|so|gu|interno|del|\([cu]e\))\.?`;
 const CODE = raw`(?:${DAY}|\d+(?:[-:/.]\d+)*[a-z]?\d?(?:[:/]\d+)?-?)(?![a-z0-9]|,\d)`;
 const NUMBERED = raw`(?![a-z])(?:[ -]?${CODE})?`;
-const METHOD = raw`${BODY}${NUMBERED}(?:[ /-]{0,3}(?:(?:${BODY}|${PART})${NUMBERED}|\+(?![/-])|[a-h]\d?(?![a-z0-9./])|[ivx]+\.\d+|: ?\d{4}|\(\d{4}\))| ${YEAR}| ${DAY}(?= (?:met|all)\b))*`;
+// How the second line of a wrapped method can start.
+const TAIL = raw`(?:\((?:19|20)\d\d\)|[ivx]+\.\d+(?![\d,])|[a-h]\d(?= \+)|\d{4}[a-e]${END}|\d{3,5}(?:-\d)?:${YEAR}|\+(?= ${BODY}))`;
+const METHOD = raw`(?:${BODY}${NUMBERED}|${TAIL})(?:[ /-]{0,3}(?:(?:${BODY}|${PART})${NUMBERED}|\+(?![/-])|[a-h]\d?(?![a-z0-9./])|[ivx]+\.\d+|: ?\d{4}|\(\d{4}\))| ${YEAR}| ${DAY}(?= (?:met|all)\b))*`;
 const TECHNIQUE = raw`(?:(?:icp|gc|hplc|hrgc)(?:[-/ ](?:oes|aes|ms|fid|ecd|hrms|uv))*|calcolo|per calcolo|calculation|gravimetri\w+|potenziometri\w+|mcerts|ukas|[a-z]{1,4}[-/]?\d{3,}[\w/-]*)${END}`;
-const HAZARD_CLASS = raw`(?:(?:acute|asp\.?|aquatic|skin|eye|resp\.?|flam\.?|stot|ox\.?) )?(?:tox|carc|muta|repr|chronic|acute|sens|irrit|corr|dam|liq|sol|gas|cat|re)\.? ?\d[abc]?${END}[;,]?|stot se \d|(?:eu)?h ?[2-4]\d\d[a-z]{0,2}${END}[;,]?|hp ?\d{1,2}${END}[;,]?`;
+const HAZARD_CLASS = raw`(?:(?:acute|asp\.?|aquatic|skin|eye|resp\.?|flam\.?|stot|ox\.?) )?(?:tox|carc|muta|repr|chronic|acute|sens|irrit|corr|dam|liq|sol|gas|cat|re)\.? ?\d[abc]?${END}[;,]?|stot se \d|(?:eu)?h ?[2-4]\d\d[a-z]{0,2}${END}[;,+/-]?|hp ?\d{1,2}${END}[;,]?`;
 
 const ANY_UNIT = raw`(?:${OTHER_UNIT}|${UNIT})`;
 const AFTER_NUMBER = raw`(?=$|[\s*#§†¹²³(;±]|[,.](?:\s|$)|\+|${ANY_UNIT})`;
@@ -24,7 +26,7 @@ const KINDS = {
     // Figures that belong to a name: "105 °C", "C > 12", "> 2 mm".
     inName: raw`\(c ?[<>≤≥]=?(?: ?\d+\)|(?=\t|$))|pcb ?(?:#|n[.°r]*) ?\d+|\d(?:,\d)+(?: - ?|- )(?:di|tri|tetra|penta|esa|hexa|epta|hepta|buta)[a-z]{3,}|\d{2,3}(?: ?[-/±] ?\d+)? ?° ?c?${END}|(?:\d+ ?[<≤] ?)?c ?(?:[<>≤≥]=?|inferiore a|superiore a) ?(?:5|6|8|10|12|40)(?![\d.,])|c ?\d+ ?(?:-|÷|a) ?c ?\d+|[<>]? ?\d+ ?[mc]m${END}`,
     unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${BASIS}|(?![a-z0-9/]))[)\]]?`,
-    mark: raw`\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†¹²³]+\d?\)?|[a-z]\)(?=\s)|[:=;|]|\.{3,}|_{3,}`,
+    mark: raw`\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†¹²³]+\d?\)?|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{3})|[:=;|]|\.{3,}|_{3,}`,
     spread: raw`\(?${PLUS_MINUS}\s?${NUMBER}(?: ?%(?! ?[pm]\/)(?=\)|\s+${ANY_UNIT})|%)?\)?`,
     range: raw`${NUMBER}(?: ?÷ ?|-)${NUMBER}(?=\s|$)`,
     value: raw`(?:${SIGN}\s?${LIMIT_NAME}|${NOT_FOUND})${END}(?: ?\(<? ?${NUMBER}\))?|(?:${UNDETERMINED}|${FOUND})${END}|(?:${SIGN}\s?)?${NUMBER}${AFTER_NUMBER}`,
@@ -33,7 +35,7 @@ const KINDS = {
     basis: raw`${BASIS}(?![a-z0-9.-])`,
     method: METHOD,
     note: HAZARD_CLASS,
-    word: raw`\([a-z][a-z .]+ (?:di|da|a|of) \d{1,3}(?=\t|$)|\((?![^()]*g\/[lk][^()]* [<\d])(?:[^()\t]*[a-z]{2}[^()\t]*|\d(?:,\d)+)\)[^\s*]*|[^\s*:;=]+?(?=[<≤]\d+[.,]|\.{3}|[\s*:;=]|$)`,
+    word: raw`\([a-z][a-z .]+ (?:di|da|a|of) \d{1,3}(?=\t|$)|\(da \d+(?: a)?(?=\t|$)|\((?![^()]*g\/[lk][^()]* [<\d])(?:[^()\t]*[a-z]{2}[^()\t]*|\d(?:,\d)+)\)[^\s*]*|[^\s*:;=]+?(?=[<≤]\d+[.,]|\.{3}|[\s*:;=]|$)`,
 };
 const TYPES = Object.keys(KINDS);
 

@@ -3,7 +3,7 @@ import { foldText } from '../text.js';
 
 // Pieces of a pattern for folded text, shared with the reader of lines.
 export const SIGN = String.raw`(?:<=|>=|[<>≤≥]|inf(?:\.|eriore)(?: al?\b)?|minore di|less than)`;
-export const NUMBER = String.raw`(?:\d+(?:[.,'’]\d+)*|[.,]\d+)(?:e[-+]?\d{1,2}| ?[x×·*] ?10\^?[-+]?\d{1,2})?`;
+export const NUMBER = String.raw`(?:\d+(?:[.,'’]\d+)*|[.,]\d+)(?:e[-+]?\d{1,2}| e[-+]\d{1,2}| ?[x×·*] ?10\^?[-+]?\d{1,2})?`;
 export const PLUS_MINUS = String.raw`(?:±|\+ ?\/ ?-|\+-)`;
 export const LIMIT_NAME = String.raw`(?:l\.?o\.?[qdr]\.?|l\.?d\.?[qr]\.?|m\.?[dr]\.?l\.?|r\.?l\.?|d\.?l\.?|l\.?[qrd]\.?(?:a\.?)?|limite di (?:quantificazione|rilevabilita))`;
 export const NOT_FOUND = String.raw`(?:n\. ?r\.?|nr|n\.q\.?|non (?:rilevat|rilevabil|quantificabil|present|riscontrat)[oaie]|assent[ei]|assenza|not[- ]detected|none detected|no asbestos detected|absent|nad|bdl|negativ[oae])`;
@@ -12,7 +12,7 @@ export const UNDETERMINED = String.raw`(?:n\. ?[da]\.?|nd|n\/[ad]|non (?:determi
 
 const SPACED_NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+(?:[.,]\d+)?|${NUMBER})`;
 const FIGURE = String.raw`^(${SIGN})? ?(${SPACED_NUMBER})(?: ?\(?${PLUS_MINUS} ?(${SPACED_NUMBER}) ?(%)?\)?)?$`;
-const EXPONENT = /(?:e| ?[x×·*] ?10\^?)([-+]?\d+)$/;
+const EXPONENT = /(?: ?e| ?[x×·*] ?10\^?)([-+]?\d+)$/;
 const SIGNS = { '<=': '≤', '≤': '≤', '>': '>', '>=': '>', '≥': '>' };
 
 let patterns;

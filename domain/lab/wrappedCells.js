@@ -42,8 +42,8 @@ function cellsOf(pieces) {
 /** A title in the same cell as a name: "METALLI" over "Arsenico". */
 const hasTitle = (pieces) =>
     pieces.length > 1 &&
-    /^[\p{L} :]+$/u.test(pieces[0].text) &&
-    /^\p{Lu}/u.test(pieces[1].text) &&
+    /^[A-Za-zÀ-ù :]+$/.test(pieces[0].text) &&
+    /^[A-Z]/.test(pieces[1].text) &&
     Boolean(lookUp(pieces[1].text)?.cas) &&
     !lookUp(joined(pieces));
 
@@ -55,7 +55,8 @@ const isHeadingLine = ({ cells }) =>
 function asOneLine(lines) {
     if (lines.length === 1) return lines;
     const hasFigure = lines.some((line) => figuresOf(line).length > 0);
-    if (hasFigure && lines.some((line) => figuresOf(line).length === 0 && isHeadingLine(line))) return lines;
+    const isResult = lines.some((line) => figuresOf(line).some(({ text }) => text.length > 1));
+    if (isResult && lines.some((line) => figuresOf(line).length === 0 && isHeadingLine(line))) return lines;
     const columns = [];
     for (const cell of lines.flatMap(({ cells, y }) => cells.map((own) => ({ ...own, y })))) {
         const over = columns.filter((pieces) => pieces.some((piece) => overlap(piece, cell) > 0));
@@ -64,7 +65,8 @@ function asOneLine(lines) {
         else over[0].push(cell);
     }
     const isRow = columns.length > 2 || (columns.length === 2 && hasFigure);
-    if (!isRow || columns.some(hasTitle) || lines.some(({ cells }) => /[a-z]{4} ?:/i.test(cells[0].text))) return lines;
+    if (!isRow || columns.some(hasTitle) || lines.some(({ cells }) => /^[a-z .']{4,}:/i.test(cells[0].text)))
+        return lines;
     return [{ cells: columns.sort(([a], [b]) => a.left - b.left).flatMap(cellsOf) }];
 }
 

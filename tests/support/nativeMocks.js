@@ -17,3 +17,12 @@ jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { set: j
 const LIBRARY_DEPRECATIONS = /^(InteractionManager|SafeAreaView) has been deprecated/;
 const warn = console.warn;
 console.warn = (message, ...rest) => LIBRARY_DEPRECATIONS.test(message) || warn(message, ...rest);
+
+// The library takes a global Buffer for a sign of Node, and a phone has none.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+    const { Buffer } = globalThis;
+    globalThis.Buffer = undefined;
+    const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+    globalThis.Buffer = Buffer;
+    return library;
+});

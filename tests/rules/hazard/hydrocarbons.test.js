@@ -32,6 +32,7 @@ test.each([
 
 test.each([
     [{ [RANGE]: '8000', Crisene: '1' }, 100, '- / HP7 / markersMissing'],
+    [{ [RANGE]: '5000', Crisene: '1' }, 100, '- / HP7 / markersMissing'],
     [{ [RANGE]: '900' }, 75, '- / HP7 / markersMissing'],
     [{ [RANGE]: '750' }, 75, CLEAR],
     [{ [RANGE]: dry('1000') }, 33.3, CLEAR],

@@ -62,6 +62,10 @@ test.each([
     [{ Alluminio: '400000', Ferro: '500000', Calcio: '300000', Sodio: '9000' }, CLEAR],
     [{ Sodio: as('5748', 'sodium-hydroxide') }, 'HP4 / - / -'],
     [{ Calcio: as('54084', 'calcium-hydroxide') }, 'HP4 / - / -'],
+    [{ Calcio: as('71480', 'calcium-oxide') }, 'HP4 / - / -'],
+    [{ Potassio: as('6969', 'potassium-hydroxide') }, 'HP4 / - / -'],
+    [{ Alluminio: as('10118', 'aluminium-chloride') }, 'HP8 / - / -'],
+    [{ Ferro: as('73530', 'iron-ii-sulphate') }, 'HP4 / - / -'],
     [{ Alluminio: as('1000', 'aluminium-powder') }, '- / HP3 / test'],
 ])('case %# gives its verdict', (results, expected) => {
     expect(summary(results)).toEqual(expected);

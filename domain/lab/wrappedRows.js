@@ -1,0 +1,85 @@
+// Adds to a row the parts of its name and unit that stand on the lines around it.
+import { hasFigure, isBareName, isContinuation, isLoose, isProse, isUnfinished, LEACHING_TITLE } from './lineKinds.js';
+import { lookUp } from './names.js';
+import { hasType, ofType } from './tokens.js';
+
+export function take(row, line, tokens = []) {
+    line.isTaken = true;
+    row.lines.push(line);
+    row.tokens.push(...tokens.map((token) => ({ ...token, isWrapped: true })));
+}
+
+function joinName(row, line, text) {
+    const parameter = lookUp(text);
+    if (row.parameter && !parameter && !/^\(/.test(line.name.text)) row.doubts.add('name');
+    Object.assign(row, { name: text, parameter: parameter ?? row.parameter });
+    take(
+        row,
+        line,
+        line.rest.filter(({ type }) => type === 'unit' || type === 'basis'),
+    );
+}
+
+export function addWrappedName(row, lines, first, last) {
+    const isBeside = (line) =>
+        line.layout !== 'grid' &&
+        (line.layout !== 'page'
+            ? (line.name.start <= 1 && line.name.left < row.left + 8) || Math.abs(line.name.left - row.left) < 3
+            : line.name.left < row.left + 25);
+    // Another column's wrapped text can stand between the lines of a name.
+    const isBetween = (line) => line.layout === 'text' && isLoose(line) && !hasFigure(line) && line.cells[0].left > 0;
+    const above = lines.slice(Math.max(0, first - 3), first).findLast((line) => !isBetween(line));
+    if (isBareName(above) && isBeside(above) && !LEACHING_TITLE.test(above.folded)) {
+        const text = `${above.name.text} ${row.name}`;
+        const joined = lookUp(text);
+        const completes =
+            joined &&
+            joined !== above.name.parameter &&
+            joined !== row.parameter &&
+            (!row.parameter || isContinuation(row.name) || (!row.parameter.cas && !above.name.parameter));
+        const isEnding = joined && isContinuation(row.name) && (!row.parameter || joined === row.parameter);
+        if (completes || isEnding || isUnfinished(above.name.text)) joinName(row, above, text);
+    }
+    for (const below of lines.slice(last + 1, last + 4)) {
+        if (isBetween(below)) continue;
+        const closes = isUnfinished(row.name) && below.name?.text.endsWith(')') && !hasType(below.rest, 'unit');
+        if (!closes && (!isBareName(below) || !isBeside(below) || LEACHING_TITLE.test(below.folded))) break;
+        const text = `${row.name}${/\S-$/.test(row.name) ? '' : ' '}${below.name.text}`;
+        const joined = lookUp(text);
+        const completes =
+            joined &&
+            (joined !== row.parameter || joined.cas) &&
+            (!below.name.parameter || isContinuation(below.name.text));
+        if (isProse(below) && !joined?.cas) break;
+        const runsOn =
+            isContinuation(below.name.text) &&
+            !/^\(?(?:segue|continu|not[ae]\b)/i.test(below.text) &&
+            (!below.name.parameter || joined === row.parameter) &&
+            !hasType(below.rest, 'method');
+        if (!completes && !runsOn && !isUnfinished(row.name)) break;
+        joinName(row, below, text);
+    }
+}
+
+/** A unit, a basis or an uncertainty that fell onto the line above or below. */
+export function addWrappedTokens(row, lines, first, last) {
+    const isInProse = (line, { cell }) => ofType(line.rest, 'word').filter((word) => word.cell === cell).length > 1;
+    const wanted = (line) =>
+        line.rest
+            .filter(({ type }) => type === 'basis' || (type === 'unit' && !hasType(row.tokens, 'unit')))
+            .filter((token) => !isInProse(line, token));
+    const above = lines[first - 1];
+    if (isLoose(above) && !hasFigure(above) && above.layout !== 'grid' && hasType(wanted(above), 'unit'))
+        take(row, above, wanted(above));
+    for (const below of lines.slice(last + 1, last + 4)) {
+        if (below.isTaken) continue;
+        if (
+            !isLoose(below) ||
+            hasFigure(below) ||
+            below.layout === 'grid' ||
+            (/^su[l ]/.test(below.folded) && below.text === below.text.toUpperCase())
+        )
+            break;
+        if (wanted(below).length > 0) take(row, below, wanted(below));
+    }
+}

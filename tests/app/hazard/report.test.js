@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { pdfPages } from '../../../services/pdfText';
+import { archivedFiles, filesUnder, wipeDevice } from '../../support/device';
+import { press, type } from '../../support/renderApp';
+import { soilText } from '../../support/soilReport';
+import { openFor, soilCase, stored, verdict } from './steps';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+// The browser tests run the PDF library itself.
+jest.mock('../../../services/pdfText', () => ({ pdfPages: jest.fn() }));
+
+beforeEach(wipeDevice);
+
+async function open(name, text) {
+    const file = new File(Paths.cache, 'DocumentPicker', name);
+    file.create({ intermediates: true });
+    file.write(text);
+    getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri: file.uri, size: text.length }] });
+    await press('Open report');
+}
+
+async function openPdf(name, ...lines) {
+    pdfPages.mockResolvedValueOnce({
+        pages: [lines.map((text, at) => ({ text, x: 0, y: 20 * at, width: 200, height: 10 }))],
+    });
+    await open(name, `%PDF-1.7 ${name}`);
+}
+
+async function paste(text) {
+    await press('Paste text');
+    await type('Text of the test report', text);
+    await press('Read the text');
+}
+
+test("a Windows CSV's results, number and date go to the case, and no copy of it is left behind", async () => {
+    const wasteCase = soilCase();
+    await openFor(wasteCase);
+    await open('suolo.csv', Uint8Array.from(Buffer.from(soilText(), 'latin1')));
+    await press('Use 60 results');
+    expect(verdict().getByText('Hazardous: HP10, HP14')).toBeOnTheScreen();
+    await press('Save to the case');
+
+    expect(await stored(wasteCase)).toMatchObject({
+        testReport: '26/0412',
+        testReportDate: '2026-12-14',
+        declaredHps: ['HP10', 'HP14'],
+        attachments: [],
+    });
+    expect(filesUnder(Paths.cache)).toEqual({});
+});
+
+test('a second report is added to the first, and a third replaces both with their numbers and files', async () => {
+    const wasteCase = soilCase();
+    const saved = async () => {
+        await press('Save to the case');
+        const { testReport, testReportDate, attachments, assessment } = await stored(wasteCase);
+        return [testReport, testReportDate, attachments.map(({ name }) => name), assessment.rows.length];
+    };
+    await openFor(wasteCase);
+    await openPdf('a.pdf', 'Rapporto di prova n. 1 del 01/12/2026', 'Piombo mg/kg 12');
+    await press('Use 1 result');
+    expect(await saved()).toEqual(['1', '2026-12-01', ['a.pdf'], 1]);
+    expect(Object.values(archivedFiles())).toEqual(['%PDF-1.7 a.pdf']);
+
+    await openPdf('b.pdf', 'Rapporto di prova n. 2 del 02/12/2026', 'Zinco mg/kg 40');
+    await press('Use 1 result');
+    await press('Add to the results');
+    expect(await saved()).toEqual(['1, 2', '2026-12-01', ['a.pdf', 'b.pdf'], 2]);
+
+    await paste('Rame mg/kg 9');
+    await press('Use 1 result');
+    await press('Replace the results');
+    expect(await saved()).toEqual(['', null, [], 1]);
+});
+
+test('a report with another dry matter cannot be added', async () => {
+    await openFor(soilCase());
+    for (const percent of [80, 60]) {
+        await paste(`Residuo a 105 °C % ${percent}\nPiombo mg/kg 12`);
+        await press('Use 2 results');
+    }
+    expect(screen.getByText(/different dry matter/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add to the results' })).toBeNull();
+});
+
+test('doubtful and unread lines must be settled, and one answer chooses the sample for all', async () => {
+    const wasteCase = soilCase();
+    await openFor(wasteCase);
+    await paste(
+        'Parametro;UM;Campione 1;Campione 2\nArsenico;mg/kg;12;15\nPiombo;mg/kg;140;<5\nZinco;mg/kg;88;91\nRame;mg/kg;in corso;',
+    );
+    expect(screen.getByRole('button', { name: '4 lines to check' })).toBeDisabled();
+    await press(/^2\) Arsenico/);
+    await press('Leave out');
+    await press('Use 3 results');
+    await press('Save to the case');
+    const { rows } = (await stored(wasteCase)).assessment;
+    expect(rows.map(({ sign, value }) => sign + value)).toEqual(['=15', '<5', '=91']);
+});
+
+test('a file that cannot be read gets its cause', async () => {
+    await openFor(soilCase());
+    pdfPages.mockResolvedValueOnce({ error: 'locked' });
+    await open('locked.pdf', '%PDF-1.7');
+    expect(screen.getByText(/locked with a password/)).toBeOnTheScreen();
+    await open('large.csv', 'x'.repeat(11 * 1024 * 1024));
+    expect(screen.getByText(/over 10 MB/)).toBeOnTheScreen();
+    expect(filesUnder(Paths.cache)).toEqual({});
+});

@@ -1,0 +1,85 @@
+import * as fc from 'fast-check';
+import { readReportPages } from '../../../domain/lab/report.js';
+import { shortReadings } from './readings.js';
+
+const [FONT, CHARACTER, LEADING] = [10, 5, 11.5];
+
+// A cell's lines are parted by "|".
+const COLUMNS = {
+    name: [
+        'Prova|analitica',
+        'Cromo totale e suoi|composti (come Cr)',
+        '1,1,2,2-|Tetracloroetano',
+        'Zinco',
+        'IPA totali (somma di 16|composti)',
+    ],
+    result: ['Valore|misurato', '61,5', '< 0,05', '2018', '1,2E+01'],
+    unit: ['Unità di|misura', 'mg/kg|s.s.', 'mg/kg', 'mg/kg|s.s.', 'mg/kg'],
+    method: [
+        'Rif. metodo',
+        'EPA 3051A 2007 + EPA|6010D|2018',
+        'EPA 8260D 2018',
+        'APAT CNR IRSA 3020 Man|29 2003',
+        'MP 12',
+    ],
+    limit: ['Limite di|legge', '150', '', '1500', '100'],
+    loq: ['LQ', '0,5', '0,05', '', '1'],
+};
+const EXPECTED = 'Cr 61.5 mg/kg dry, tetrachloroethane-1-1-2-2 <0.05 mg/kg, Zn 2018 mg/kg dry, pah-total 12 mg/kg';
+
+/** The table's pieces of text. `across` and `down` align each cell: 0 at its start, 1 at its end. */
+function pageOf({ order, across, down, padding }) {
+    const items = [];
+    let top = 50;
+    for (const row of COLUMNS.name.keys()) {
+        const cells = ['name', ...order].map((column) => COLUMNS[column][row].split('|'));
+        const height = Math.max(...cells.map(({ length }) => length));
+        cells.forEach((lines, column) =>
+            lines.filter(Boolean).forEach((text, line) => {
+                const width = text.length * CHARACTER;
+                const x = column * 150 + (column > 0 ? across * (130 - width) : 0);
+                items.push({
+                    text,
+                    x,
+                    y: top + (line + down * (height - lines.length)) * LEADING,
+                    width,
+                    height: FONT,
+                });
+            }),
+        );
+        top += height * LEADING + padding;
+    }
+    return items;
+}
+
+test('wrapped rows are read whole, in any order of columns and any alignment', () => {
+    const layout = fc.record({
+        order: fc.shuffledSubarray(Object.keys(COLUMNS).slice(1), { minLength: 5 }),
+        across: fc.constantFrom(0, 0.5, 1),
+        down: fc.constantFrom(0, 0.5, 1),
+        padding: fc.integer({ min: 2, max: 12 }),
+    });
+    fc.assert(fc.property(layout, (own) => expect(shortReadings(readReportPages([pageOf(own)]))).toBe(EXPECTED)));
+});
+
+test('a page with no text is named, and a file of such pages is a scan', () => {
+    const page = pageOf({ order: ['unit', 'result'], across: 0, down: 0, padding: 4 });
+    expect(readReportPages([page, []]).unread).toMatchObject([{ reason: 'scannedPage', page: 2 }]);
+    expect(readReportPages([[], []])).toEqual({ error: 'scan' });
+});
+
+test('pieces of text anywhere on a page never make the reader throw', () => {
+    const texts = Object.values(COLUMNS).flatMap((cells) => cells.flatMap((cell) => cell.split('|')));
+    const item = fc.record({
+        text: fc.constantFrom(...texts.filter(Boolean)),
+        ...Object.fromEntries(['x', 'y'].map((axis) => [axis, fc.nat(400)])),
+        width: fc.nat(90),
+        height: fc.nat(14),
+    });
+    fc.assert(
+        fc.property(fc.array(item, { maxLength: 90, size: 'max' }), (items) => {
+            const { error, readings } = readReportPages([items]);
+            expect(error ?? readings).toBeDefined();
+        }),
+    );
+});

@@ -37,7 +37,7 @@ function fieldRows({ cells }) {
 
 function hazardRows({ boxes, declared, none }) {
     const box = ({ code, ticked }) => markup`<span class="${ticked && 'ticked'}">${code}</span>`;
-    const names = declared.map(({ code, name }) => `${code}\u00a0${name}`).join(' · ');
+    const names = declared.map(({ code, name }) => `${code} ${name}`).join(' · ');
     return [
         { html: markup`<div class="boxes">${boxes.map(box)}</div>`, height: HEIGHTS.boxes, keepWithNext: true },
         wideRow([

@@ -60,7 +60,8 @@ export function wasteSections(wasteCase, language) {
 /** What the classification rests on. One that rests on an analysis shows what is missing about it. */
 export function basisBlock(wasteCase, language) {
     const isAnalysed = wasteCase.bases.includes('analysis') || wasteCase.assessment;
-    const expected = isAnalysed ? ['testReport', 'testReportDate', 'laboratory'] : ['bases'];
+    const basis = wasteCase.hazardBasis.trim() ? 'hazardBasis' : 'bases';
+    const expected = isAnalysed ? ['testReport', 'testReportDate', 'laboratory'] : [basis];
     return fieldsBlock(wasteCase, language, ['bases', ...OPTIONAL_GROUPS.analysis, 'hazardBasis'], expected);
 }
 

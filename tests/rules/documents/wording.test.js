@@ -76,6 +76,12 @@ describe('the sheet', () => {
         );
     });
 
+    test('calls the basis not stated only when no note gives it either', () => {
+        const basis = (hazardBasis) => sections('sheet', completeCase({ bases: [], hazardBasis })).Classification;
+        expect(basis('')).toContain('not stated');
+        expect(basis('Known origin')).not.toContain('not stated');
+    });
+
     test('never calls an open calculation clean', () => {
         const { Classification } = sections('sheet', assessed({ Zn: '1500' }));
         expect(Classification).toContain('Not settled by calculation: HP14.');

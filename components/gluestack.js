@@ -11,4 +11,3 @@ export {
 } from '@gluestack-ui/themed/build/components/AlertDialog';
 export { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
 export { GluestackUIProvider } from '@gluestack-ui/themed/build/components/Provider';
-export { Spinner } from '@gluestack-ui/themed/build/components/Spinner';

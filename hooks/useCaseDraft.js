@@ -23,7 +23,7 @@ export function useSuggester(caseIds) {
 export function useCaseDraft(caseIds, suggester) {
     const store = useCaseStore();
     return useMemo(() => {
-        const change = (changes) => caseIds.forEach((id) => store.edit(id, changes));
+        const change = (changes) => store.editAll(caseIds, changes);
         return { caseId: caseIds[0], caseIds, change, suggester };
     }, [store, caseIds, suggester]);
 }

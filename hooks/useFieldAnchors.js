@@ -18,7 +18,7 @@ export function useFieldAnchors() {
                 Keyboard.dismiss();
                 views
                     .get(field)
-                    .measureLayout(page.getInnerViewRef(), (_x, y) => page.scrollTo({ y: Math.max(0, y - HEADROOM) }));
+                    ?.measureLayout(page.getInnerViewRef(), (_x, y) => page.scrollTo({ y: Math.max(0, y - HEADROOM) }));
             },
         };
     }, []);

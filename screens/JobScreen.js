@@ -75,7 +75,7 @@ export default function JobScreen({ route, navigation }) {
                 showing={signedIds.length}
                 data={ids}
                 keyExtractor={(id) => id}
-                initialNumToRender={2}
+                initialNumToRender={isRenewal ? 2 : 1}
                 // Android would detach a field that scrolls out of view, and close the keyboard.
                 removeClippedSubviews={false}
                 renderItem={({ item, index }) =>

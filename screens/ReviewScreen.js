@@ -64,6 +64,7 @@ const ReviewPage = ({ drafts }) => {
             footer={footer}
         >
             <PageList
+                initialNumToRender={1}
                 data={[...drafts].sort((a, b) => isLast(a) - isLast(b))}
                 renderItem={({ item }) => <ReviewCard wasteCase={item} printProblem={printProblems[item.id]} />}
                 ListHeaderComponent={

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { isFilled, OPTIONAL_GROUPS } from '../../domain/cases/fields';
 import { signingProblems } from '../../domain/cases/signing';
 import { useCaseValue } from '../../hooks/useCase';
@@ -67,29 +68,36 @@ export const FoldedGroup = ({ name, draft, showsProblems, wanted }) => {
     );
 };
 
-/** The essentials, the photos, then the folded groups. `anchor` comes from `useFieldAnchors`. */
-export const CaseForm = ({ draft, showsProblems, wanted, anchor }) => {
+const fieldsOf = ({ draft, showsProblems, anchor }, ...names) =>
+    names.map((field) => (
+        <CaseField key={field} field={field} draft={draft} showsProblem={showsProblems} ref={anchor(field)} />
+    ));
+
+const FirstSections = memo(function FirstSections(form) {
+    return (
+        <>
+            <Group name="identity">{fieldsOf(form, 'code', 'description', 'physicalState')}</Group>
+            <Group name="client">{fieldsOf(form, 'client', 'job', 'site', 'originProcess')}</Group>
+        </>
+    );
+});
+
+const LaterSections = (form) => {
     const { t } = useText();
-    const fields = (...names) =>
-        names.map((field) => (
-            <CaseField key={field} field={field} draft={draft} showsProblem={showsProblems} ref={anchor(field)} />
-        ));
+    const { draft, showsProblems, wanted, anchor } = form;
     const anchored = (name, content) => (
         <Column key={name} ref={anchor(name)} collapsable={false}>
             {content}
         </Column>
     );
-
     return (
         <>
-            <Group name="identity">{fields('code', 'description', 'physicalState')}</Group>
-            <Group name="client">{fields('client', 'job', 'site', 'originProcess')}</Group>
-            <Group name="delivery">{fields('quantity', 'unit', 'destinationFacility')}</Group>
+            <Group name="delivery">{fieldsOf(form, 'quantity', 'unit', 'destinationFacility')}</Group>
             <Group name="hazards">
                 {anchored('declaredHps', <DeclaredHps draft={draft} showsProblem={showsProblems} />)}
                 <PopGround draft={draft} />
                 {anchored('assessment', <Calculation draft={draft} />)}
-                {fields('bases', 'hazardBasis')}
+                {fieldsOf(form, 'bases', 'hazardBasis')}
             </Group>
             {anchored('photos', <PhotoEditor draft={draft} />)}
             <Section title={t('cases.groups.more')}>
@@ -100,6 +108,18 @@ export const CaseForm = ({ draft, showsProblems, wanted, anchor }) => {
                     ),
                 )}
             </Section>
+        </>
+    );
+};
+
+/** The essentials, the photos, then the folded groups. `anchor` comes from `useFieldAnchors`. */
+export const CaseForm = (form) => {
+    // What lies below the first screen is drawn just after it, unless a field there is `wanted`.
+    const isWhole = useDeferredValue(true, Boolean(form.wanted));
+    return (
+        <>
+            <FirstSections {...form} />
+            {isWhole && <LaterSections {...form} />}
         </>
     );
 };

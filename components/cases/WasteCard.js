@@ -11,7 +11,7 @@ import { useText } from '../../hooks/useText';
 import { ActionButton, IconAction } from '../buttons';
 import { Card } from '../cards';
 import { CodeSummary } from '../catalogue';
-import { Column, Copy, Row } from '../common';
+import { Column, Copy, Notice, Row } from '../common';
 import { AttachmentEditor } from './Attachments';
 import { CaseField } from './CaseField';
 import { DeclaredHps } from './HazardFields';
@@ -28,8 +28,7 @@ const SameDestination = ({ caseId, jobIds }) => {
     const hasOwn = useCaseValue(caseId, ({ destinationFacility }) => destinationFacility.trim() !== '');
     const lacking = useCaseIds(jobIds, ({ destinationFacility }) => !destinationFacility.trim());
     if (!hasOwn || lacking.length === 0) return null;
-    const copy = () =>
-        lacking.forEach((id) => store.edit(id, { destinationFacility: store.get(caseId).destinationFacility }));
+    const copy = () => store.editAll(lacking, { destinationFacility: store.get(caseId).destinationFacility });
     return (
         <ActionButton
             compact
@@ -41,6 +40,16 @@ const SameDestination = ({ caseId, jobIds }) => {
     );
 };
 
+/** A list of wastes is accepted in one tap, so a code that the classifier was unsure of says so again here. */
+const UnsureCode = ({ caseId }) => {
+    const { t } = useText();
+    const isUnsure = useCaseValue(
+        caseId,
+        ({ code, classification }) => classification?.code === code && classification.confidence === 'low',
+    );
+    return isUnsure && <Notice tone="warning">{t('cases.job.unsureCode')}</Notice>;
+};
+
 const NewWaste = ({ draft, jobIds, showsProblems }) => {
     const [hasHazard, hasAnalysis] =
         useCaseValue(draft.caseId, (wasteCase) => [
@@ -50,6 +59,7 @@ const NewWaste = ({ draft, jobIds, showsProblems }) => {
     return (
         <>
             {fieldsOf(draft, showsProblems, ['code'])}
+            <UnsureCode caseId={draft.caseId} />
             <CaseField field="description" draft={draft} multiline={false} />
             {fieldsOf(draft, showsProblems, ['physicalState', 'quantity', 'unit', 'destinationFacility'])}
             <SameDestination caseId={draft.caseId} jobIds={jobIds} />

@@ -1,10 +1,18 @@
+import { ActivityIndicator } from 'react-native';
 import { useText } from '../../hooks/useText';
 import { colors, space } from '../../utils/tokens';
-import { Progress, ProgressFilledTrack, Spinner } from '../gluestack';
+import { Progress, ProgressFilledTrack } from '../gluestack';
 
 export const Waiting = () => {
     const { t } = useText();
-    return <Spinner size="large" aria-label={t('common.loading')} style={{ padding: space.xxl }} />;
+    return (
+        <ActivityIndicator
+            size="large"
+            color={colors.primary}
+            aria-label={t('common.loading')}
+            style={{ padding: space.xxl }}
+        />
+    );
 };
 
 // gluestack gives the bar a tab stop, an orientation that its role forbids, and a track so dark that it looks full.

@@ -7,14 +7,17 @@ const SEARCHED = 'reference client job site description producerName destination
 const SPACED_CODE = /\b\d\d(?:[ .]\d\d){1,2}\b/g;
 
 const lines = new WeakMap();
+const codeLines = new Map();
+
+function codeLine(code) {
+    if (!codeLines.has(code))
+        codeLines.set(code, searchLine(code ?? '', ...Object.values(findEntry(code)?.description ?? {})));
+    return codeLines.get(code);
+}
 
 function lineOf(wasteCase) {
     if (!lines.has(wasteCase)) {
-        const wording = Object.values(findEntry(wasteCase.code)?.description ?? {});
-        lines.set(
-            wasteCase,
-            searchLine(wasteCase.code ?? '', ...SEARCHED.map((field) => wasteCase[field]), ...wording),
-        );
+        lines.set(wasteCase, codeLine(wasteCase.code) + searchLine(...SEARCHED.map((field) => wasteCase[field])));
     }
     return lines.get(wasteCase);
 }

@@ -64,18 +64,21 @@ export function createCaseStore(storage) {
         return () => (sorted ??= newestFirst(rows.values()));
     }
 
-    /** Puts a case, or null for none, in memory. */
-    function show(id, next) {
+    /** Puts `[id, case]` pairs in memory at once. A null case is none. */
+    function showAll(entries) {
         const { changed, listing, saveFault } = getState();
-        const keepsRow = next && rows.has(id) && LISTED_FIELDS.every((field) => get(id)[field] === next[field]);
-        if (!next) rows.delete(id);
-        else if (!keepsRow) rows.set(id, listingRow(next));
+        const keepsRow = ([id, next]) =>
+            next && rows.has(id) && LISTED_FIELDS.every((field) => get(id)[field] === next[field]);
+        const relisted = entries.filter((entry) => !keepsRow(entry));
+        relisted.forEach(([id, next]) => (next ? rows.set(id, listingRow(next)) : rows.delete(id)));
         setState({
-            changed: new Map(changed).set(id, next),
-            listing: keepsRow ? listing : newListing(),
+            changed: new Map([...changed, ...entries]),
+            listing: relisted.length > 0 ? newListing() : listing,
             saveFault: unsavedIds.size > 0 ? saveFault : null,
         });
     }
+
+    const show = (id, next) => showAll([[id, next]]);
 
     /** An edit that storage still lacks is newer than what was read, so it stays. */
     async function read() {
@@ -131,14 +134,21 @@ export function createCaseStore(storage) {
         });
 
     /** Shows at once, and stays in memory if the write fails. */
-    function saveDraft(draft) {
-        unsavedIds.add(draft.id);
-        show(draft.id, stamped(draft));
+    function saveDrafts(drafts) {
+        drafts.forEach(({ id }) => unsavedIds.add(id));
+        showAll(drafts.map((draft) => [draft.id, stamped(draft)]));
         return flush();
     }
 
+    /** `changes` are fields, or a function from the case to fields. A signed case is never changed this way. */
+    async function editAll(ids, changes) {
+        const drafts = ids.map(get).filter((wasteCase) => wasteCase && isDraft(wasteCase));
+        const changesTo = (draft) => (typeof changes === 'function' ? changes(draft) : changes);
+        return drafts.length > 0 && saveDrafts(drafts.map((draft) => edited(draft, changesTo(draft))));
+    }
+
     function add(draft, isStored = true) {
-        if (isStored) saveDraft(draft);
+        if (isStored) saveDrafts([draft]);
         setState(({ blank, createdCount }) => ({ blank: isStored ? blank : draft, createdCount: createdCount + 1 }));
         return draft.id;
     }
@@ -181,13 +191,8 @@ export function createCaseStore(storage) {
         /** Gives the new case's id. With a `seed` it is stored at once; without, at its first edit. */
         create: (seed) => add(newCase(seed), Boolean(seed)),
 
-        /** `changes` are fields, or a function from the case to fields. A signed case is never changed this way. */
-        async edit(id, changes) {
-            const draft = get(id);
-            if (!draft || !isDraft(draft)) return false;
-            return saveDraft(edited(draft, typeof changes === 'function' ? changes(draft) : changes));
-        },
-
+        edit: (id, changes) => editAll([id], changes),
+        editAll,
         duplicate: (id) => add(duplicateOf(get(id))),
         addToJob: (id) => add(anotherWasteOf(get(id))),
 

@@ -1,3 +1,4 @@
+import { awaitsAnswer } from '../cases/dependents.js';
 import { declarationOf, declaredGrounds, hazardGrounds } from '../cases/hazardGrounds.js';
 import { codeProblem } from '../cases/signing.js';
 import { fieldText } from '../cases/values.js';
@@ -66,18 +67,19 @@ export const withoutWaste = (draft) => ({
     pictograms: [],
 });
 
-/** The label of a case's waste, dated today. */
+/** The label of a case's waste, dated today. It takes nothing that was entered for an earlier client or code. */
 export function labelOfCase(wasteCase, today) {
     const entry = findEntry(wasteCase.code);
     // On a non-hazardous mirror code the calculation comes along too, so that its contradiction stops the label.
     const grounds = entry?.mirror && !entry.hazardous ? hazardGrounds(wasteCase) : declaredGrounds(wasteCase);
     const { declaredHps, popGround } = declarationOf(grounds);
-    return {
+    const label = {
         ...withHps(withCode(emptyLabel(today), wasteCase.code), declaredHps),
         popGround,
         description: tidy(wasteCase.description),
-        producer: fieldText(wasteCase, 'producerName'),
+        producer: fieldText(wasteCase, awaitsAnswer(wasteCase, 'client') ? 'client' : 'producerName'),
     };
+    return awaitsAnswer(wasteCase, 'code') ? withoutWaste(label) : label;
 }
 
 export const declaresHazard = (draft) => declaredGrounds(draft).length > 0 || draft.pictograms.length > 0;

@@ -1,10 +1,19 @@
+import { filesOf } from '../../../domain/backup/format.js';
 import { answeringChange, edited, staleGroups } from '../../../domain/cases/dependents.js';
 import { jobIdsOf, listingRow, newestFirst } from '../../../domain/cases/listing.js';
 import { dueIds, renewalOf, reviewDayOf } from '../../../domain/cases/renewal.js';
 import { canSign, signingProblems } from '../../../domain/cases/signing.js';
 import { fieldText } from '../../../domain/cases/values.js';
-import { anotherWasteOf, duplicateOf, newCase, reopened, withAssessment } from '../../../domain/cases/wasteCase.js';
+import {
+    anotherWasteOf,
+    duplicateOf,
+    newAttachment,
+    newCase,
+    reopened,
+    withAssessment,
+} from '../../../domain/cases/wasteCase.js';
 import { issueRevision } from '../../../domain/documents/issue.js';
+import { labelOfCase } from '../../../domain/labels/draft.js';
 import { assessmentOf, completeCase, PROFILE, SIGNING } from '../../support/cases.js';
 
 const signed = (draft, now) => issueRevision(draft, PROFILE, SIGNING, now).wasteCase;
@@ -71,6 +80,17 @@ describe('a change of code', () => {
         ['a change taken back', after(duplicateOf(SOIL), { code: '150202' }, { code: '170503' })],
         ['a first code', after(newCase(), { description: 'terra' }, { code: '170504' })],
     ])('%s raises no question', (_name, draft) => expect(staleGroups(draft, 'code')).toEqual([]));
+});
+
+test('a label takes nothing from before an unanswered change', () => {
+    const label = labelOfCase(after(duplicateOf(SOIL), { client: 'Verdi' }, { code: '150202' }), '2027-01-06');
+    expect(label).toMatchObject({ producer: 'Verdi', description: '', declaredHps: [], pictograms: [] });
+});
+
+test('an attachment that only an issued sheet still names goes in the backup', () => {
+    const attachment = newAttachment('A', 'safetyData', 'olio.pdf', 10);
+    const draft = edited(reopened(signed(completeCase({ id: 'A', attachments: [attachment] }))), { attachments: [] });
+    expect(filesOf('case:A', draft)).toContain(attachment.path);
 });
 
 test('another waste for the job keeps its client, producer, site and process, and nothing of the waste', () => {

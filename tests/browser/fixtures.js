@@ -41,6 +41,7 @@ let lastTapAt = 0;
 /** The app takes two quick taps at one place for a double tap, so tests tap at a person's pace. */
 function paced(locator) {
     const click = locator.click.bind(locator);
+    locator.first = () => paced(locator.nth(0));
     locator.click = async (options) => {
         await locator.page().waitForTimeout(Math.max(0, lastTapAt + DOUBLE_TAP_MS - Date.now()));
         await click(options);

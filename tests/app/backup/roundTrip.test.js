@@ -56,7 +56,9 @@ async function build({ logo, areaNames, cases }) {
         if (attachment) {
             const path = `cases/${id}/attachment-A.pdf`;
             await writeBytes(path, attachment);
-            await store.edit(id, { attachments: [{ id: 'A', path, name: notes, size: attachment.length }] });
+            await store.edit(id, {
+                attachments: [{ id: 'A', kind: 'labReport', path, name: notes, size: attachment.length }],
+            });
         }
         for (let count = 0; count < revisionCount; count++) {
             await store.reopen(id);

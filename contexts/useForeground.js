@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../services/foreground';
 
 /** Calls a stable `callback` now, and each time the app returns to the foreground. */
 export function useForeground(callback) {
     useEffect(() => {
         callback();
-        const subscription = AppState.addEventListener('change', (state) => state === 'active' && callback());
-        return () => subscription.remove();
+        return onForeground(callback);
     }, [callback]);
 }

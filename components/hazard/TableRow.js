@@ -72,6 +72,7 @@ export const TableRow = memo(function TableRow({ work, id, nextId, grounds, isTr
                     onChangeText={(text) => work.type.changeRow(id, fieldsFromText(text))}
                     onFocus={() => setFocused(true)}
                     onBlur={() => setFocused(false)}
+                    blurOnSubmit={!nextId}
                     onSubmitEditing={() => inputs.get(nextId)?.focus()}
                     style={[styles.input, isFocused && styles.focused, error && styles.invalid]}
                 />

@@ -38,6 +38,13 @@ test('a keystroke redraws its own row and no other', async () => {
     drawn.mockRestore();
 });
 
+test('Next between concentrations keeps the keyboard up, and Done on the last one closes it', async () => {
+    await openFor(soilCase({ assessment: assessmentOf({ Pb: '10', Zn: '20' }) }));
+    const afterSubmit = (name) => screen.getByLabelText(field(name)).props;
+    expect(afterSubmit('Lead')).toMatchObject({ enterKeyHint: 'next', blurOnSubmit: false });
+    expect(afterSubmit('Zinc')).toMatchObject({ enterKeyHint: 'done', blurOnSubmit: true });
+});
+
 test('a code with no report gives a ready list, whose blank rows are named as missing', async () => {
     await openFor(soilCase());
     await type(field('Arsenic'), '1000');

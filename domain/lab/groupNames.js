@@ -47,7 +47,7 @@ const RULES = [
         'pcdd-pcdf',
     ],
     [
-        /^(?:i\.?p\.?a\b|(?:speciated total )?(?:epa.?16 )?pahs?\b|(?:idrocarburi )?(?:policiclici aromatici|aromatici policiclici)|polycyclic aromatic hydrocarbons)/,
+        /^(?:i\.?p\.?a\b|(?:speciated total )?(?:(?:epa.?)?16 )?pah'?s?\b|(?:idrocarburi )?(?:policiclici aromatici|aromatici policiclici)|polycyclic aromatic hydrocarbons)/,
         'pah-total',
     ],
 ];

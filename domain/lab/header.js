@@ -69,8 +69,10 @@ function isHeaderLine(line) {
     if (line.name?.parameter || isProse || /[a-z]: *\S/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
     // The end of a wrapped name: "composti (come Pb)".
     if (/^[^(]*[a-z]\)|\(come\b/.test(line.folded) && /compost/.test(line.folded)) return false;
-    if (hasType(line.tokens, 'cas', 'spread') || line.tokens.some(isMeasured)) return false;
     const phrases = phrasesIn(line.folded);
+    // A sample's depth can stand among headings.
+    const isCertain = ['name', 'unit'].every((role) => phrases.some((phrase) => phrase.role === role));
+    if (hasType(line.tokens, 'cas', 'spread') || (line.tokens.some(isMeasured) && !isCertain)) return false;
     const known = phrases.filter(({ role }) => role !== 'other');
     const roles = new Set(known.map(({ role }) => role).filter((role) => !WEAK.includes(role)));
     if (line.cells.length > 2 && roles.size >= 3) return true;

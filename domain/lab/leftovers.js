@@ -15,6 +15,9 @@ import { ELUATE } from './sections.js';
 import { hasType, isSigned, ofType } from './tokens.js';
 import { basesIn } from './unit.js';
 
+// The start of a chemical's name, whose end may be another chemical: "metil" over "naftalene".
+const PREFIX = /(?:il|yl|benzo|[cf]l[ou]+ro|bromo|nitro)(?: ?[([][a-z\d,-]+[)\]])?$/;
+
 const isPrecise = (value) => isSigned(value) || /[.,]/.test(value.folded);
 
 const isNearRow = (lines, at, step) =>
@@ -77,6 +80,8 @@ export function addCutDoubts(lines) {
         if (row.line.layout === 'grid') return;
         if (areRowsCut || strays[index].isUnread) row.doubts.add('column');
         const beside = [lines[Math.min(...spans[index]) - 1], lines[Math.max(...spans[index]) + 1]];
+        const [above] = beside;
+        if (isFragment(above) && !above.name.parameter && PREFIX.test(above.folded)) row.doubts.add('name');
         if (!row.parameter && (isUnfinished(row.name) || /^[^(]*\)/.test(row.name) || beside.some(isFragment)))
             row.doubts.add('name');
     });

@@ -57,7 +57,9 @@ function unitOf(row, doubts) {
     if (token) {
         const read = (own) => readUnit(own.text) ?? { unit: own.text, basis: null };
         const isSecond = units.some((other) => read(other).unit !== read(token).unit && other.folded !== '%');
-        if (isSecond && (follows(token) !== result || token.folded === '%')) doubts.add('unit');
+        if (isSecond && follows(token) !== result) doubts.add('unit');
+        // A percentage beside a concentration is more often an uncertainty or a recovery.
+        if (token.folded === '%' && all.some((other) => read(other).unit !== '%')) doubts.add('unit');
         return read(token);
     }
     const inText = (text) => readUnit(new RegExp(`(?:^|[^a-z])(${UNIT})(?![a-z])`).exec(text)?.[1] ?? '');

@@ -87,7 +87,6 @@ function limitsOf(row, result, band, { columns }) {
     const placed = valuesOf(row)
         .map((item) => ({ item, column: band?.otherColumn(item) }))
         .filter(({ column }) => column?.role === 'loq');
-    if (placed.length > 0) return placed;
     // A row that prints "< LOQ" also prints that limit, so the ways that leave its column empty are not real.
     const most = Math.max(0, ...ways.map((way) => way.length));
     const full = ways.filter((way) => way.length === most);
@@ -95,7 +94,11 @@ function limitsOf(row, result, band, { columns }) {
         columns.some(({ role }) => role === 'loq') &&
         full.every((way) => way.every(({ item }, at) => item === full[0][at].item));
     const isGuess = !/^</.test(result.folded) && full.length < ways.length && valuesOf(row).length === 2;
-    return isSure && !isGuess ? (full[0] ?? []) : [];
+    const ordered = isSure && !isGuess ? (full[0] ?? []) : [];
+    if (placed.length === 0) return ordered;
+    // Spaces keep a text's columns only roughly, so there the position must not go against the order.
+    const agrees = ordered.every(({ item }) => placed.some((own) => own.item === item));
+    return agrees || row.line.layout === 'page' ? placed : [];
 }
 
 function inOrder(rows, header) {

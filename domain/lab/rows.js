@@ -131,7 +131,7 @@ function looksLikeResult(line, lines, at) {
     if (isProse(line)) return false;
     const [above, below] = [lines[at - 1], lines[at + 1]].map((near) => (isBareName(near) ? near.name.text : ''));
     if (lookUp(`${above} ${name}`)?.cas || lookUp(`${name} ${below}`)?.cas) return true;
-    if (hasType(line.rest, 'unit') || ofType(line.rest, 'value').some((value) => /^[<≤]/.test(value.folded)))
+    if (hasType(line.rest, 'unit', 'spread') || ofType(line.rest, 'value').some((value) => /^[<≤]/.test(value.folded)))
         return true;
     const isUnitless = (near) =>
         near?.name?.parameter && hasFigure(near) && !hasType(near.rest, 'unit') && near.name.parameter.id !== 'ph';

@@ -8,7 +8,7 @@ const WASTE =
 export const QUALITY_CONTROL =
     /controll[oi] (?:di |della )?qualita|quality (?:control|assurance)|\bq[ac]\b|\bcq\b|\bbianc(?:o|hi)\b(?! *[,.])|\bblanks?\b|duplicat|surrogat|material[ei] di riferimento|reference material|\b(?:crm|lcs)\b|\bspike/;
 const OPINION =
-    /^(?:giudizio|parere|pareri|conclusion|opinion|classificazione (?:del|ai|di)|valutazione|calcolo del|limiti di (?:legge|riferimento)|valori limite)/;
+    /^(?:giudizio|parere|pareri|conclusion|opinion|classificazione (?:del|ai|di)|valutazione|verifica del|superament|riepilogo de[il] (?:superament|class)|calcolo del|limiti di (?:legge|riferimento)|valori limite)/;
 const GROUP =
     /metal|idrocarbur|hydrocarbon|\bipa\b|\bpahs?\b|solvent|aromatic|clorurat|fenol|phenol|anion|organic|pesticid|fitofarm|diossin|\bpcb|btex|\bs?vocs?\b|\bpops?\b|altr[ie] |amianto|asbestos|parametri|elementi/;
 const STATES =

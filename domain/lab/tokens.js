@@ -8,7 +8,7 @@ const DAY = raw`(?:\d{1,2}\/\d{1,2}\/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]\d{4}|\d\d[.-
 const YEAR = raw`(?:19[6-9]|20[0-3])\d(?![\d.,]| ?${PLUS_MINUS})`;
 
 // A method is a run of bodies that issue standards, each with its number, and of numbered parts ("Vol 3", "All. 1").
-const BODY = raw`(?:uni(?:chim)?|en|iso|cen|iec|ts|tr|(?:us ?)?epa|cnr|irsa|apat|apha|astm|din|bs|nf|niosh|oecd|istisan|d\.? ?m\.?|d\.? ?lgs\.?|d\.?p\.?r\.?|reg\.|m\.u\.|m\.?i\.?|m\.?p\.?|mip|mpi|pos?|sop|sm|met\.:?|met(?= [ivx]+\.\d)|metodo:?|method:?|rapporti|in[- ]house|(?:gu|so)(?= n°))`;
+const BODY = raw`(?:uni(?:chim)?|en|iso|cen|iec|ts|tr|(?:us ?)?epa|cnr|irsa|apat|apha|astm|din|bs|nf|niosh|oecd|istisan|d\.? ?m\.?|d\.? ?lgs\.?|d\.?p\.?r\.?|reg\.|m\.u\.|m\.?i\.?|m\.?p\.?|mip|mpi|pos?|sop|sm|met\.:?|met(?= [ivx]+\.\d|\t|$)|metodo:?|method:?|rapporti|in[- ]house|(?:gu|so)(?= n°))`;
 const PART = raw`(?:q(?:uad)?|vol|man(?:uale)?|all(?:egato)?|app|rev|ed|par(?:te|t)?|p\.to|cap|pag|sez|tab|n(?!\. ?[rdqa]\b)°?|so|gu|interno|del|\([cu]e\))\.?`;
 const CODE = raw`(?:${DAY}|\d+(?:[-:/.]\d+)*[a-z]?\d?(?:[:/]\d+)?-?)(?![a-z0-9]|,\d)`;
 const NUMBERED = raw`(?![a-z])(?:[ -]?${CODE})?`;

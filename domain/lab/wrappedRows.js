@@ -36,7 +36,7 @@ export function addWrappedName(row, lines, first, last) {
             joined &&
             joined !== above.name.parameter &&
             joined !== row.parameter &&
-            (!row.parameter || isContinuation(row.name) || (!row.parameter.cas && !above.name.parameter));
+            (!row.parameter || isContinuation(row.name) || !above.name.parameter);
         const isEnding = joined && isContinuation(row.name) && (!row.parameter || joined === row.parameter);
         if (completes || isEnding || isUnfinished(above.name.text)) joinName(row, above, text);
     }
@@ -49,7 +49,7 @@ export function addWrappedName(row, lines, first, last) {
         const completes =
             joined &&
             (joined !== row.parameter || joined.cas) &&
-            (!below.name.parameter || isContinuation(below.name.text));
+            (!below.name.parameter || !row.parameter || isContinuation(below.name.text));
         if (isProse(below) && !joined?.cas) break;
         const runsOn =
             isContinuation(below.name.text) &&

@@ -1,4 +1,7 @@
+import { BACKUP_CACHE, emptyCache, parkInCache } from './files.web';
 import { download } from './share.web';
+
+const PART_BYTES = 8_000_000;
 
 const sourceOf = (blob) => ({
     size: blob.size,
@@ -6,19 +9,26 @@ const sourceOf = (blob) => ({
     close: async () => undefined,
 });
 
-/** A browser keeps large blobs on disk, and its own settings decide where a download goes. */
+/** The ZIP waits on disk in parts: Chromium may stop at 500 MB of blobs in memory. Its settings place the download. */
 export async function createBackupFile(name) {
     const parts = [];
+    let [pending, pendingBytes] = [[], 0];
     let whole;
     return {
-        append: async (chunks) => void parts.push(new Blob(chunks)),
-        finish: () => sourceOf((whole = new Blob(parts.splice(0), { type: 'application/zip' }))),
+        async append(chunks) {
+            pending.push(...chunks);
+            pendingBytes += chunks.reduce((sum, { length }) => sum + length, 0);
+            if (pendingBytes < PART_BYTES) return;
+            parts.push(await parkInCache(`${BACKUP_CACHE}/${parts.length}`, new Blob(pending)));
+            [pending, pendingBytes] = [[], 0];
+        },
+        finish: () => sourceOf((whole = new Blob([...parts, ...pending], { type: 'application/zip' }))),
         // A page never learns whether its download was cancelled or failed.
         deliver(askIfSaved) {
             download(whole, name);
             return askIfSaved();
         },
-        close: async () => undefined,
+        close: () => emptyCache(BACKUP_CACHE),
     };
 }
 

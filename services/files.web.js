@@ -47,11 +47,19 @@ export const displayUri = readDataUri;
 
 export const removeFile = (path) => del(path, store);
 
-export const removeFolder = async (path) =>
-    delMany(await keys(store).then((paths) => paths.filter((stored) => stored.startsWith(`${path}/`))), store);
+const removeFolderOf = async (files, path) =>
+    delMany(await keys(files).then((paths) => paths.filter((stored) => stored.startsWith(`${path}/`))), files);
+
+export const removeFolder = (path) => removeFolderOf(store, path);
 
 export const BACKUP_CACHE = 'backup';
 
-/** A browser keeps no cache files of ours. */
-export const emptyCache = async () => undefined;
+const cache = createStore('waste-cache', 'files');
+
+/** Gives the same bytes as a blob that is on disk, not in memory. */
+export const parkInCache = (path, blob) => set(path, blob, cache).then(() => get(path, cache));
+
+export const emptyCache = (...folders) => Promise.all(folders.map((folder) => removeFolderOf(cache, folder)));
+
+/** A browser's picker leaves no file behind. */
 export const cachedFiles = async () => [];

@@ -22,10 +22,21 @@ const SETTLED_BY_CONDITIONS = ['dryMatter', 'markersOrDryMatter', 'viscosity'];
 // The verdict above the table changes height as results are typed, and the row being typed must stay where it is.
 const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
 
-function tableItems(rows) {
-    const idsWhere = (isEluate) => rows.filter(({ basis }) => (basis === 'eluate') === isEluate).map(({ id }) => id);
-    const eluates = idsWhere(true);
-    return [...idsWhere(false), ...(eluates.length ? [ELUATE_HEADING, ...eluates] : [])];
+const idOf = ({ id }) => id;
+
+/** What each line of the table is given. It changes far less often than the figures do. */
+function tableItems(rows, assessment) {
+    const parts = assessment ? partsPlayed(assessment) : new Map();
+    const idsWhere = (isEluate) => rows.filter(({ basis }) => (basis === 'eluate') === isEluate).map(idOf);
+    const [wastes, eluates] = [idsWhere(false), idsWhere(true)];
+    const items = [...wastes, ...eluates].map((id, index, ids) => ({
+        id,
+        nextId: ids[index + 1],
+        grounds: parts.get(id)?.hps.join(' '),
+        isTriggered: parts.get(id)?.isTriggered,
+    }));
+    if (eluates.length > 0) items.splice(wastes.length, 0, { id: ELUATE_HEADING });
+    return items;
 }
 
 /** The body of the HP Assessment: `verdict`, then what is still to settle, the table of results and the working. */
@@ -49,27 +60,25 @@ export const AssessmentEditor = ({
     const openPoint = useCallback((pointKey) => show({ type: 'point', pointKey }), []);
     const openResult = useCallback((hp) => show({ type: 'result', hp }), []);
 
-    const items = useMemo(() => tableItems(draft.rows), [draft.rows]);
-    const parts = useMemo(() => (assessment ? partsPlayed(assessment) : new Map()), [assessment]);
+    // Through text, so that the list keeps its rows while nothing in them has changed.
+    const itemsText = useMemo(() => JSON.stringify(tableItems(draft.rows, assessment)), [draft.rows, assessment]);
+    const items = useMemo(() => JSON.parse(itemsText), [itemsText]);
     const usualRows = usualRowsFor(draft, code);
     const awaitsCondition = assessment?.points?.some(
         ({ kind, reason }) => !reason && SETTLED_BY_CONDITIONS.includes(kind),
     );
 
-    const renderItem = ({ item: id, index }) =>
-        id === ELUATE_HEADING ? (
-            <Copy variant="label" color="muted" style={styles.eluates}>
-                {t('hazard.row.eluates')}
-            </Copy>
-        ) : (
-            <TableRow
-                {...{ work, id, inputs }}
-                nextId={items.slice(index + 1, index + 3).find((next) => next !== ELUATE_HEADING)}
-                grounds={parts.get(id)?.hps.join(' ')}
-                isTriggered={parts.get(id)?.isTriggered}
-                onOpen={openRow}
-            />
-        );
+    const renderItem = useCallback(
+        ({ item }) =>
+            item.id === ELUATE_HEADING ? (
+                <Copy variant="label" color="muted" style={styles.eluates}>
+                    {t('hazard.row.eluates')}
+                </Copy>
+            ) : (
+                <TableRow {...item} {...{ work, inputs }} onOpen={openRow} />
+            ),
+        [t, work, inputs, openRow],
+    );
 
     const header = (
         <Column gap="lg">
@@ -119,7 +128,7 @@ export const AssessmentEditor = ({
             <PageList
                 ref={listRef}
                 data={items}
-                keyExtractor={(id) => id}
+                keyExtractor={idOf}
                 renderItem={renderItem}
                 isTable
                 ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { namedChoice, searchChoices } from '../../domain/hazard/search';
 import { SUBSTANCE_GROUPS } from '../../domain/hazard/substance';
 import { useText } from '../../hooks/useText';
@@ -11,19 +11,71 @@ import { TickList } from './TickList';
 // A report lists these families whole.
 const WHOLE_GROUPS = ['pah', 'btex'];
 
-const Choices = ({ customs, chosenIds, onAdd, onRemove, onEdit, isSingle }) => {
+const idOf = ({ id }) => id;
+
+const ChoiceRow = memo(function ChoiceRow({
+    choice: { id, name, cas, kind, fields },
+    isChosen,
+    onAdd,
+    onRemove,
+    onEdit,
+}) {
     const { t, language } = useText();
+    const tick = (
+        <CheckField
+            label={name[language]}
+            hint={[kind === 'custom' && t('hazard.custom.tag'), cas && `CAS ${cas}`].filter(Boolean).join(' · ')}
+            value={isChosen}
+            onChange={(isTicked) => (isTicked ? onAdd([fields]) : onRemove(id))}
+        />
+    );
+    if (kind !== 'custom') return tick;
+    return (
+        <Row>
+            <Column grow>{tick}</Column>
+            <IconAction
+                icon="create-outline"
+                label={t('hazard.custom.edit', { name: name[language] })}
+                onPress={() => onEdit(fields.substance)}
+            />
+        </Row>
+    );
+});
+
+const GroupChips = memo(function GroupChips({ group, onLook }) {
+    const { t } = useText();
+    return (
+        <ChipStrip>
+            {SUBSTANCE_GROUPS.map((id) => (
+                <Chip
+                    key={id}
+                    role="checkbox"
+                    label={t(`hazard.groups.${id}`)}
+                    selected={id === group}
+                    onPress={() => onLook('', id === group ? null : id)}
+                />
+            ))}
+        </ChipStrip>
+    );
+});
+
+const Choices = ({ customs, chosenIds, onAdd, onRemove, onEdit, isSingle }) => {
+    const { t } = useText();
     const [query, setQuery] = useState('');
     const [group, setGroup] = useState(null);
     const [isUnmatched, setUnmatched] = useState(false);
-    const found = searchChoices(customs, query).filter((choice) => !group || choice.group === group);
+    const searched = useDeferredValue(query);
+    const found = useMemo(
+        () => searchChoices(customs, searched).filter((choice) => !group || choice.group === group),
+        [customs, searched, group],
+    );
     const unchosen = found.filter(({ id, kind }) => kind === 'substance' && !chosenIds.includes(id));
 
-    const look = (text, inGroup) => {
+    const look = useCallback((text, inGroup) => {
         setQuery(text);
         setGroup(inGroup);
         setUnmatched(false);
-    };
+    }, []);
 
     const takeNamedChoice = () => {
         const choice = namedChoice(customs, query);
@@ -32,26 +84,11 @@ const Choices = ({ customs, chosenIds, onAdd, onRemove, onEdit, isSingle }) => {
         return look('', null);
     };
 
-    const renderChoice = ({ item: { id, name, cas, kind, fields } }) => (
-        <Row>
-            <Column grow>
-                <CheckField
-                    label={name[language]}
-                    hint={[kind === 'custom' && t('hazard.custom.tag'), cas && `CAS ${cas}`]
-                        .filter(Boolean)
-                        .join(' · ')}
-                    value={chosenIds.includes(id)}
-                    onChange={(isTicked) => (isTicked ? onAdd([fields]) : onRemove(id))}
-                />
-            </Column>
-            {kind === 'custom' && (
-                <IconAction
-                    icon="create-outline"
-                    label={t('hazard.custom.edit', { name: name[language] })}
-                    onPress={() => onEdit(fields.substance)}
-                />
-            )}
-        </Row>
+    const renderChoice = useCallback(
+        ({ item }) => (
+            <ChoiceRow choice={item} isChosen={chosenIds.includes(item.id)} {...{ onAdd, onRemove, onEdit }} />
+        ),
+        [chosenIds, onAdd, onRemove, onEdit],
     );
 
     return (
@@ -62,17 +99,7 @@ const Choices = ({ customs, chosenIds, onAdd, onRemove, onEdit, isSingle }) => {
             onSubmit={takeNamedChoice}
             filters={
                 <Column>
-                    <ChipStrip>
-                        {SUBSTANCE_GROUPS.map((id) => (
-                            <Chip
-                                key={id}
-                                role="checkbox"
-                                label={t(`hazard.groups.${id}`)}
-                                selected={id === group}
-                                onPress={() => look('', id === group ? null : id)}
-                            />
-                        ))}
-                    </ChipStrip>
+                    <GroupChips group={group} onLook={look} />
                     {isUnmatched && (
                         <Copy variant="caption" color="warning" role="alert">
                             {t('hazard.picker.noExactMatch')}
@@ -90,7 +117,7 @@ const Choices = ({ customs, chosenIds, onAdd, onRemove, onEdit, isSingle }) => {
                 </Column>
             }
             data={found}
-            keyExtractor={({ id }) => id}
+            keyExtractor={idOf}
             renderItem={renderChoice}
         />
     );

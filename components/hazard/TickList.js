@@ -18,7 +18,6 @@ export const TickList = ({ label, query, onQuery, onSubmit, filters, ...list }) 
             {filters}
             <SheetList
                 showing={query}
-                initialNumToRender={14}
                 ListEmptyComponent={<EmptyState icon="search-outline" title={t('hazard.noMatch')} />}
                 {...list}
             />

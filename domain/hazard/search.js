@@ -2,7 +2,7 @@ import { allParameters, findParameter, searchParameters } from '../lab/parameter
 import { foldText } from '../text.js';
 import { substanceById } from './library.js';
 
-const choiceOfParameter = ({ id, kind, name, cas, partOf }) => ({
+const newChoice = ({ id, kind, name, cas, partOf }) => ({
     id,
     name,
     cas,
@@ -10,6 +10,13 @@ const choiceOfParameter = ({ id, kind, name, cas, partOf }) => ({
     fields: { parameterId: id, substance: null },
     kind,
 });
+
+// A list redraws a row only when its choice is a new object.
+const choices = new Map();
+function choiceOfParameter(parameter) {
+    if (!choices.has(parameter.id)) choices.set(parameter.id, newChoice(parameter));
+    return choices.get(parameter.id);
+}
 
 const choiceOfCustom = (substance) => {
     const { id, name, cas = null, group } = substance;

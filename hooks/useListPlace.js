@@ -4,7 +4,7 @@ const RETRY_MS = 30;
 const VIEWABILITY = { itemVisiblePercentThreshold: 50 };
 
 /** A list draws one screen of rows on either side of what shows. `strictMode` spares the rows when it draws more. */
-export const LIST_DRAWING = { windowSize: 3, strictMode: true };
+export const LIST_DRAWING = { windowSize: 3, maxToRenderPerBatch: 5, strictMode: true };
 
 // A tab's list is drawn anew when it moves between a tablet's panes, so its place is kept outside it.
 // The place is a row and not an offset, because rows wrap differently in a pane of another width.

@@ -8,7 +8,7 @@ import { useBrowsing } from '../contexts/CatalogueContext';
 import { useOpenDetail } from '../contexts/PaneContext';
 import { useStoredRecord } from '../contexts/RecordsContext';
 import { ENTRIES_IN_FORCE, findEntry } from '../domain/catalogue/entries';
-import { searchCatalogue } from '../domain/catalogue/search';
+import { prepareSearch, searchCatalogue } from '../domain/catalogue/search';
 import { visibleTree } from '../domain/catalogue/tree';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
@@ -152,6 +152,7 @@ const Search = () => (
         label={useText().t('catalogue.search')}
         value={useBrowsing('query')}
         onChangeText={useBrowsing('setQuery')}
+        onFocus={prepareSearch}
     />
 );
 

@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useStoredRecord } from '../../contexts/RecordsContext';
 import { displayCode, ENTRIES_IN_FORCE, findEntry } from '../../domain/catalogue/entries';
-import { searchCatalogue } from '../../domain/catalogue/search';
+import { prepareSearch, searchCatalogue } from '../../domain/catalogue/search';
 import { useText } from '../../hooks/useText';
 import { Copy, EmptyState } from '../common';
 import { FieldFrame, PickerBox, SearchField } from '../inputs';
@@ -28,7 +28,7 @@ const CodeChooser = ({ current, onPick }) => {
 
     return (
         <>
-            <SearchField label={t('catalogue.search')} value={query} onChangeText={setQuery} />
+            <SearchField label={t('catalogue.search')} value={query} onChangeText={setQuery} onFocus={prepareSearch} />
             <SheetList
                 showing={searched}
                 data={entries}

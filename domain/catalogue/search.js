@@ -35,6 +35,9 @@ function wordMatches(entries, text) {
     ];
 }
 
+/** Builds the index, which the first keystroke would otherwise wait for. */
+export const prepareSearch = () => void wordMatches(ENTRIES, 'rifiuto');
+
 function corrected(word) {
     if (!spelling) {
         const known = new Set(

@@ -131,7 +131,9 @@ function inReadingOrder(rows) {
     const count = (row, role) => row.filter((heading) => heading.role === role).length;
     const main = rows.find((row) => count(row, 'result') > 0) ?? rows.find((row) => count(row, 'name') > 0) ?? rows[0];
     const floating = [...NUMERIC_ROLES, 'text', 'method'].flatMap((role) => {
-        const most = Math.max(...rows.map((row) => count(row, role)));
+        // Limits come in several columns, which can each wrap onto another line.
+        const limits = role === 'limit' ? rows.flat().filter((own) => own.role === role && /^lim/.test(own.text)) : [];
+        const most = Math.max(limits.length, ...rows.map((row) => count(row, role)));
         return Array(most - count(main, role)).fill({ role, text: role, isFloating: true });
     });
     return { columns: main, floating };

@@ -3,6 +3,7 @@ import { isCondition, isPossibleCondition } from './conditions.js';
 import { findHeaders } from './header.js';
 import { identityOf } from './identity.js';
 import { MAX_CHARACTERS } from './limits.js';
+import { isBareName, neighbour } from './lineKinds.js';
 import { textLines } from './lines.js';
 import { namesIn } from './names.js';
 import { pageLines } from './pageLines.js';
@@ -21,6 +22,12 @@ const WHOLE_SAMPLE = 1e6;
 const shown = (lines) => lines.map(({ text }) => text.replace(/\t/g, '  ')).join('\n');
 
 const inOrder = (lines) => [...lines].sort((a, b) => a.index - b.index);
+
+/** Figures with no name are shown with the name that may be theirs. */
+function withNameAbove(line, lines) {
+    const above = !line.name && neighbour(lines, line.at, -1);
+    return isBareName(above) && !above.isUnread ? [above, line] : [line];
+}
 
 function withNames(line, index) {
     const { tokens } = line;
@@ -82,7 +89,7 @@ function readLines(given, unreadPages = []) {
             .filter((line) => line.isUnread || line.row?.isUnread)
             .map((line) => ({
                 reason: 'unread',
-                source: shown(line.row ? inOrder(line.row.lines) : [line]),
+                source: shown(line.row ? inOrder(line.row.lines) : withNameAbove(line, lines)),
                 name: line.name?.text ?? '',
                 parameterId: line.name?.parameter?.id ?? null,
             })),

@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 
 const store = createStore('waste-archive', 'files');
 
@@ -47,10 +47,9 @@ export const displayUri = readDataUri;
 
 export const removeFile = (path) => del(path, store);
 
-const removeFolderOf = async (files, path) =>
-    delMany(await keys(files).then((paths) => paths.filter((stored) => stored.startsWith(`${path}/`))), files);
+const pathsUnder = (folder) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 
-export const removeFolder = (path) => removeFolderOf(store, path);
+export const removeFolder = (path) => del(pathsUnder(path), store);
 
 export const BACKUP_CACHE = 'backup';
 
@@ -59,7 +58,7 @@ const cache = createStore('waste-cache', 'files');
 /** Gives the same bytes as a blob that is on disk, not in memory. */
 export const parkInCache = (path, blob) => set(path, blob, cache).then(() => get(path, cache));
 
-export const emptyCache = (...folders) => Promise.all(folders.map((folder) => removeFolderOf(cache, folder)));
+export const emptyCache = (...folders) => Promise.all(folders.map((folder) => del(pathsUnder(folder), cache)));
 
 /** A browser's picker leaves no file behind. */
 export const cachedFiles = async () => [];

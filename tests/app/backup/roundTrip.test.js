@@ -3,9 +3,10 @@ import { sharedFiles } from '../../support/device';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 import { unzipSync } from 'fflate';
+import { newAttachment } from '../../../domain/cases/wasteCase';
 import { pathsIn } from '../../../domain/filePaths';
 import { shareIssued } from '../../../services/caseExports';
-import { removeFile, writeBytes, writeText } from '../../../services/files';
+import { readText, removeFile, writeBytes, writeText } from '../../../services/files';
 import { readRecord, writeRecord } from '../../../services/records';
 import storedCase from '../../fixtures/format-1/case.json';
 import storedProfile from '../../fixtures/format-1/profile.json';
@@ -51,7 +52,7 @@ async function build({ logo, areaNames, cases }) {
         areaNames.map((name) => ({ ...areaFrom('2027-01-06'), name })),
     );
     for (const { notes, photos, attachment, revisionCount, isReopened } of cases) {
-        const id = await addCase(store, { notes });
+        const id = await addCase(store, { notes, contactPerson: notes, adr: 'yes', bases: ['knownOrigin'] });
         for (const bytes of photos) await addPhoto(store, id, bytes);
         if (attachment) {
             const path = `cases/${id}/attachment-A.pdf`;
@@ -64,7 +65,9 @@ async function build({ logo, areaNames, cases }) {
             await store.reopen(id);
             await store.sign(id, profile, SIGNING);
         }
-        if (isReopened) await store.attachAssessment(id, assessmentOf({ Pb: '3500' }));
+        // The attachment is then named only by the revisions.
+        const changes = revisionCount > 0 ? { attachments: [] } : {};
+        if (isReopened) await store.attachAssessment(id, assessmentOf({ Pb: '3500' }), changes);
     }
     return store;
 }
@@ -113,6 +116,9 @@ describe('into a used device', () => {
     async function signAgain(store, id, quantity) {
         await store.reopen(id);
         await store.edit(id, { quantity });
+        const attachment = newAttachment(id, 'safetyData', 'sds.pdf', quantity.length);
+        await writeText(attachment.path, quantity);
+        await store.edit(id, { attachments: [attachment] });
         await addPhoto(store, id, Uint8Array.from(quantity));
         await store.sign(id, PROFILE, SIGNING);
     }
@@ -154,6 +160,7 @@ describe('into a used device', () => {
         await store.purge(id);
         const copy = Object.values(merged.cases).find(({ isConflictCopy }) => isConflictCopy);
         expect(await printed(copy, 2)).toBe(theirSheet);
+        expect(await readText(copy.revisions[1].attachments[0].path)).toBe('111');
     });
 
     test('a draft edited on both devices is kept twice, whichever edit is the later', async () => {

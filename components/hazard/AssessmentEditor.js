@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { usualRowsFor } from '../../domain/hazard/draft';
 import { partsPlayed } from '../../domain/hazard/saved';
@@ -39,8 +39,8 @@ function tableItems(rows, assessment) {
     return items;
 }
 
-/** The body of the HP Assessment: `verdict`, then what is still to settle, the table of results and the working. */
-export const AssessmentEditor = ({
+const Table = memo(function Table({
+    show,
     work,
     draft,
     reading,
@@ -50,15 +50,14 @@ export const AssessmentEditor = ({
     substances,
     listRef,
     onReportTaken,
-}) => {
+}) {
     const { t } = useText();
     const { assessment, problem } = reading;
-    const [sheet, show] = useState(null);
     const [hasReachedEnd, setReachedEnd] = useState(false);
     const [inputs] = useState(() => new Map());
-    const openRow = useCallback((rowId) => show({ type: 'row', rowId }), []);
-    const openPoint = useCallback((pointKey) => show({ type: 'point', pointKey }), []);
-    const openResult = useCallback((hp) => show({ type: 'result', hp }), []);
+    const openRow = useCallback((rowId) => show({ type: 'row', rowId }), [show]);
+    const openPoint = useCallback((pointKey) => show({ type: 'point', pointKey }), [show]);
+    const openResult = useCallback((hp) => show({ type: 'result', hp }), [show]);
 
     // Through text, so that the list keeps its rows while nothing in them has changed.
     const itemsText = useMemo(() => JSON.stringify(tableItems(draft.rows, assessment)), [draft.rows, assessment]);
@@ -124,24 +123,35 @@ export const AssessmentEditor = ({
     );
 
     return (
+        <PageList
+            ref={listRef}
+            data={items}
+            keyExtractor={idOf}
+            renderItem={renderItem}
+            isTable
+            ListHeaderComponent={header}
+            ListFooterComponent={footer || null}
+            onEndReached={() => setReachedEnd(true)}
+            onEndReachedThreshold={0.5}
+            initialNumToRender={3}
+            maxToRenderPerBatch={4}
+            windowSize={2}
+            removeClippedSubviews={false}
+            maintainVisibleContentPosition={KEEP_POSITION}
+        />
+    );
+});
+
+/** The body of the HP Assessment: `verdict`, then what is still to settle, the table of results and the working. */
+export const AssessmentEditor = (table) => {
+    const { work, draft, reading, code, substances } = table;
+    const [sheet, show] = useState(null);
+    return (
         <>
-            <PageList
-                ref={listRef}
-                data={items}
-                keyExtractor={idOf}
-                renderItem={renderItem}
-                isTable
-                ListHeaderComponent={header}
-                ListFooterComponent={footer || null}
-                onEndReached={() => setReachedEnd(true)}
-                onEndReachedThreshold={0.5}
-                initialNumToRender={3}
-                maxToRenderPerBatch={4}
-                windowSize={2}
-                removeClippedSubviews={false}
-                maintainVisibleContentPosition={KEEP_POSITION}
-            />
-            {sheet && <EditorSheets {...{ sheet, show, work, draft, assessment, code, substances }} />}
+            <Table {...table} show={show} />
+            {sheet && (
+                <EditorSheets {...{ sheet, show, work, draft, code, substances }} assessment={reading.assessment} />
+            )}
         </>
     );
 };

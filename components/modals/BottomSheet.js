@@ -12,6 +12,9 @@ import { Row } from '../common/Layout';
 import { Actionsheet, ActionsheetBackdrop, ActionsheetContent } from '../gluestack';
 import { BehindOverlays } from './BehindOverlays';
 
+// As long as the sheet's own slide. Left to itself, the backdrop goes on fading after the sheet has arrived.
+const FADE = { type: 'timing', duration: 200 };
+
 const OpenSheet = ({ title, onClose, scroll = true, footer, children }) => {
     const { t } = useText();
     const insets = useSafeAreaInsets();
@@ -21,7 +24,7 @@ const OpenSheet = ({ title, onClose, scroll = true, footer, children }) => {
 
     return (
         <Actionsheet isOpen onClose={onClose}>
-            <ActionsheetBackdrop onPress={(event) => isSecondTap(event) || onClose()} />
+            <ActionsheetBackdrop transition={FADE} onPress={(event) => isSecondTap(event) || onClose()} />
             <BehindOverlays isSheet>
                 <KeyboardAvoidingView
                     behavior="padding"

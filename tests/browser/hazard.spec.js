@@ -22,7 +22,7 @@ test('acceptance check 6: a report typed from the keyboard triggers HP10 at 0,3 
     await expect(page.getByRole('dialog')).toHaveCount(0);
 
     await field(page, 'Concentrazione: Benzo[a]pirene').fill('0,1');
-    const lead = field(page, 'Concentrazione: Composti del piombo');
+    const lead = field(page, 'Concentrazione: Piombo');
     await field(page, 'Concentrazione: Toluene').fill('<0,5');
     await field(page, 'Concentrazione: Toluene').press('Enter');
     await expect(lead).toBeFocused();

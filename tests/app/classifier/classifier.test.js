@@ -56,6 +56,15 @@ test('the follow-up question is answered with a tap, and taken back with another
     expect(screen.getByText(/leaves the hazard open \(“not yet tested”\)/)).toBeVisible();
 });
 
+test('a description, its answer and its proposal survive a restart, which also stands for a lapse', async () => {
+    await propose(SOIL);
+    await press('Yes, it is hazardous', 'radio');
+    screen.unmount();
+    await renderApp({ route: 'Classifier', keepStorage: true });
+    expect(screen.getByDisplayValue(SOIL)).toBeVisible();
+    expect(screen.getByText(/You answered that the waste is hazardous/)).toBeVisible();
+});
+
 test('an answer survives a change of state', async () => {
     await propose(SOIL);
     await press('Yes, it is hazardous', 'radio');

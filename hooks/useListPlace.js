@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 const RETRY_MS = 30;
 const VIEWABILITY = { itemVisiblePercentThreshold: 50 };
 
-/** A list draws one screen of rows on either side of what shows. `strictMode` spares the rows when it draws more. */
-export const LIST_DRAWING = { windowSize: 3, maxToRenderPerBatch: 5, strictMode: true };
+// In screens. Each search draws few rows; scrolling needs more, or the web's guess at their height stops the list short.
+const [RESTING_WINDOW, SCROLLED_WINDOW] = [3, 11];
 
 // A tab's list is drawn anew when it moves between a tablet's panes, so its place is kept outside it.
 // The place is a row and not an offset, because rows wrap differently in a pane of another width.
@@ -18,6 +18,7 @@ export function useListPlace({ name, showing, data }) {
     const ref = useRef(null);
     const place = useRef(null);
     const retry = useRef(null);
+    const [isScrolled, setScrolled] = useState(false);
 
     useEffect(() => {
         if (place.current) ref.current?.scrollToOffset({ offset: 0, animated: false });
@@ -41,6 +42,10 @@ export function useListPlace({ name, showing, data }) {
 
     return {
         ref,
+        strictMode: true,
+        maxToRenderPerBatch: 5,
+        windowSize: isScrolled ? SCROLLED_WINDOW : RESTING_WINDOW,
+        onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
         viewabilityConfig: VIEWABILITY,
         onContentSizeChange: returnToPlace,
         onViewableItemsChanged: notePlace,

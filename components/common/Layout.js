@@ -11,6 +11,9 @@ export const Row = ({ gap = 'sm', wrap, style, ...props }) => (
     <View style={[styles.row, gaps[gap], wrap && styles.wrap, style]} {...props} />
 );
 
+/** Between a list's rows. A `gap` would belong to no row, and a list whose window ends there draws all of them. */
+export const RowGap = () => <View style={styles.rowGap} />;
+
 export const Section = ({ title, children }) => (
     <Column gap="sm">
         <Copy variant="heading" role="heading" aria-level={2}>
@@ -47,6 +50,7 @@ const gaps = stylesFrom(space, (gap) => ({ gap }));
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
+    rowGap: { height: space.sm },
     wrap: { flexWrap: 'wrap' },
     grow: { flex: 1 },
     bullet: { alignItems: 'flex-start' },

@@ -2,9 +2,10 @@ import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '../../contexts/PaneContext';
 import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
-import { LIST_DRAWING, useListPlace } from '../../hooks/useListPlace';
+import { useListPlace } from '../../hooks/useListPlace';
 import { useWideLayout } from '../../hooks/useWideLayout';
 import { colors, sizes, space } from '../../utils/tokens';
+import { RowGap } from './Layout';
 import { PageHeader } from './PageHeader';
 
 /** The tab bar clears the home bar on a phone's tabs; everywhere else the page must. */
@@ -55,17 +56,17 @@ export const Page = ({ headerContent, footer, footerHoldsField, scroll = true, s
 };
 
 /** The virtualised body of a `Page` with `scroll={false}`. `name` and `showing` are those of `useListPlace`. */
-export const PageList = ({ name, showing, isTable, ...props }) => {
+export const PageList = ({ name, showing, ...props }) => {
     const place = useListPlace({ name, showing, data: props.data });
     const { contentContainerStyle, ...scrollProps } = useScrollProps();
     return (
         <FlatList
             {...scrollProps}
             {...place}
-            contentContainerStyle={[contentContainerStyle, isTable ? styles.table : styles.list]}
-            ListHeaderComponentStyle={isTable ? styles.tableHeader : styles.listHeader}
-            ListFooterComponentStyle={isTable ? styles.tableFooter : styles.listFooter}
-            {...LIST_DRAWING}
+            contentContainerStyle={[contentContainerStyle, styles.list]}
+            ListHeaderComponentStyle={styles.listHeader}
+            ListFooterComponentStyle={styles.listFooter}
+            ItemSeparatorComponent={RowGap}
             {...props}
         />
     );
@@ -76,12 +77,9 @@ const styles = StyleSheet.create({
     body: { flex: 1 },
     bounded: { width: '100%', maxWidth: sizes.readingWidth, alignSelf: 'center', paddingHorizontal: space.lg },
     content: { paddingTop: space.lg, gap: space.lg },
-    list: { gap: space.sm },
-    listHeader: { marginBottom: space.xs },
-    listFooter: { marginTop: space.xs },
-    table: { gap: 0 },
-    tableHeader: { marginBottom: space.md },
-    tableFooter: { marginTop: space.md },
+    list: { gap: 0 },
+    listHeader: { marginBottom: space.md },
+    listFooter: { marginTop: space.md },
     footer: {
         paddingTop: space.md,
         backgroundColor: colors.surface,

@@ -128,7 +128,7 @@ const Table = memo(function Table({
             data={items}
             keyExtractor={idOf}
             renderItem={renderItem}
-            isTable
+            ItemSeparatorComponent={null}
             ListHeaderComponent={header}
             ListFooterComponent={footer || null}
             onEndReached={() => setReachedEnd(true)}

@@ -2,13 +2,13 @@ import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimens
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCountedOverlay } from '../../contexts/OverlaysContext';
 import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
-import { LIST_DRAWING, useListPlace } from '../../hooks/useListPlace';
+import { useListPlace } from '../../hooks/useListPlace';
 import { useText } from '../../hooks/useText';
 import { colors, radii, sizes, space } from '../../utils/tokens';
 import { isSecondTap } from '../buttons/doubleTap';
 import { IconAction } from '../buttons/IconAction';
 import { Copy } from '../common/Copy';
-import { Row } from '../common/Layout';
+import { Row, RowGap } from '../common/Layout';
 import { Actionsheet, ActionsheetBackdrop, ActionsheetContent } from '../gluestack';
 import { BehindOverlays } from './BehindOverlays';
 
@@ -69,8 +69,9 @@ export const SheetList = ({ showing, ...props }) => {
     return (
         <FlatList
             keyboardShouldPersistTaps="handled"
-            {...LIST_DRAWING}
+            ItemSeparatorComponent={RowGap}
             contentContainerStyle={styles.list}
+            ListHeaderComponentStyle={styles.listHeader}
             {...place}
             {...props}
         />
@@ -99,5 +100,6 @@ const styles = StyleSheet.create({
     title: { flex: 1 },
     content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
     shrink: { flexShrink: 1 },
-    list: { gap: space.sm, paddingBottom: space.lg },
+    listHeader: { marginBottom: space.sm },
+    list: { paddingBottom: space.lg },
 });

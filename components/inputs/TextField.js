@@ -44,7 +44,10 @@ export const TextBox = ({
     const text = useTypedText(value, onChangeText);
     const [isFocused, setFocused] = useState(false);
     return (
-        <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
+        <View
+            collapsable={false}
+            style={[styles.box, invalid && styles.invalid, isFocused && styles[invalid ? 'focusedInvalid' : 'focused']]}
+        >
             {leading}
             <TextInput
                 aria-label={label}
@@ -98,6 +101,7 @@ export const NumberField = (props) => <TextField inputMode="decimal" autoCorrect
 const styles = StyleSheet.create({
     box: { ...fieldBox, flexDirection: 'row', alignItems: 'center' },
     focused: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+    focusedInvalid: { boxShadow: `inset 0 0 0 1px ${colors.danger}` },
     invalid: { borderColor: colors.danger },
     // The box shows the focus, in place of a browser's outline.
     input: {

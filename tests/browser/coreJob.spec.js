@@ -62,7 +62,7 @@ test('acceptance check 9: from a description to a signed sheet with logo and pho
     await button(page, 'Salva la firma').click();
 
     const sheet = await printShared(page, () => button(page, 'Condividi la scheda').click(), 'test-results/sheet.pdf');
-    for (const text of [PROFILE.name, '17 06 05*', DESCRIPTION, 'Solido', 'HP7\u00a0Cancerogeno', PROFILE.signerName]) {
+    for (const text of [PROFILE.name, '17 06 05*', DESCRIPTION, 'Solido', 'HP7 Cancerogeno', PROFILE.signerName]) {
         expect(sheet.text).toContain(text);
     }
     expect(sheet.html).toMatch(/<header[^>]*><img class="logo" alt="" src="data:image\/png/);

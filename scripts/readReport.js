@@ -24,7 +24,7 @@ async function read(path) {
 }
 
 function printable({ error, reportNumber, reportDate, readings, unread }) {
-    if (error) return { error: strings.error[error].replace(/{{(\w+)}}/g, (_, name) => limits[name]) };
+    if (error) return { error: strings.error[error].replace(/{{(\w+)}}/g, (_, name) => ({ ...limits })[name]) };
 
     const isSettledCondition = (reading) => isCondition(reading) && reading.doubts.length === 0;
     const conditions = conditionsOf(readings.filter(isSettledCondition));

@@ -1,4 +1,5 @@
 import { dayOf } from '../dates.js';
+import { withFlashPointTest } from './flashPoint.js';
 import { hydrocarbonsIn, hydrocarbonTerms } from './hydrocarbons.js';
 import { lineOf } from './lines.js';
 import { markerPoints } from './markers.js';
@@ -47,7 +48,7 @@ export function calculate(rows, conditions, closures = {}, day = dayOf(new Date(
         ...hydrocarbonTerms(hydrocarbons, conditions.hydrocarbonOrigin),
     ];
 
-    const run = runTerms(termSets, chromateTerms(totals), conditions);
+    const run = runTerms(termSets, chromateTerms(totals), withFlashPointTest(conditions, lines));
     const pops = popChecks(totals, day);
     const markers = markerPoints(lines, conditions);
     const points = pointsOf({ lines, run, markers, pops, hydrocarbons: hydrocarbons.total }, conditions, closures);

@@ -1,3 +1,5 @@
+import { carbonRangeOf } from '../lab/groupNames.js';
+import { foldText } from '../text.js';
 import { substanceById } from './library.js';
 import { added, doubtsOn, largest, less, lower, NOTHING, upTo, ZERO } from './range.js';
 import { termsAt } from './terms.js';
@@ -8,33 +10,49 @@ const OTHER_HYDROCARBONS = { it: 'Idrocarburi diversi dai C5-C8', en: 'Hydrocarb
 /** The products that hydrocarbons of known origin can be assessed as. */
 export const KNOWN_PRODUCTS = ['diesel', 'petrol', 'kerosene', 'heavy-fuel-oil', 'base-oil', 'coal-tar', 'creosote'];
 
-// A carbon range may hold C5-C8 unless its name says that it starts above them.
-const isHeavyBand = ({ name }) => {
-    const [, below, carbons] = /([<≤]?)[\s=]*[ec]*\s*(\d+)/i.exec(name) ?? [];
-    return !below && Number(carbons) > 8;
-};
+/** The most that bands with no carbon number in common come to. */
+function mostApart(bands) {
+    const chains = [];
+    for (const { from, to, range } of [...bands].sort((a, b) => a.from - b.from)) {
+        const before = largest([NOTHING, ...chains.filter((chain) => chain.to <= from).map((chain) => chain.range)]);
+        chains.push({ to, range: added([before, range]) });
+    }
+    return largest(chains.map(({ range }) => range));
+}
 
-/** Carbon ranges may overlap or not, so they are at least the largest and at most their sum. */
+/** Bands are at least the sum of those that cannot overlap, and at most the sum of all. */
 function bandsRange(bands) {
-    const ranges = bands.map(({ range }) => range);
-    const sum = added(ranges);
-    if (ranges.length < 2) return sum;
-    return { ...sum, low: largest(ranges).low, doubts: [...sum.doubts, ...doubtsOn(sum, 'fractions')] };
+    const sum = added(bands.map(({ range }) => range));
+    if (bands.length < 2) return sum;
+    const apart = (...families) => mostApart(bands.filter(({ family }) => families.includes(family)));
+    const { low } = largest([
+        added([apart('aliphatic'), apart('aromatic')]),
+        apart('aliphatic', null),
+        apart('aromatic', null),
+    ]);
+    return { ...sum, low, doubts: [...sum.doubts, ...doubtsOn(sum, 'fractions')] };
 }
 
 /** The report's hydrocarbon lines, with their `total`: the largest reading that counts nothing twice. */
 export function hydrocarbonsIn(totals) {
     const line = (fraction) => totals.own(`hydrocarbons-${fraction}`);
-    const bands = totals.linesOf('hydrocarbons-band');
+    const bands = totals
+        .linesOf('hydrocarbons-band')
+        .map(({ name, range }) => ({ ...carbonRangeOf(foldText(name)), range }));
+    // A band may hold C5-C8 unless its name says that it starts above them.
+    const heavyBands = bands.filter(({ from }) => from > 8);
+    const withBandsOutside = (range, from, to) =>
+        range && added([range, bandsRange(heavyBands.filter((band) => band.to <= from || band.from >= to))]);
     const [volatile, printedTotal] = [line('c5-c8'), line('total')];
-    const light = largest([line('light'), bandsRange(bands.filter((band) => !isHeavyBand(band)))]);
-    const measuredHeavy = largest([line('c10-c40'), line('heavy'), bandsRange(bands.filter(isHeavyBand))]);
+    const light = largest([line('light'), bandsRange(bands.filter((band) => !heavyBands.includes(band)))]);
+    const fromC10 = withBandsOutside(line('c10-c40'), 10, 40);
+    const measuredHeavy = largest([fromC10, withBandsOutside(line('heavy'), 12, Infinity), bandsRange(heavyBands)]);
     const fats = totals.own('oils-and-fats');
     const heavy = measuredHeavy ?? (fats && !printedTotal ? upTo(fats, 'oilsAndFats') : null);
 
     const pairs = [
         [line('light'), line('heavy')],
-        [volatile, line('c10-c40')],
+        [volatile, fromC10],
     ].filter((pair) => pair.every(Boolean));
     const candidates = pairs.length ? pairs : [[largest([light, volatile]), heavy]];
     return {

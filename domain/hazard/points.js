@@ -1,6 +1,7 @@
 import { mayBeFluid } from './engine.js';
+import { withFlashPoints } from './flashPoint.js';
 import { HP_CODES } from './properties.js';
-import { LOWEST_LIMIT, unique } from './range.js';
+import { LOWEST_LIMIT, unique, ZERO } from './range.js';
 import { roleOf } from './roles.js';
 
 /** Why a result can stay open. Each kind has its wording, and its usual reasons to close it, under `hazardPoints`. */
@@ -23,7 +24,9 @@ export const POINT_KINDS = [
     'extremePh',
     'viscosity',
     'flashPoint',
+    'flashPointGiven',
     'test',
+    'unknownName',
     'unclassified',
     'otherUnit',
     'earlierRules',
@@ -52,12 +55,17 @@ function testPoints({ results, lowTerms }, hydrocarbons, { physicalState }) {
 
 const doubtPoints = (hp, doubts) => doubts.map(({ kind, rowId }) => ({ kind, hps: [hp], rowIds: [rowId] }));
 
-/** A result that nothing classifies matters once it could reach the lowest limit. */
+/**
+ * A known substance with no classification matters once it could reach the lowest limit. A name that is not known could
+ * be a POP, whose limits are far lower, so it matters at any amount.
+ */
 const unjudgedPoints = (lines) =>
     lines.flatMap((line) => {
-        const kind = roleOf(line);
-        const matters = kind === 'otherUnit' || (kind === 'unclassified' && line.range.high.gte(LOWEST_LIMIT));
-        return matters ? [{ kind, hps: [], rowIds: [line.id] }] : [];
+        const role = roleOf(line);
+        const point = (kind) => [{ kind, hps: [], rowIds: [line.id] }];
+        if (role !== 'unclassified') return role === 'otherUnit' ? point(role) : [];
+        if (!line.parameter) return line.range.high.gt(ZERO) ? point('unknownName') : [];
+        return line.range.high.gte(LOWEST_LIMIT) ? point(role) : [];
     });
 
 /** One point a kind, except that each test is settled on its own. */
@@ -94,7 +102,7 @@ export function pointsOf({ lines, run, markers, pops, hydrocarbons }, conditions
     ];
     const findings = [
         ...markers,
-        ...testPoints(run, hydrocarbons, conditions),
+        ...withFlashPoints(testPoints(run, hydrocarbons, conditions), lines),
         ...run.excesses.flatMap(({ hp, doubts }) => doubtPoints(hp, doubts)),
         ...pops
             .filter(({ makesHazardous, outcome }) => makesHazardous && outcome === 'open')

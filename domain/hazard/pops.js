@@ -1,4 +1,5 @@
 import table from '../../data/hazard/pops.json' with { type: 'json' };
+import { parameterById } from '../lab/parameters.js';
 import { added, doubtsOn, largest, scaled, upTo } from './range.js';
 import { THRESHOLDS } from './thresholds.js';
 import { totalOrParts } from './totals.js';
@@ -22,12 +23,19 @@ function dioxinRange(totals) {
     return (alreadyHoldsPcbs ? largest : added)([dioxins, pcbs]);
 }
 
-/** A few congeners are only a lower bound for total PCB. */
+const isPcbPart = (id) => parameterById(id)?.partOf === 'pcb';
+
+/** A few congeners are only a lower bound for total PCB. Aroclors measure the same PCB again, as whole mixtures. */
 function pcbRange(totals) {
-    const range = totals.whole('pcb');
-    if (!range || totals.own('pcb')) return range;
-    const doubts = [...range.doubts, ...doubtsOn(range, 'congeners')];
-    return { ...range, high: range.high.times(THRESHOLDS.pcbPerCongenerSum), doubts };
+    const parts = (prefix) => added(totals.ids.filter((id) => id.startsWith(prefix) && isPcbPart(id)).map(totals.own));
+    const [congeners, aroclors, withPct] = [parts('pcb-'), parts('aroclor-'), totals.own('pcb-pct')];
+    if (totals.own('pcb')) return totalOrParts(totals.own('pcb'), [largest([congeners, aroclors])]);
+    const fromCongeners = congeners && {
+        ...congeners,
+        high: congeners.high.times(THRESHOLDS.pcbPerCongenerSum),
+        doubts: [...congeners.doubts, ...doubtsOn(congeners, 'congeners')],
+    };
+    return largest([fromCongeners, aroclors, withPct && upTo(withPct, 'sum')]);
 }
 
 function measuredRange({ id, members = [] }, totals) {

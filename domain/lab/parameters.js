@@ -11,6 +11,8 @@ const WHOLE =
 const ASIDE = / ?\(([^()]*)\)$|, ([^,()]+)$| - ([^()]+)$| ((?:espress[oaie] )?(?:come|as) \S+)$| ([a-z]{1,2})$/;
 const HARMLESS =
     /^(?:total[ei]?|tot\.?|somma\b.*|sommatoria|sum\b.*|(?:miscela di )?isomeri|all isomers|aqua regia.*|acid extract.*|(?:water )?solub.*|dissolved|disciolto|c\d{1,2}|cas .*|\d+-\d\d-\d|s[ei]m|mocf|ft-?ir|drx|xrd|icp.*|(?:analisi |ricerca |determinazione )?(?:qualitativ|quantitativ)[aeo](?: .*)?|presence of|(?:come |as )?cn-?)$/;
+const EXPRESSED_AS = /^(?:espress[oaie] |expressed )?(?:come|as) /;
+const POP = /pcb|pcd[df]|aroclor|dios+in|dioxin/;
 const FREELY_WORDED = ['sum', 'general', 'condition', 'hydrocarbon'];
 
 let byId;
@@ -51,10 +53,18 @@ export function parameterByCas(cas) {
 
 /** Whether words after a name leave it the same parameter: "(Pb)" and "(PCE)" do; "(come ZnO)" and "(d8)" do not. */
 function keeps(parameter, aside) {
-    if (FREELY_WORDED.includes(parameter.kind) || HARMLESS.test(aside)) return true;
-    const words = aside.replace(/^(?:espress[oaie] )?(?:come|as) /, '');
+    if (HARMLESS.test(aside)) return true;
+    if (FREELY_WORDED.includes(parameter.kind)) return !POP.test(aside) || /^pc[bd]/.test(parameter.id);
+    const words = aside.replace(EXPRESSED_AS, '');
     if (parameter.kind === 'element' && words === parameter.id.split(' ')[0].toLowerCase()) return true;
     return named(words) === parameter;
+}
+
+/** The compound that an element's result is expressed as: "Zinco (come ZnO)". Total chromium may still hold Cr VI. */
+function compoundOf(element, aside) {
+    const formula = aside.replace(EXPRESSED_AS, '');
+    const isOwn = new RegExp(`^${element.id.toLowerCase()}\\d?s?o\\d?$`).test(formula);
+    return element.kind === 'element' && element.id !== 'Cr' && isOwn ? spelt(formula) : null;
 }
 
 function named(name) {
@@ -79,7 +89,7 @@ function named(name) {
     const words = aside.slice(1).find((part) => part !== undefined);
     if (!main || (aside[5] && main.kind !== 'element')) return null;
     if (main.id === 'Cr' && named(words)?.id.startsWith('Cr ')) return named(words);
-    return keeps(main, words) ? main : null;
+    return keeps(main, words) ? main : compoundOf(main, words);
 }
 
 /** The parameter that a laboratory means by this name or CAS number, or null. It never answers with a neighbour. */

@@ -19,7 +19,11 @@ test.each([
     [{ 'Oli minerali': '25000' }, 'HP14 / - / -'],
     [{ 'Oli e grassi': '30000' }, '- / HP14 / oilsAndFats'],
     [{ 'Oli e grassi': '30000', [RANGE]: '100' }, CLEAR],
-    [{ 'Idrocarburi C10-C20': '15000', 'Idrocarburi C20-C40': '15000' }, '- / HP14 / fractions'],
+    [{ 'Idrocarburi C10-C20': '15000', 'Idrocarburi C20-C40': '15000' }, 'HP14 / - / -'],
+    [{ 'Idrocarburi C10-C25': '15000', 'Idrocarburi C20-C40': '15000' }, '- / HP14 / fractions'],
+    [{ 'Idrocarburi alifatici C>12': '14000', 'Idrocarburi aromatici C>12': '14000' }, 'HP14 / - / -'],
+    [{ 'Idrocarburi alifatici C>12': '14000', [HEAVY]: '20000' }, CLEAR],
+    [{ [RANGE]: '14000', 'Idrocarburi C>40': '14000' }, 'HP14 / - / -'],
     [{ 'Idrocarburi C6-C10': '3000' }, '- / HP14 / fractions'],
     [{ [RANGE]: '5000', 'benzo-a-pyrene': '<100' }, CLEAR],
     [{ [RANGE]: '5000', 'benzo-a-pyrene': '<101' }, '- / HP7 / markersMissing'],
@@ -66,4 +70,15 @@ test('a fluid with hydrocarbons needs its flash point, and from 10 % its viscosi
 test('hydrocarbons of known origin skip the marker method', () => {
     const from = (substance) => summary({ [RANGE]: '30000' }, { hydrocarbonOrigin: { substance } });
     expect([from(null), from(substanceById('diesel'))]).toEqual([CLEAR, 'HP7 / - / -']);
+});
+
+test.each([
+    ['<21', 'liquid', {}, 'HP3 / - / -'],
+    ['59', 'liquid', {}, 'HP3 / - / -'],
+    ['60', 'liquid', {}, CLEAR],
+    ['<100', 'liquid', {}, '- / HP3 / flashPointGiven'],
+    ['40', 'sludge', {}, '- / HP3 / flashPointGiven'],
+    ['>100', 'liquid', { [RANGE]: '500' }, '- / HP3 / flashPointGiven'],
+])('a flash point of %s °C in a %s with %j gives %s', (text, physicalState, others, expected) => {
+    expect(summary({ 'flash-point': [text, { unit: '°C' }], ...others }, { physicalState })).toBe(expected);
 });

@@ -3,10 +3,32 @@ import { legacyHookDecode as decode } from '@exodus/bytes/encoding-lite.js';
 import { readReportPages, readReportText } from '../domain/lab/report.js';
 import { pdfPages } from './pdfText.js';
 
-/** Excel saves text as UTF-16 with a mark, as UTF-8, or in the Windows code page. */
+// The decoder has no code page 850. These are its Italian letters and signs, as Windows-1252 shows them.
+const FROM_DOS = {
+    '…': 'à',
+    Š: 'è',
+    '‚': 'é',
+    '\x8d': 'ì',
+    '•': 'ò',
+    '—': 'ù',
+    '·': 'À',
+    æ: 'µ',
+    ø: '°',
+    ñ: '±',
+    ž: '×',
+    ý: '²',
+    ü: '³',
+};
+const USUAL_IN_REPORTS = /it[àÀ]|µ[gs]|[\dn] ?°|± ?\d/gi;
+
+/** Excel saves text as UTF-16 with a mark, as UTF-8, or in the code page of Windows, MS-DOS or the Macintosh. */
 function textOf(bytes) {
     const text = decode(bytes, 'utf-8');
-    return text.includes('\ufffd') ? decode(bytes, 'windows-1252') : text;
+    if (!text.includes('\ufffd')) return text;
+    const windows = decode(bytes, 'windows-1252');
+    const dos = windows.replace(/[^ -~]/g, (character) => FROM_DOS[character] ?? character);
+    const fit = (candidate) => candidate.match(USUAL_IN_REPORTS)?.length ?? 0;
+    return [windows, dos, decode(bytes, 'macintosh')].reduce((best, other) => (fit(other) > fit(best) ? other : best));
 }
 
 export const isPdf = (bytes) => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');

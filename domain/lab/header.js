@@ -5,6 +5,10 @@ import { basesIn } from './unit.js';
 
 const MAX_HEADER_LINES = 24;
 const TITLE = /^(?:risultati|results|analytical results|test results|esiti|analisi|prove)\b[^\t]*$/;
+// A heading that can stand over the unit, the value and its uncertainty together.
+const OVER_SEVERAL = /^(?:risultati|results)\b/;
+const UNDER_RESULTS = ['unit', 'uncertainty', 'loq', 'recovery'];
+const ENGLISH = /^(?:results?|values?|uncertainty|units?|methods?|limits?|parameters?)$/;
 const WEAK = ['other', 'filler', 'measure'];
 // When one heading holds several of these words, the first in this order tells its column: "Unità di misura del limite".
 const STRONGEST = [
@@ -23,17 +27,32 @@ const STRONGEST = [
 
 const roleOf = (phrases) => {
     const roles = phrases.map(({ role }) => role).filter((role) => !WEAK.includes(role));
-    if (roles.length === 0) return phrases.every(({ role }) => role !== 'other') ? 'measure' : 'other';
+    if (roles.length === 0) {
+        const has = (role) => phrases.some((phrase) => phrase.role === role);
+        return has('measure') && !has('other') ? 'measure' : 'other';
+    }
+    if (roles[0] === 'outcome' && !roles.includes('result')) return 'outcome';
     if (roles.includes('sample') && roles.includes('name')) return 'text';
+    if (roles[0] === 'name' && roles[1] === 'method') return 'name';
     if (['method', 'text', 'unit', 'uncertainty'].includes(roles[0])) return roles[0];
     return STRONGEST.find((role) => roles.includes(role));
 };
+
+const isResultHeading = ({ text }) => phrasesIn(foldText(text))[0]?.role === 'result';
 
 /** The headings on one line. Outside a grid, neighbouring headings can share a cell. */
 function headingsOn(line) {
     return line.cells.flatMap(({ text, left, right }) => {
         const folded = foldText(text);
         const phrases = phrasesIn(folded);
+        const hasOtherResult = () => line.cells.some((cell) => cell.text !== text && isResultHeading(cell));
+        if (
+            phrases.length > 1 &&
+            OVER_SEVERAL.test(folded) &&
+            UNDER_RESULTS.includes(phrases[1].role) &&
+            hasOtherResult()
+        )
+            phrases.shift();
         if (line.layout === 'grid') return [{ role: roleOf(phrases), text: folded, left, right }];
 
         const at = (offset) => left + ((right - left) * offset) / folded.length;
@@ -41,7 +60,22 @@ function headingsOn(line) {
         for (const { role, text: word, start, end } of phrases) {
             const last = headings[headings.length - 1];
             const isInBrackets = folded.lastIndexOf('(', start) > folded.lastIndexOf(')', start);
+            // "Risultato / Result" is one heading in two languages.
+            const isTranslation =
+                role === last?.role &&
+                (/\/ ?$/.test(folded.slice(0, start)) || (ENGLISH.test(word) && !ENGLISH.test(last.text)));
+            // "Esito analisi" and "Risultato della prova" name no parameter.
+            const isOfLast =
+                role === 'name' &&
+                ((/[a-z]/.test(text[start] ?? '') && /^[A-Z]/.test(text[last?.start] ?? '')) ||
+                    (headings.some((heading) => heading.role === role) &&
+                        /(?:\bdi|della?) $/.test(folded.slice(0, start))) ||
+                    (['result', 'outcome'].includes(last?.role) &&
+                        /^(?:prova|analisi)$/.test(word) &&
+                        line.cells.length > 2));
             const qualifies =
+                isOfLast ||
+                isTranslation ||
                 role === 'filler' ||
                 isInBrackets ||
                 (role === 'result' &&
@@ -114,13 +148,17 @@ function stacked(rows) {
             else under.forEach((column) => column.parts.push(heading));
         }
     }
+    const hasResult = columns.some(({ role }) => role === 'result');
     return columns
         .sort((a, b) => a.left - b.left)
         .map(({ parts, role, left, right }) => {
             const text = rows
                 .flatMap((row) => row.filter((heading) => parts.includes(heading)).map((part) => part.text))
                 .join(' ');
-            const keepsRole = parts.length === 1 || ['name', 'unit', 'method'].includes(role);
+            const keepsRole =
+                parts.length === 1 ||
+                ['name', 'unit', 'method'].includes(role) ||
+                (UNDER_RESULTS.includes(role) && hasResult);
             return { text, left, right, role: keepsRole ? role : roleOf(phrasesIn(text)) };
         });
 }

@@ -21,11 +21,12 @@ const MONTHS = [
 const DATE = raw`(\d{4}-\d\d-\d\d|\d{1,2}(?:st|nd|rd|th)?[-/. ]{1,2}(?:\d{1,2}|[a-z]{3,9})[-/. ]{1,2}(?:\d{4}|\d\d))(?!\d)`;
 const REPORT = raw`(?:rapporto(?: di (?:prova|analisi)| analitico)?|certificato(?: di analisi| analitico)?|referto|\br\.?d\.?p\b\.?|(?:test |analytical )?report|certificate(?: of analysis)?)`;
 const NUMBER_WORD = raw`(?:numero|number|num\.?|nr\.?|no\.?|n\.? ?°|n\.?|ref\.?|id|#)`;
-const NUMBER = raw`(?:${NUMBER_WORD}\s+(?:del |di )?${REPORT}|${REPORT}[\s:-]*${NUMBER_WORD}?)[\s:.]*((?:[a-z]{1,5}[-/_.]?)?\d[\w/.-]*(?: ?\/ ?\d+)?)`;
-const ISSUED = raw`(?:data (?:di |del )?(?:emissione|rapporto|rdp|refertazione|certificato|stampa)(?: (?:del )?(?:rapporto|rdp))?(?: di prova)?|emess[oa] (?:il|in data)|date (?:of )?(?:issued?|report(?:ed)?)|(?:issue|report|reporting) date|(?:report )?issued(?: on)?|\bl[iì](?=[\s,]))[\s:,]*${DATE}`;
+const NUMBER = raw`(?:${NUMBER_WORD}\s+(?:del |di )?${REPORT}|${REPORT}[\s:-]*${NUMBER_WORD}?)[\s:.]*((?:[a-z]{1,5}[-/_.]?|(?!del|dal|of|di|in|il|rev|pag|n)[a-z]{1,3} )?\d[\w/.-]*(?: ?\/ ?\d+| - \d{3,}(?![\w/.]))?)`;
+const ISSUED = raw`(?:data (?:di |del )?(?:emissione|rapporto|rapp\.|r\.?d\.?p\.?|referto|refertazione|certificato|stampa)(?: (?:del )?(?:rapporto|rdp))?(?:(?: di)? prova)?|emess[oa] (?:il|in data)|date (?:of )?(?:issued?|report(?:ed)?)|(?:issue|report|reporting) date|(?:report )?issued(?: on)?|\bl[iì](?=[\s,]))[\s:,]*${DATE}`;
 const AFTER_NUMBER = raw`^[\s,-]*(?:rev\.? ?\d+[\s,-]*)?(?:del|of|dated|in data|data|date)[\s:]*${DATE}`;
 // "Brescia, 23/11/2026".
 const DATELINE = raw`^(?!.*(?:campion|preliev|ricev|accett|inizio|fine|arriv))[a-z' ]{3,30}(?: \([a-z]{2}\))?, (?:il )?${DATE}$`;
+const BARE_DATE = raw`(?:^|\t)dat[ae][\s:]+${DATE}(?:\t|$)`;
 const TITLE_LINES = 40;
 const ANOTHER_REPORT = /annulla|sostitui|supersed|replac|supplemento al|accredit|istisan/;
 
@@ -56,7 +57,7 @@ function numberOn({ text, folded }) {
 function labelledPairs(lines) {
     return lines.slice(1).flatMap((line, at) => {
         const labels = lines[at];
-        if (labels.cells.length < 2 || labels.isHeader || /\d/.test(labels.text)) return [];
+        if (labels.cells.length < 2 || /\d/.test(labels.text)) return [];
         return labels.cells.flatMap((label) => {
             const text = `${label.text} ${line.cells.find((cell) => overlap(cell, label) > 0)?.text ?? ''}`;
             return { text, folded: foldText(text) };
@@ -74,10 +75,11 @@ export function identityOf(lines) {
         date: new RegExp(`^${DATE}$`),
         issued: new RegExp(ISSUED),
         afterNumber: new RegExp(AFTER_NUMBER),
+        bareDate: new RegExp(BARE_DATE),
         dateline: new RegExp(DATELINE),
     };
     const prose = lines.filter((line) => !line.isTaken);
-    const labelled = [...prose, ...labelledPairs(prose.slice(0, TITLE_LINES))];
+    const labelled = [...prose, ...labelledPairs(lines.slice(0, TITLE_LINES))];
     const numbers = new Map(labelled.map((line) => [line, numberOn(line)]));
     const reportNumber = [...numbers.values()].find(Boolean)?.number ?? null;
 
@@ -97,6 +99,9 @@ export function identityOf(lines) {
         .slice(0, TITLE_LINES)
         .flatMap(({ folded }) => folded.split('\t'))
         .map((cell) => patterns.dateline.exec(cell));
-    const days = [...labelled.map(dateOn), ...datelines].map((match) => match && dayFrom(match[1]));
+    // "Data" alone is the report's date only where there is one such date.
+    const bare = labelled.flatMap(({ folded }) => patterns.bareDate.exec(folded)?.[1] ?? []);
+    const dates = [...labelled.map(dateOn), ...datelines].map((match) => match?.[1]);
+    const days = [...dates, new Set(bare).size === 1 && bare[0]].map((date) => date && dayFrom(date));
     return { reportNumber, reportDate: days.find(Boolean) ?? null };
 }

@@ -11,7 +11,7 @@ import {
     SENTENCE,
 } from './lineKinds.js';
 import { lookUp } from './names.js';
-import { ELUATE } from './sections.js';
+import { ELUATE } from './notes.js';
 import { hasType, isSigned, ofType } from './tokens.js';
 import { basesIn } from './unit.js';
 

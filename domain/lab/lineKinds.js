@@ -24,7 +24,7 @@ export const isProse = ({ folded, name, isPart }) =>
     FOOTNOTE.test(folded) ||
     (NOT_A_RESULT.test(folded) && !isPart) ||
     SENTENCE.test(name.text.toLowerCase()) ||
-    /\bk ?= ?2|accreditat|subappalt/.test(folded) ||
+    /\bk ?= ?2|accreditat|subappalt|\bp\.? ?iva\b|\bpag(?:ina|e|\.)? \d+ ?(?:di|of|\/) ?\d/.test(folded) ||
     name.text.split(' ').length > MAX_NAME_WORDS;
 export const isLoose = (line) => Boolean(line) && !line.name && !line.isHeader && !line.isTaken;
 

@@ -25,10 +25,14 @@ export function lineOf(layout, pieces) {
     return { layout, cells, width: pieces.length, text: cells.map(({ text }) => text).join('\t') };
 }
 
+/** Takes off what keeps a cell as text in Excel, and parts a database's heading such as "NomeParametro". */
+const cellText = (text) =>
+    /^(?:[A-Z][a-z]{2,}){2,}$/.test(text) ? text.replace(/\B[A-Z]/g, ' $&') : text.replace(/^(?:'|=")(.*?)"?$/, '$1');
+
 const gridLine = (row) =>
     lineOf(
         'grid',
-        row.map((text, column) => ({ text: text.replace(/^(?:'|=")(.*?)"?$/, '$1'), left: column, right: column + 1 })),
+        row.map((text, column) => ({ text: cellText(text), left: column, right: column + 1 })),
     );
 
 const spacedLine = (text) =>

@@ -5,7 +5,8 @@ import { hasType, ofType, overlap } from './tokens.js';
 const MAX_WORDS = 16;
 const ON_ELUATE =
     /[\s,(-]*(?:(?:nell|sull|dell)['’] ?|(?:in|su|on|da) )?(?:eluat[oei]|leachate|test di cessione)\)?\s*-?/i;
-const ACCREDITATION = / (?:[UMN]|ISO|None|NONE)$/;
+// A column of letters for the accreditation or the site can follow the name.
+const ACCREDITATION = / (?:[ABUMN]|ISO|None|NONE)$/;
 
 export const lookUp = (name) =>
     findParameter(name) ?? findParameter(name.replace(ON_ELUATE, ' ').replace(ACCREDITATION, ''));

@@ -1,14 +1,16 @@
 // Turns rows into readings: a value, a unit and a basis, with a doubt for whatever the report does not decide.
 import { foldText } from '../text.js';
+import { isEluate } from './eluate.js';
+import { ELUATE } from './notes.js';
 import { parameterById } from './parameters.js';
-import { ELUATE, QUALITY_CONTROL } from './sections.js';
+import { QUALITY_CONTROL } from './sections.js';
 import { hasType, ofType, overlap } from './tokens.js';
-import { basesIn, isByMass, isByVolume, readUnit, UNIT } from './unit.js';
+import { basesIn, readUnit, toMgPerKg, UNIT } from './unit.js';
 import { readValue } from './value.js';
 
 const TWO_READINGS = /^\D*[1-9]\d{0,2}[.,]\d{3}$/;
+const ROUNDING = 0.05;
 const DITTO = /^(?:["“”〃]|''|idem)$/;
-const LEACHED_KINDS = ['element', 'general'];
 
 /** The decimal mark that the results, their uncertainties and their limits agree on, or null. */
 function decimalMarkOf(rows) {
@@ -102,6 +104,7 @@ function valueOf(row, { decimalMark, groupsThousands, spacesThousands }, doubts)
     if (error) doubts.add(error === 'undetermined' ? 'undetermined' : 'number');
     const at = row.tokens.indexOf(row.result);
     const pairs = [row.tokens.slice(at, at + 2), row.tokens.slice(Math.max(0, at - 1), at + 1)];
+    if (row.tokens.some(isPieceOfNumber)) doubts.add('number');
     if (spacesThousands && pairs.some(isSpacedPair)) doubts.add('number');
 
     const [looseSign] = ofType(row.tokens, 'sign');
@@ -127,6 +130,17 @@ function valueOf(row, { decimalMark, groupsThousands, spacesThousands }, doubts)
         doubts.add('limit');
     return { value: named.length > 0 ? (read(named[0].item).value ?? null) : null, sign };
 }
+
+/** What is left of a number that was not read whole: "1,32×10", "× 10", "E-03", or the power in "10³". */
+const isPieceOfNumber = ({ type, folded, isGlued }, at, tokens) =>
+    (type === 'word' &&
+        /^[<>≤]?\d[\d.,]*(?:[x×·]|\^|e[-+]?$|[.,]$)|^[x×·](?:10|$)|^e[-+]?\d{1,2}$|^10\^/.test(folded) &&
+        (folded !== 'x' || tokens[at + 1]?.folded.startsWith('10'))) ||
+    (/^(?:,\d+|[.,])$/.test(folded) &&
+        tokens[at - 1]?.type === 'value' &&
+        tokens[at - 1].cell === tokens[at].cell &&
+        (type === 'value' || tokens[at + 1]?.type === 'value')) ||
+    (isGlued && /^[¹²³]/.test(folded) && tokens[at - 1]?.folded === '10');
 
 const isSpacedPair = ([a, b]) =>
     a?.type === 'value' &&
@@ -157,35 +171,16 @@ function numberStyleOf(rows) {
     };
 }
 
-function isEluate(row, { hasEluateHeading, hasMass }, doubts) {
-    const { section, measure } = row;
-    if (ELUATE.test(`${foldText(row.line.isPart ? row.name : row.line.text)} ${row.name}`)) return true;
-    if (isByVolume(measure.unit)) {
-        if (section.kind !== 'eluate' && hasMass && !hasEluateHeading && !/12457/.test(row.line.text))
-            doubts.add('basis');
-        return section.kind === 'eluate' || hasMass;
-    }
-    if (section.kind !== 'eluate') return /12457/.test(row.line.text);
-    if (['dry-matter', 'moisture'].includes(row.parameter?.id)) return false;
-
-    const weighed = section.rows.filter(
-        (other) => isByMass(other.measure.unit) && other.parameter?.kind !== 'condition',
-    );
-    const firstByVolume = section.rows.findIndex((other) => isByVolume(other.measure.unit));
-    // A title that announces a leaching test stands over the whole report.
-    if (section.isFirst && weighed.length > 0 && section.rows.indexOf(weighed[0]) < firstByVolume) return false;
-    if (!isByMass(measure.unit)) {
-        if (section.isUnsure && firstByVolume < 0) doubts.add('basis');
-        return true;
-    }
-    const hasOrganics = weighed.some(
-        ({ parameter }) =>
-            parameter && !LEACHED_KINDS.includes(parameter.kind) && !/phenols|cyanide/.test(parameter.id),
-    );
-    if (firstByVolume >= 0 && row.followsHeading && hasOrganics) return false;
-    const isSure = firstByVolume < 0 && !hasOrganics && !section.isUnsure && !section.isFirst;
-    if (!isSure) doubts.add('basis');
-    return isSure;
+/** The choice that stands for all, when the columns give one amount twice, as in mg/kg and in per cent. */
+function agreedChoice(choices) {
+    const [first] = choices.filter(({ unit }) => unit !== '%');
+    const amountOf = ({ value, unit }) => toMgPerKg(value ?? NaN, unit);
+    const agrees = (other) =>
+        other.doubts.length === 0 &&
+        other.sign === first.sign &&
+        other.basis === first.basis &&
+        (other === first || (other.unit === '%' && Math.abs(amountOf(other) / amountOf(first) - 1) < ROUNDING));
+    return choices.length === 2 && first && choices.every(agrees) ? first : null;
 }
 
 /** A reading for each row: `{ name, parameterId, value, sign, unit, basis, doubts, choices, isAside }`. */
@@ -196,6 +191,7 @@ export function readingsOf(rows) {
         row.measure = repeats ? rows[at - 1].measure : unitOf(row, row.doubts);
     });
     const report = {
+        rows,
         hasEluateHeading: rows.some(({ section }) => section.kind === 'eluate'),
         hasMass: rows.some(({ measure }) => measure.unit?.endsWith('/kg')),
     };
@@ -203,7 +199,7 @@ export function readingsOf(rows) {
         const { parameter, measure, doubts } = row;
         const isCondition = parameter?.kind === 'condition';
         const figure = valueOf(row, style, doubts);
-        const isLeached = isEluate(row, report, doubts);
+        const isLeached = isEluate(row, figure, report);
         const basisFor = (own, ...rest) =>
             isLeached || (row.choices && ELUATE.test(resultHeading(own))) ? 'eluate' : basisOf(own, ...rest);
         const basis = basisFor(row, measure, doubts);
@@ -222,8 +218,6 @@ export function readingsOf(rows) {
         )
             doubts.add('name');
         if (parameter?.id === 'moisture' && measure.basis === 'dry') doubts.add('basis');
-        if (hasType(row.tokens, 'word') && row.tokens.some(({ folded }) => /^x ?10|^e[-+]\d/.test(folded)))
-            doubts.add('number');
 
         const choiceOf = (token) => {
             const own = { ...row, result: token };
@@ -240,6 +234,8 @@ export function readingsOf(rows) {
         const choices =
             row.choices?.map(choiceOf) ??
             (printedTwice ? [',', '.'].map((mark) => ({ ...readValue(row.result.folded, mark), unit, basis })) : []);
+        const agreed = doubts.has('sample') && agreedChoice(choices);
+        if (agreed) doubts.delete('sample');
         const isAside =
             ['qualityControl', 'opinion'].includes(row.section.kind) || QUALITY_CONTROL.test(foldText(row.line.text));
         return {
@@ -248,6 +244,7 @@ export function readingsOf(rows) {
             ...figure,
             unit,
             basis,
+            ...agreed,
             doubts: [...doubts],
             choices,
             isAside,

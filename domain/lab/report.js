@@ -6,6 +6,7 @@ import { MAX_CHARACTERS } from './limits.js';
 import { isBareName, neighbour } from './lineKinds.js';
 import { textLines } from './lines.js';
 import { namesIn } from './names.js';
+import { readNotDetected } from './notes.js';
 import { pageLines } from './pageLines.js';
 import { parameterById } from './parameters.js';
 import { readingsOf } from './readings.js';
@@ -67,6 +68,7 @@ function readLines(given, unreadPages = []) {
         .map((line) => ({ ...line, tokens: tokensOf(line) }));
     markWrappedMethods(cut);
     const analysedLines = cut.map(withNames);
+    readNotDetected(analysedLines);
     findHeaders(analysedLines);
     const lines = analysedLines.length > 0 ? findRows(analysedLines) : [];
     findSections(lines);

@@ -8,7 +8,7 @@ const MIN_VOTES = 3;
 const valuesOf = (row) => ofType(row.tokens, 'value');
 const unique = (list) => [...new Set(list)];
 const withSpread = (row) => {
-    const figures = row.tokens.filter(({ type }) => type === 'value' || type === 'spread');
+    const figures = row.tokens.filter(({ type }) => ['value', 'spread', 'dash'].includes(type));
     return figures.filter((token, at) => token.type === 'value' && figures[at + 1]?.type === 'spread');
 };
 
@@ -52,7 +52,9 @@ function inGrid(rows, { columns }) {
             .map((item) => ({ item, column: columnOver(item, columns) }))
             .filter(({ column }) => column?.role === 'loq');
         const hasWords = row.tokens.some(
-            (token) => ['word', 'dash'].includes(token.type) && token.cell === results[0]?.cell,
+            (token) =>
+                (['word', 'dash'].includes(token.type) && token.cell === results[0]?.cell) ||
+                (token.type === 'word' && /^(?:qualif|flag|segno|operator)/.test(columnOver(token, columns)?.text)),
         );
         if (results.length === 0) row.isUnread = true;
         else if (isSeveral) doubt(row, results, 'sample');
@@ -101,6 +103,14 @@ function limitsOf(row, result, band, { columns }) {
     return agrees || row.line.layout === 'page' ? placed : [];
 }
 
+/** One figure for each column of results where the page shows it, so that one answer fits every row. */
+function samplesOf(row, columns) {
+    const under = columns.map((column) => valuesOf(row).filter((token) => overlap(token, column) > 0));
+    const isPlaced = row.line.layout === 'page' && columns.length > 1 && under.every(({ length }) => length === 1);
+    if (isPlaced) return under.flat();
+    return row.candidates.length > 1 ? row.candidates : valuesOf(row);
+}
+
 function inOrder(rows, header) {
     const doubled = rows.filter((row) => valuesOf(row).filter((token) => /^[<≤]/.test(token.folded)).length > 1);
     const hasPlainOnly = rows.some(
@@ -118,20 +128,19 @@ function inOrder(rows, header) {
         rows.filter((row) => withSpread(row).length > 1).length > 1 ||
         (doubled.length > 1 &&
             (doubled.some((row) => crowded.includes(row)) || (hasPlainOnly && doubled.length > rows.length / 5)));
-    if (isSeveral)
-        return rows.forEach((row) => doubt(row, row.candidates.length > 1 ? row.candidates : valuesOf(row), 'sample'));
+    if (isSeveral) return rows.forEach((row) => doubt(row, samplesOf(row, resultColumns), 'sample'));
 
     const band = resultBand(rows, header);
     const place = (row) => valuesOf(row).indexOf(row.candidates[0]);
+    const leading = header.columns.slice(0, header.columns.indexOf(resultColumns[0])).map(({ role }) => role);
+    // A "<" result has no uncertainty, so it stands one place earlier than the others.
     const votes = rows
         .filter((row) => row.candidates.length === 1 && valuesOf(row).length > 1 && row.parameter?.kind !== 'condition')
+        .filter((row) => !leading.includes('uncertainty') || !isSigned(row.candidates[0]))
         .map(place);
-    const leading = header.columns.slice(0, header.columns.indexOf(resultColumns[0]));
-    // Legal limits are often left empty, so they cannot be counted on to keep the result in its place.
-    const usual =
-        votes.length >= MIN_VOTES && unique(votes).length === 1 && !leading.some(({ role }) => role === 'limit')
-            ? votes[0]
-            : -1;
+    // Legal limits and recoveries are often left empty, so they cannot be counted on to keep the result in its place.
+    const isSteady = !leading.includes('limit') && !leading.includes('recovery');
+    const usual = votes.length >= MIN_VOTES && unique(votes).length === 1 && isSteady ? votes[0] : -1;
     const isMisfit = crowded.length > Math.max(2, rows.length / 4);
 
     for (const row of rows) {

@@ -2,7 +2,7 @@
 import { addCutDoubts, isUnread } from './leftovers.js';
 import { GROUP_KINDS, hasFigure, isBareName, isLoose, isProse, neighbour } from './lineKinds.js';
 import { lookUp, mainName } from './names.js';
-import { hasType, ofType } from './tokens.js';
+import { hasType, ofType, overlap } from './tokens.js';
 import { addWrappedName, addWrappedTokens, take } from './wrappedRows.js';
 
 function withName(line) {
@@ -23,6 +23,14 @@ function withName(line) {
     return Object.assign(line, { name, rest: dropsNumber && !resultLeads ? rest.slice(1) : rest });
 }
 
+const isUnderNameHeading = (name, { header, layout }) =>
+    layout !== 'text' &&
+    header?.isPlaced &&
+    header.columns.filter(({ role }) => role === 'name').length === 1 &&
+    header.columns.some(
+        (column) => column.role === 'name' && overlap(column, name) > 0 && column !== header.columns[0],
+    );
+
 /** Two tables side by side, or a sentence of results, hold a second known name after the first one's figure. */
 function splitAtNames(line) {
     if (line.isHeader) return [line];
@@ -35,7 +43,8 @@ function splitAtNames(line) {
         const follows = since.some(
             (token, at) => token.type === 'value' && hasType(since.slice(0, at), 'word', 'basis'),
         );
-        if (isKnown && follows && hasType(line.tokens.slice(name.end), 'value')) starts.push(name.start);
+        if (isKnown && follows && !isUnderNameHeading(name, line) && hasType(line.tokens.slice(name.end), 'value'))
+            starts.push(name.start);
     }
     if (starts.length === 1) return [line];
     return starts.map((start, at) => {

@@ -26,7 +26,7 @@ const KINDS = {
     // Figures that belong to a name: "105 °C", "C > 12", "> 2 mm".
     inName: raw`\(c ?[<>≤≥]=?(?: ?\d+\)|(?=\t|$))|pcb ?(?:#|n[.°r]*) ?\d+|\d(?:,\d)+(?: - ?|- )(?:di|tri|tetra|penta|esa|hexa|epta|hepta|buta)[a-z]{3,}|\d{2,3}(?: ?[-/±] ?\d+)? ?° ?c?${END}|(?:\d+ ?[<≤] ?)?c ?(?:[<>≤≥]=?|inferiore a|superiore a) ?(?:5|6|8|10|12|40)(?![\d.,])|c ?\d+ ?(?:-|÷|a) ?c ?\d+|[<>]? ?\d+ ?[mc]m${END}`,
     unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${BASIS}|(?![a-z0-9/]))[)\]]?`,
-    mark: raw`\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†¹²³]+\d?\)?|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
+    mark: raw`\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
     spread: raw`\(?${PLUS_MINUS}\s?${NUMBER}(?: ?%(?! ?[pm]\/)(?=\)|\s+${ANY_UNIT})|%)?\)?`,
     range: raw`${NUMBER}(?: ?÷ ?|-)${NUMBER}(?=\s|$)`,
     value: raw`(?:${SIGN}\s?${LIMIT_NAME}|${NOT_FOUND})${END}(?: ?\(<? ?${NUMBER}\))?|(?:${UNDETERMINED}|${FOUND})${END}|(?:${SIGN}\s?)?${NUMBER}${AFTER_NUMBER}`,

@@ -16,7 +16,7 @@ const SAME_AS = {
 
 // Pieces of a pattern for folded text, shared with the reader of lines.
 const TEQ = String.raw`(?: ?\(?(?:who-?|i-?)?teq?\)?)?`;
-const DRY = String.raw`s\. ?s\.?|ss|s\.t\.|s(?:ost)?\. ?sec[ca]*\.?|s\/s|d\.?w\.?|d\.?m\.?(?![ .]*(?:n\.|\d+\/|\d+[.-]\d+[.-]|\d+ [a-z]{5}))|m\.s\.?|ms|p\.s\.?|(?:sostanza|materia|base) secca|sost secca|(?:peso |residuo )?secco|(?:campione )?(?:essic+at|anidr)o|(?:air[- ])?dr(?:y|ied)(?: (?:weight|matter|mass|basis|solids|wt\.?))?`;
+const DRY = String.raw`s\. ?s\.?|ss|s\.t\.|s(?:ost)?\. ?sec[ca]*\.?|s\/s|d\.?w\.?|d\.?m\.?(?![ .]*(?:n\.|\d+\/|\d+[.-]\d+[.-]|\d+ [a-z]{5}))|m\.s\.?|ms|p\.s\.?|(?:sostanza|materia|base) secca|sost secca|materiali secchi|materiale secco|(?:peso |residuo )?secco|(?:campione )?(?:essic+at|anidr)o|(?:air[- ])?dr(?:y|ied)(?: (?:weight|matter|mass|basis|solids|wt\.?))?`;
 const WET = String.raw`t\. ?q\.?|tq|tal[ e]*quale|s\.u\.?|sostanza umida|(?:peso )?umido|a\.r\.?|ar|w\.w\.?|ww|as[- ]received|(?:wet|fresh)(?: (?:weight|basis))?`;
 export const BASIS = String.raw`\(?(?:(?:su|sul|sulla|di|on|of) )?(?:${DRY}|${WET})(?![a-z])[)\]]?`;
 export const UNIT = String.raw`(?:(?:[mµμunp]|mc)?g${TEQ}(?: ?[a-z]{1,3}\d? ?(?=\/))?(?: ?\/ ?(?:kg|100 ?g|g|l|t|dm3)|[ ·*]?(?:kg|l) ?(?:-1|⁻¹))${TEQ}|pp[mb]|(?:wt ?)?%(?: ?\(?(?:p\/p|m\/m|w\/w|in peso|peso|massa|wt)\)?)?|‰)`;

@@ -1,12 +1,14 @@
 // Adds to a row the parts of its name and unit that stand on the lines around it.
 import { hasFigure, isBareName, isContinuation, isLoose, isProse, isUnfinished, LEACHING_TITLE } from './lineKinds.js';
 import { lookUp } from './names.js';
-import { hasType, ofType } from './tokens.js';
+import { hasType, ofType, overlap } from './tokens.js';
+
+const asWrapped = (token) => ({ ...token, isWrapped: true });
 
 export function take(row, line, tokens = []) {
     line.isTaken = true;
     row.lines.push(line);
-    row.tokens.push(...tokens.map((token) => ({ ...token, isWrapped: true })));
+    row.tokens.push(...tokens.map(asWrapped));
 }
 
 function joinName(row, line, text) {
@@ -55,7 +57,7 @@ export function addWrappedName(row, lines, first, last) {
             isContinuation(below.name.text) &&
             !/^\(?(?:segue|continu|not[ae]\b)/i.test(below.text) &&
             (!below.name.parameter || joined === row.parameter) &&
-            !hasType(below.rest, 'method');
+            (!hasType(below.rest, 'method') || (below.layout === 'page' && Boolean(joined)));
         if (!completes && !runsOn && !isUnfinished(row.name)) break;
         joinName(row, below, text);
     }
@@ -73,6 +75,10 @@ export function addWrappedTokens(row, lines, first, last) {
         take(row, above, wanted(above));
     for (const below of lines.slice(last + 1, last + 4)) {
         if (below.isTaken) continue;
+        // In a tight table the basis wraps beside the other cells' second lines.
+        const unit = below === lines[last + 1] && below.layout === 'page' && ofType(row.tokens, 'unit')[0];
+        const under = ofType(below.rest, 'basis').filter((token) => unit && overlap(token, unit) > 0);
+        if (below.name && !below.isHeader && !hasFigure(below)) row.tokens.push(...under.map(asWrapped));
         if (
             !isLoose(below) ||
             hasFigure(below) ||

@@ -83,3 +83,56 @@ test('pieces of text anywhere on a page never make the reader throw', () => {
         }),
     );
 });
+
+const piece = (text, x, y, height = FONT) => ({ text, x, y, width: text.length * CHARACTER, height });
+const rowOf = (y, ...texts) => texts.flatMap((text, column) => (text ? piece(text, column * 150, y) : []));
+
+test('a raised figure is a power after "×10" and a footnote elsewhere, however the cells are aligned', () => {
+    const shifts = fc.record({ rise: fc.integer({ min: 2, max: 6 }), drop: fc.integer({ min: -2, max: 2 }) });
+    fc.assert(
+        fc.property(shifts, ({ rise, drop }) => {
+            const small = (text, x, y) => piece(text, x, y + drop - rise, 8);
+            const page = [
+                ...rowOf(50, 'Parametro', 'U.M.', 'Risultato', 'Incertezza'),
+                ...[...rowOf(80, 'Rame', 'mg/kg', '', '640'), piece('3,18×10', 300, 80 + drop), small('3', 335, 80)],
+                ...[...rowOf(110, 'Zinco', 'mg/kg', '', '90'), small('2', 300, 110), piece('450', 305, 110 + drop)],
+                ...[...rowOf(140, 'Piombo', 'mg/kg', '', '2'), piece('12', 300, 140 + drop), small('1', 310, 140)],
+            ];
+            expect(shortReadings(readReportPages([page]))).toBe('Cu 3180 mg/kg, Zn 450 mg/kg, Pb 12 mg/kg');
+        }),
+    );
+});
+
+test('a heading over several columns is not a second result, nor is the footer a result', () => {
+    const page = [
+        piece('Risultati', 150, 39),
+        ...rowOf(50, 'Parametro', 'U.M.', 'Valore', 'Incertezza'),
+        ...rowOf(70, 'Rame', 'mg/kg', '32,7', '6,5'),
+        ...rowOf(90, 'Zinco', 'mg/kg', '< 0,1'),
+        ...rowOf(110, 'Piombo', 'mg/kg', '12', '2'),
+        piece('Lab Srl - Padova - P.IVA 01234567890', 0, 400),
+    ];
+    expect(shortReadings(readReportPages([page]))).toBe('Cu 32.7 mg/kg, Zn <0.1 mg/kg, Pb 12 mg/kg');
+});
+
+test('a basis that wraps beside the end of a name is kept, in a table with no space between its rows', () => {
+    const page = [
+        ['Parametro', 'U.M.', 'Metodo', 'Risultato'],
+        ['Idrocarburi leggeri', 'mg/kg', 'EPA 3550C 2007 +', '60,3'],
+        ['C≤12', 's.s.', 'EPA 8270E 2018'],
+    ].flatMap((texts, row) => rowOf(50 + row * LEADING, ...texts));
+    expect(shortReadings(readReportPages([page]))).toBe('hydrocarbons-light 60.3 mg/kg dry');
+});
+
+test('with two samples, every row offers one figure for each', () => {
+    const page = [
+        ['Parametro', 'Risultato', 'Incertezza', 'Risultato', 'Incertezza'],
+        ['Rame', '32,7', '6,5', '40', '8'],
+        ['Zinco', '< 0,1', '', '12', '2'],
+    ].flatMap((texts, row) => rowOf(50 + row * 20, ...texts));
+    const choices = readReportPages([page]).readings.map((reading) => reading.choices.map(({ value }) => value));
+    expect(choices).toEqual([
+        [32.7, 40],
+        [0.1, 12],
+    ]);
+});

@@ -34,6 +34,10 @@ test.each([
     ['N. Rapporto    Data emissione\n2026/455       12/12/2026', '2026/455', '2026-12-12'],
     ['Brescia, 23/11/2026\nRapporto di Prova N°: 26LA045 Rev. 0', '26LA045', '2026-11-23'],
     ['Annulla il rapporto n. 7 del 01/02/2026\nRdP 8\nData prelievo: 03/02/2026', '8', null],
+    ['Rapporto di prova n. RP 26/0930 del 30/04/2026', 'RP 26/0930', '2026-04-30'],
+    ['Data 14.07.2026\nRAPPORTO DI PROVA 884512 - 330121', '884512 - 330121', '2026-07-14'],
+    ['Rapporto di prova: 17-001\nData Rapp. Prova: 09-mag-26', '17-001', '2026-05-09'],
+    ['RdP 5\nData: 01/02/2026\nData: 03/02/2026', '5', null],
     ['Rapporto di prova n. 9 del 31/02/2026', '9', null],
 ])('%j is report %s of %s', (title, reportNumber, reportDate) => {
     expect(readReportText(`${title}\nPiombo mg/kg 12`)).toMatchObject({ reportNumber, reportDate });
@@ -163,4 +167,14 @@ describe('on any input', () => {
             { numRuns: 40 },
         );
     });
+});
+
+test.each([
+    ['Windows', '\xe0', '\xb5'],
+    ['MS-DOS', '\x85', '\xe6'],
+    ['the Macintosh', '\x88', '\xb5'],
+])('a CSV in the code page of %s is read', async (_, accented, micro) => {
+    const text = `Parametro;Unit${accented};Risultato\nUmidit${accented};%;2,5\nBenzene;${micro}g/kg;12`;
+    const bytes = Uint8Array.from(text, (character) => character.charCodeAt(0));
+    expect(shortReadings(await readReportBytes(bytes))).toBe('moisture 2.5 %, benzene 12 µg/kg');
 });

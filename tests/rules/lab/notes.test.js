@@ -1,0 +1,33 @@
+import { readReportText } from '../../../domain/lab/report.js';
+import { shortReadings } from './readings.js';
+
+const TABLE = 'Parametro;U.M.;Risultato\nPiombo;mg/kg;3800';
+const [AS_RECEIVED, DRY, ASKED] = ['Pb 3800 mg/kg', 'Pb 3800 mg/kg dry', '? Pb'];
+
+test.each([
+    ['Legenda: s.s. = risultato espresso sulla sostanza secca', AS_RECEIVED],
+    ['Ove indicato s.s., il risultato è riferito alla sostanza secca.', AS_RECEIVED],
+    ['s.s.: espresso sulla sostanza secca', AS_RECEIVED],
+    ['Salvo diversa indicazione (s.s. = sostanza secca) i risultati sono espressi sul tal quale.', AS_RECEIVED],
+    ['I risultati sono riferiti al campione tal quale e non sono corretti per il recupero.', AS_RECEIVED],
+    ['I valori limite sono espressi sulla sostanza secca.', AS_RECEIVED],
+    ['Le concentrazioni di riferimento del D.Lgs. 152/06 sono espresse sulla sostanza secca.', AS_RECEIVED],
+    ['Il valore di TOC è espresso sulla sostanza secca.', AS_RECEIVED],
+    ['Stabilimento sulla S.S. 16', AS_RECEIVED],
+    ['Rifiuto secco indifferenziato', AS_RECEIVED],
+    ['Campione essiccato a 40 °C', AS_RECEIVED],
+    ['Salvo diversa indicazione, i risultati sono espressi sulla sostanza secca.', DRY],
+    ['I risultati sono espressi sulla sostanza secca (s.s. = sostanza secca).', DRY],
+    ['I risultati sono espressi sul secco e non sono stati corretti per il recupero.', DRY],
+    ['I risultati sono riferiti alla totalità dei materiali secchi, comprensiva dello scheletro.', DRY],
+    ['All results are expressed on a dry weight basis unless otherwise stated.', DRY],
+    ['I risultati non sono riferiti alla sostanza secca.', ASKED],
+    ['I risultati sono espressi sulla sostanza secca dove specificato.', ASKED],
+    ['Per i terreni i risultati sono espressi sulla sostanza secca.', ASKED],
+    ['Il valore dello zinco è espresso sulla sostanza secca.', ASKED],
+    ['I risultati sono riferiti alla sostanza secca, tranne quelli indicati con °.', ASKED],
+    ["Analisi eseguite sul campione essiccato all'aria", ASKED],
+])('%j above or below the table gives %s', (note, expected) => {
+    expect(shortReadings(readReportText(`${note}\n${TABLE}`))).toBe(expected);
+    expect(shortReadings(readReportText(`${TABLE}\n${note}`))).toBe(expected);
+});

@@ -27,11 +27,19 @@ function evidenceOn(section, allRows) {
         (parameter && (ONLY_LEACHED.includes(parameter.id) || elsewhere.has(parameter.id)));
     const firstDissolved = section.rows.findIndex(isDissolved);
     const hasOrganics = weighed.some(isOrganic);
+    const isFollowedByEluate = allRows.some(
+        (row) => row.section !== section && row.section.kind === 'eluate' && isDissolved(row),
+    );
     return {
         hasDissolved: firstDissolved >= 0,
         hasOrganics,
         // A title that announces a leaching test stands over the whole report.
-        isOverAll: section.isFirst && weighed.length > 0 && section.rows.indexOf(weighed[0]) < firstDissolved,
+        isOverAll:
+            section.isFirst &&
+            weighed.length > 0 &&
+            (firstDissolved < 0
+                ? hasOrganics || isFollowedByEluate
+                : section.rows.indexOf(weighed[0]) < firstDissolved),
         isByMass:
             firstDissolved < 0 &&
             !hasOrganics &&

@@ -4,6 +4,7 @@ import { hasType, overlap } from './tokens.js';
 import { basesIn } from './unit.js';
 
 const MAX_HEADER_LINES = 24;
+const MAX_HEADING_WORDS = 5;
 const TITLE = /^(?:risultati|results|analytical results|test results|esiti|analisi|prove)\b[^\t]*$/;
 // A heading that can stand over the unit, the value and its uncertainty together.
 const OVER_SEVERAL = /^(?:risultati|results)\b/;
@@ -22,6 +23,7 @@ const STRONGEST = [
     'method',
     'text',
     'sample',
+    'found',
     'outcome',
 ];
 
@@ -31,7 +33,7 @@ const roleOf = (phrases) => {
         const has = (role) => phrases.some((phrase) => phrase.role === role);
         return has('measure') && !has('other') ? 'measure' : 'other';
     }
-    if (roles[0] === 'outcome' && !roles.includes('result')) return 'outcome';
+    if (['outcome', 'found'].includes(roles[0]) && !roles.includes('result')) return roles[0];
     if (roles.includes('sample') && roles.includes('name')) return 'text';
     if (roles[0] === 'name' && roles[1] === 'method') return 'name';
     if (['method', 'text', 'unit', 'uncertainty'].includes(roles[0])) return roles[0];
@@ -67,6 +69,7 @@ function headingsOn(line) {
             // "Esito analisi" and "Risultato della prova" name no parameter.
             const isOfLast =
                 role === 'name' &&
+                !WEAK.includes(last?.role) &&
                 ((/[a-z]/.test(text[start] ?? '') && /^[A-Z]/.test(text[last?.start] ?? '')) ||
                     (headings.some((heading) => heading.role === role) &&
                         /(?:\bdi|della?) $/.test(folded.slice(0, start))) ||
@@ -75,6 +78,7 @@ function headingsOn(line) {
                         line.cells.length > 2));
             const qualifies =
                 isOfLast ||
+                (role === 'found' && (last?.role === 'result' || (/[a-z]/.test(text[start]) && /[A-Z]/.test(text)))) ||
                 isTranslation ||
                 role === 'filler' ||
                 isInBrackets ||
@@ -112,7 +116,13 @@ function isHeaderLine(line) {
     if (line.cells.length > 2 && roles.size >= 3) return true;
     // "Parametri sul tal quale" is a section's title.
     const isOnBasis = basesIn(line.folded).length > 0 && !hasType(line.tokens, 'unit');
-    if (line.cells.length === 1 && isOnBasis && roles.size === 1 && roles.has('name')) return false;
+    if (
+        line.cells.length === 1 &&
+        isOnBasis &&
+        roles.size > 0 &&
+        !['unit', 'result', 'method'].some((role) => roles.has(role))
+    )
+        return false;
     if (hasType(line.tokens, 'date') && roles.size < 3) return false;
     if (TITLE.test(line.folded) && phrases.length > 1 && !roles.has('unit') && !roles.has('loq')) return false;
     if (
@@ -133,7 +143,8 @@ function isPartOfHeadings(line) {
     if (line.layout === 'grid' || line.name?.parameter || /:/.test(line.folded)) return false;
     if (line.cells.length === 1 && /^\(k ?= ?2\)$|^\(?[%±]\)?$/.test(line.folded)) return true;
     const phrases = phrasesIn(line.folded);
-    if (line.cells.length === 1) return phrases.length < 3 && phrases.every(({ role }) => role === 'filler');
+    if (line.cells.length === 1)
+        return phrases.length < 3 && phrases.every(({ role }) => role === 'filler' || role === 'found');
     return !hasType(line.tokens, 'value', 'method', 'date') && phrases.some(({ role }) => role !== 'other');
 }
 
@@ -183,12 +194,13 @@ function withResult(columns) {
     const first = columns.findIndex(({ role }) => role === 'name');
     const standIn = has('result')
         ? 'measure'
-        : ['sample', 'measure', 'outcome', 'other'].find((role) =>
+        : ['found', 'sample', 'measure', 'outcome', 'other'].find((role) =>
               columns.slice(first + 1).some((column) => column.role === role),
           );
     return columns.map((column, index) => {
         if (column.role === standIn && index > first && /\w/.test(column.text)) return { ...column, role: 'result' };
         if (column.role === 'sample') return { ...column, role: index > first ? 'other' : 'text' };
+        if (column.role === 'found') return { ...column, role: 'other' };
         return ['measure', 'filler', 'outcome'].includes(column.role) ? { ...column, role: 'text' } : column;
     });
 }
@@ -201,6 +213,14 @@ function unwrapped(lines) {
     const text = lines.map((line) => line.text).join(' ');
     return [{ layout: 'text', width: 1, cells: [{ text, left: 0, right: text.length }] }];
 }
+
+/** Beside a line of well parted headings, a run of words is a title or a note, whatever words it has. */
+const isTitleAmong = (line, near) =>
+    line.cells.length === 1 &&
+    line.text.split(' ').length > MAX_HEADING_WORDS &&
+    near.some(
+        (other) => other.cells.length > 2 && other.cells.filter((cell) => overlap(cell, line.cells[0]) > 0).length > 1,
+    );
 
 function headerOf(given) {
     const lines = unwrapped(given);
@@ -229,7 +249,9 @@ function headerOf(given) {
 
 /** Marks the lines that head a table with `isHeader`, and gives every line the `header` that it stands under. */
 export function findHeaders(lines) {
-    const isSure = lines.map(isHeaderLine);
+    const mayHead = lines.map(isHeaderLine);
+    const headingsBeside = (at) => [at - 1, at + 1].filter((near) => mayHead[near]).map((near) => lines[near]);
+    const isSure = lines.map((line, at) => mayHead[at] && !isTitleAmong(line, headingsBeside(at)));
     const isHeading = lines.map(
         (line, at) => isSure[at] || ((isSure[at - 1] || isSure[at + 1]) && isPartOfHeadings(line)),
     );

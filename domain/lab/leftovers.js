@@ -18,7 +18,18 @@ import { basesIn } from './unit.js';
 // The start of a chemical's name, whose end may be another chemical: "metil" over "naftalene".
 const PREFIX = /(?:il|yl|benzo|[cf]l[ou]+ro|bromo|nitro)(?: ?[([][a-z\d,-]+[)\]])?$/;
 
+const SIDE_ROLES = ['method', 'uncertainty', 'text'];
+
 const isPrecise = (value) => isSigned(value) || /[.,]/.test(value.folded);
+
+/** On a page, figures that wrapped in the column of the method or the uncertainty are no result. */
+function isInSideColumns({ layout, header, rest }) {
+    if (layout !== 'page' || !header?.columns.some(({ role }) => role === 'result')) return false;
+    const middle = ({ left, right }) => (left + right) / 2;
+    const distance = (column, token) => Math.max(column.left - middle(token), middle(token) - column.right);
+    const nearest = (token) => header.columns.reduce((a, b) => (distance(b, token) < distance(a, token) ? b : a));
+    return !hasType(rest, 'unit') && ofType(rest, 'value').every((token) => SIDE_ROLES.includes(nearest(token).role));
+}
 
 const isNearRow = (lines, at, step) =>
     [1, 2, 3, 4, 5].some((distance) => lines[at + step * distance]?.isTaken || lines[at + step * distance]?.isHeader);
@@ -29,7 +40,9 @@ export function isUnread(line, lines, at) {
     const values = ofType(line.rest, 'value');
     if (!line.name)
         return (
-            !NOT_A_RESULT.test(line.folded) && values.some((value) => isPrecise(value) || hasType(line.rest, 'unit'))
+            !NOT_A_RESULT.test(line.folded) &&
+            !isInSideColumns(line) &&
+            values.some((value) => isPrecise(value) || hasType(line.rest, 'unit'))
         );
     const { parameter } = line.name;
     if (parameter && !GROUP_KINDS.includes(parameter.kind))
@@ -70,7 +83,11 @@ export function isUnread(line, lines, at) {
 /** A row that may have been cut short: figures follow it that belong to no name, or its unknown name may be a part. */
 export function addCutDoubts(lines) {
     const isStray = (line) =>
-        isLoose(line) && hasFigure(line) && !NOT_A_RESULT.test(line.folded) && !hasType(line.rest, 'note');
+        isLoose(line) &&
+        hasFigure(line) &&
+        !NOT_A_RESULT.test(line.folded) &&
+        !hasType(line.rest, 'note') &&
+        !isInSideColumns(line);
     const isFragment = (line) => isBareName(line) && !isProse(line);
     const rows = lines.flatMap((line) => line.row ?? []);
     const spans = rows.map((row) => row.lines.map(({ at }) => at));

@@ -16,7 +16,10 @@ const LEGEND = new RegExp(
     String.raw`legend|${ABBREVIATION} ?=|(?:^|[.;,] |\t)${ABBREVIATION} ?[:-]|(?:indicat[oaie]|sigla|dicitura|suffisso|abbreviazione|marked|contrassegnat[oaie]|seguit[oaie] da)(?: con| da| with)? ${ABBREVIATION}|${ABBREVIATION} (?:indica|significa|sta per|means|denotes)`,
 );
 const BY_DEFAULT =
-    /(?:salvo|se non|ove non|dove non|tranne (?:ove|dove|se)|unless|except where)(?: \w+)? (?:divers|altriment|otherwise|indicat|specific|stated)\w*(?: (?:indic|specif|stat|not)\w+)?(?: \([^)]*\))?|esclusivamente/g;
+    /(?:salvo|se non|ove non|dove non|tranne (?:ove|dove|se)|unless|except where)(?: \w+)? (?:divers|altriment|otherwise|indicat|specific|stated)\w*(?: (?:indic|specif|stat|not)\w+)?(?: \([^)]*\)| s\.s\.| t\.q\.)?(?![a-z]| (?:con|da|with|[*#§†°^]))|esclusivamente/g;
+// The conditions of the sample have no basis, so excepting them limits nothing.
+const BUT_CONDITIONS =
+    /(?:ad? eccezione|tranne|eccetto|except)(?: (?:d[ei]l?|dell'|il|per|e|for|and)| ?(?:ph|residuo(?: secco)?|umidita|moisture),?)+(?<=ph|secco|residuo|umidita|moisture)(?=\.|$|, (?:sono|are) )/g;
 const EXCEPTION = /tranne|eccett|eccezion|except|esclus|salvo|a parte|apart from/;
 const CONDITION =
     /\b(?:ove|dove|laddove|qualora|quando|se|caso|possono|puo|richiest\w|solo per|alcun\w|where|when|if|may|some|request\w*|terren[oi]|suol[oi]|sediment\w|soils?)\b/;
@@ -39,7 +42,15 @@ export const isSentence = ({ folded }) =>
 
 const subjectOf = (sentence) => sentence.slice(0, Math.max(0, sentence.search(STATES)));
 
-const withoutOthers = (folded) => folded.replace(NO_BASIS, '').replace(/(kg|%)(?=[a-z])/g, '$1 ');
+// "(SS)" is also a province and "MS" an instrument, so letters like these count only beside a unit or a title of results.
+const LETTERS = /(?<!(?:kg|%|\bsu|\bsul|\bsulla) ?)\b(?:ss|ms|dm|ar|ww|dw|p\.s|s\.t)\b/g;
+
+function withoutOthers(folded) {
+    const text = folded.replace(NO_BASIS, '').replace(/(kg|%)(?=[a-z])/g, '$1 ');
+    return (GROUP.test(text) || FIGURES.test(text)) && !/\b(?:icp|gc|lc)\b|laborator/.test(text)
+        ? text
+        : text.replace(LETTERS, '');
+}
 
 export const basesOn = ({ folded }) => basesIn(withoutOthers(folded));
 
@@ -55,6 +66,7 @@ function isPutOnBasis(text) {
 export function basisStatedIn(folded) {
     const sentences = folded
         .replace(BY_DEFAULT, '')
+        .replace(BUT_CONDITIONS, '')
         .replace(/\([^()]*=[^()]*\)/g, '')
         .split(/(?<=[a-z)]{3})\. (?=[a-z(*])|; /)
         .filter((sentence) => !LEGEND.test(sentence))
@@ -65,7 +77,8 @@ export function basisStatedIn(folded) {
     const bases = basesIn(text);
     if (bases.length === 0 || !(isPutOnBasis(text) || STATES.test(text))) return null;
     if (bases.length > 1) return 'unclear';
-    if (bases[0] === 'asReceived') return DENIAL.test(text) && STATES.test(text) ? 'unclear' : 'asReceived';
+    if (bases[0] === 'asReceived')
+        return /\bno[nt] (?:\w+ )?(?:riferit|espress|express)/.test(text) ? 'unclear' : 'asReceived';
     // A sample is often dried for the analysis, and its results then given as received.
     const isOfPreparation = /essic|dried/.test(text) && !/espress|riferit|express/.test(text);
     if (isOfPreparation && !/\b(?:su|sul|on)\b/.test(text)) return null;
@@ -137,7 +150,9 @@ export function readNotes(lines) {
             if (!STATES.test(folded) || !FIGURES.test(folded) || ELUATE.test(folded) || /^(?:i )?limit/.test(folded))
                 return;
             const isHeading =
-                lines.slice(at + 1, at + 4).some((near) => near.row || near.isHeader) && !isSentence(line);
+                lines.slice(at + 1, at + 4).some((near) => near.row || near.isHeader) &&
+                !isSentence(line) &&
+                !/^not[ae]/.test(folded);
             if (isHeading) return;
             const basis = basisStatedIn(folded);
             if (!GROUP.test(folded)) notes.unit ??= unitOn(line);

@@ -3,7 +3,7 @@ import { addCutDoubts, isUnread } from './leftovers.js';
 import { GROUP_KINDS, hasFigure, isBareName, isLoose, isProse, neighbour } from './lineKinds.js';
 import { lookUp, mainName } from './names.js';
 import { hasType, ofType, overlap } from './tokens.js';
-import { addWrappedName, addWrappedTokens, take } from './wrappedRows.js';
+import { addBasesUnderUnits, addWrappedName, addWrappedTokens, take } from './wrappedRows.js';
 
 function withName(line) {
     const main = line.isHeader ? null : mainName(line);
@@ -164,6 +164,7 @@ export function findRows(allLines) {
         addWrappedTokens(row, lines, first, last);
         line.row = row;
     });
+    addBasesUnderUnits(lines);
     lines.forEach((line, at) => (line.isUnread = isUnread(line, lines, at)));
     addCutDoubts(lines);
     return lines;

@@ -3,6 +3,8 @@ import { hasFigure, isBareName, isContinuation, isLoose, isProse, isUnfinished, 
 import { lookUp } from './names.js';
 import { hasType, ofType, overlap } from './tokens.js';
 
+const MAX_WRAPPED_LINES = 2;
+
 const asWrapped = (token) => ({ ...token, isWrapped: true });
 
 export function take(row, line, tokens = []) {
@@ -75,10 +77,6 @@ export function addWrappedTokens(row, lines, first, last) {
         take(row, above, wanted(above));
     for (const below of lines.slice(last + 1, last + 4)) {
         if (below.isTaken) continue;
-        // In a tight table the basis wraps beside the other cells' second lines.
-        const unit = below === lines[last + 1] && below.layout === 'page' && ofType(row.tokens, 'unit')[0];
-        const under = ofType(below.rest, 'basis').filter((token) => unit && overlap(token, unit) > 0);
-        if (below.name && !below.isHeader && !hasFigure(below)) row.tokens.push(...under.map(asWrapped));
         if (
             !isLoose(below) ||
             hasFigure(below) ||
@@ -87,5 +85,21 @@ export function addWrappedTokens(row, lines, first, last) {
         )
             break;
         if (wanted(below).length > 0) take(row, below, wanted(below));
+    }
+}
+
+/** In a tight table a basis wraps beside the other cells' second lines, whatever those hold. It stands under its unit. */
+export function addBasesUnderUnits(lines) {
+    let [row, unit] = [];
+    for (const line of lines) {
+        const isWrap = unit && line.row && !hasType(line.row.tokens, 'unit');
+        if ((line.row && !isWrap) || line.isHeader)
+            [row, unit] = [line.row, line.row && ofType(line.row.tokens, 'unit')[0]];
+        else if (unit && line.layout === 'page' && line.at - row.line.at <= MAX_WRAPPED_LINES) {
+            const bases = ofType(line.tokens, 'basis').filter(
+                (token) => overlap(token, unit) > 0 && line.cells[token.cell].text.startsWith(token.text),
+            );
+            row.tokens.push(...bases.map(asWrapped));
+        }
     }
 }

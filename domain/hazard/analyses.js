@@ -26,7 +26,7 @@ const coveredIds = (rows) =>
     );
 
 /** Null when the analysis was reported. Otherwise its missing parameters, which are none if all of it is missing. */
-function gapIn({ parameters, groups, conditions: needed, eluate, test }, { rows, conditions }, covered) {
+function gapIn({ parameters, groups, conditions: needed, eluate, test, row }, { rows, conditions }, covered) {
     if (parameters) {
         const missing = parameters.filter((id) => ![id, ...(ALTERNATIVES[id] ?? [])].some((one) => covered.has(one)));
         if (missing.length === 0) return null;
@@ -36,6 +36,7 @@ function gapIn({ parameters, groups, conditions: needed, eluate, test }, { rows,
         (groups && [...covered].some((id) => groups.includes(substanceById(id)?.group))) ||
         needed?.every((name) => conditions[name] !== null) ||
         (eluate && rows.some(({ role }) => role === 'eluate')) ||
+        (row && rows.some(({ parameterId }) => parameterId === row)) ||
         (test && test in conditions.testResults);
     return isReported ? null : [];
 }

@@ -59,7 +59,7 @@ export const buildAssessment = (calculation, conditions, setAside) => ({
     createdAt: new Date().toISOString(),
     thresholdsVersion: versions.thresholds,
     rows: calculation.lines.map((line) => storedRow(line, calculation.totals)),
-    conditions,
+    conditions: { ...conditions, testReasons: calculation.testReasons },
     terms: storedTerms(calculation),
     results: calculation.results,
     popExceeded: calculation.popExceeded,

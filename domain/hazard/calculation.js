@@ -48,7 +48,8 @@ export function calculate(rows, conditions, closures = {}, day = dayOf(new Date(
         ...hydrocarbonTerms(hydrocarbons, conditions.hydrocarbonOrigin),
     ];
 
-    const run = runTerms(termSets, chromateTerms(totals), withFlashPointTest(conditions, lines));
+    const tested = withFlashPointTest(conditions, lines);
+    const run = runTerms(termSets, chromateTerms(totals), tested);
     const pops = popChecks(totals, day);
     const markers = markerPoints(lines, conditions);
     const points = pointsOf({ lines, run, markers, pops, hydrocarbons: hydrocarbons.total }, conditions, closures);
@@ -59,6 +60,7 @@ export function calculate(rows, conditions, closures = {}, day = dayOf(new Date(
         run,
         pops,
         points,
+        testReasons: tested.testReasons,
         results: run.results.map((result) => withPoints(result, points, run.excesses)),
         popExceeded: pops.some(({ makesHazardous, outcome }) => makesHazardous && outcome === 'over'),
         // Hydrocarbon lines overlap single substances, so they stay out of the check against 100 %.

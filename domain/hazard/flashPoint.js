@@ -1,3 +1,4 @@
+import { usualReason } from './reasons.js';
 import { THRESHOLDS } from './thresholds.js';
 
 const flashPointsIn = (lines) => lines.filter(({ parameterId }) => parameterId === 'flash-point');
@@ -15,7 +16,12 @@ const mayBeUnderLimit = (line) => !isCelsius(line) || line.sign === '<' || line.
 /** A liquid's flash point under the limit is a positive test for HP3, unless the technician has recorded another. */
 export function withFlashPointTest(conditions, lines) {
     const isFlammable = conditions.physicalState === 'liquid' && flashPointsIn(lines).some(isUnderLimit);
-    return isFlammable ? { ...conditions, testResults: { HP3: true, ...conditions.testResults } } : conditions;
+    if (!isFlammable || 'HP3' in conditions.testResults) return conditions;
+    return {
+        ...conditions,
+        testResults: { ...conditions.testResults, HP3: true },
+        testReasons: { ...conditions.testReasons, HP3: usualReason('flashPoint') },
+    };
 }
 
 /** No flash point rules HP3 out by itself: gas oils have a higher limit, and the property has other criteria. */

@@ -82,3 +82,9 @@ test.each([
 ])('a flash point of %s °C in a %s with %j gives %s', (text, physicalState, others, expected) => {
     expect(summary({ 'flash-point': [text, { unit: '°C' }], ...others }, { physicalState })).toBe(expected);
 });
+
+test('HP3 from a flash point carries its reason, and gives way to a recorded test', () => {
+    const results = { 'flash-point': ['21', { unit: '°C' }] };
+    expect(calculated(results, { physicalState: 'liquid' }).testReasons.HP3.en).toContain('under 60 °C');
+    expect(summary(results, { physicalState: 'liquid', testResults: { HP3: false } })).toBe(CLEAR);
+});

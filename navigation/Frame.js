@@ -1,4 +1,5 @@
 import { NavigationContext, StackActions } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OpenDetailContext } from '../contexts/PaneContext';
@@ -30,6 +31,18 @@ const Sidebar = ({ activeTab, isRoomy, onSelect }) => {
     );
 };
 
+/** The list pane is no route. It gets the stack's actions and, being always in view, events that never fire. */
+const ListPane = ({ name, navigation, detail }) => {
+    const ownNavigation = useMemo(() => ({ ...navigation, addListener: () => () => undefined }), [navigation]);
+    return (
+        <NavigationContext value={ownNavigation}>
+            <OpenDetailContext value={detail}>
+                <RouteScreen name={name} pane="list" />
+            </OpenDetailContext>
+        </NavigationContext>
+    );
+};
+
 /**
  * What surrounds the stack: on a tablet, the sidebar and the list pane.
  * The stack keeps its place in the tree at every size, so resizing loses no screen's state.
@@ -51,11 +64,7 @@ export const Frame = ({ state, navigation, children }) => {
             {isWide && !topRoute?.fullScreen && <Sidebar activeTab={activeTab} isRoomy={isRoomy} onSelect={showTab} />}
             {showsList && (
                 <View style={[styles.list, { width: isRoomy ? 400 : 330 }]}>
-                    <NavigationContext value={navigation}>
-                        <OpenDetailContext value={firstDetail}>
-                            <RouteScreen key={activeTab} name={activeTab} pane="list" />
-                        </OpenDetailContext>
-                    </NavigationContext>
+                    <ListPane key={activeTab} name={activeTab} navigation={navigation} detail={firstDetail} />
                 </View>
             )}
             <View style={styles.stack}>{children}</View>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { ActionButton } from '../components/buttons';
 import { CaseCard, ExportProgress, JobFields, MissingCase, UnsavedNotice, WasteCard } from '../components/cases';
 import { Page, PageList } from '../components/common';
@@ -40,12 +40,10 @@ const JobActions = ({ draftIds, signedIds, onReview }) => {
     );
 };
 
-/** Several cases in one sitting: the wastes of a job, or the sheets being renewed. */
-export default function JobScreen({ route, navigation }) {
+const JobPage = ({ caseIds, navigation }) => {
     const { t } = useText();
     const open = useOpen();
     const store = useCaseStore();
-    const { caseIds } = route.params;
     const suggester = useSuggester(caseIds);
     const draftIds = useCaseIds(caseIds, isDraft);
     const signedIds = useCaseIds(caseIds, (wasteCase) => !isDraft(wasteCase));
@@ -101,4 +99,17 @@ export default function JobScreen({ route, navigation }) {
             />
         </Page>
     );
+};
+
+/** Several cases in one sitting: those of `caseIds`, or new drafts for the sheets that it is `renewing`. */
+export default function JobScreen({ route, navigation }) {
+    const store = useCaseStore();
+    const { caseIds, renewing } = route.params;
+
+    // The drafts are made here, past the Paywall that may have stood in this screen's place.
+    useLayoutEffect(() => {
+        if (renewing) navigation.setParams({ caseIds: renewing.map(store.renew), renewing: undefined });
+    }, [renewing, store, navigation]);
+
+    return caseIds ? <JobPage caseIds={caseIds} navigation={navigation} /> : null;
 }

@@ -1,23 +1,15 @@
 import { useCaseFilter } from '../../contexts/CaseFilterContext';
 import { useCaseStore } from '../../contexts/CasesContext';
-import { useSubscription } from '../../contexts/SubscriptionContext';
 import { useCaseFault } from '../../contexts/useCaseFault';
 import { reviewDayOf } from '../../domain/cases/renewal';
 import { displayDay } from '../../domain/dates';
-import { useAfterPaywall } from '../../hooks/useAfterPaywall';
 import { useOpen } from '../../hooks/useOpen';
 import { useText } from '../../hooks/useText';
 import { Notice } from '../common';
 
 function useRenewing() {
-    const store = useCaseStore();
     const open = useOpen();
-    const afterPaywall = useAfterPaywall();
-    const { active } = useSubscription();
-    return (caseIds) => {
-        const renew = () => open('Job', { caseIds: caseIds.map(store.renew) });
-        return active ? renew() : afterPaywall(renew);
-    };
+    return (renewing) => open('Job', { renewing });
 }
 
 /** In the archive. `due` holds the ids of the listed sheets that are due for review. */

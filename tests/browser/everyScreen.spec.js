@@ -18,6 +18,14 @@ const SIGNED = completeCase({
     assessment: assessmentOf({ Pb: '3500', Ni: '400', benzene: '<0,5', pcb: '2' }),
 });
 
+// Its notices and tags show only once a sheet is a year old.
+const DUE = completeCase({
+    code: '130205',
+    client: 'Autofficina Verdi',
+    status: 'signed',
+    revisions: [{ ...SIGNED.revisions[0], signedAt: '2024-03-06T10:00:00.000Z' }],
+});
+
 // The tab, then the steps to each detail screen: a button by its string's key or its text, or a search.
 const WAYS = {
     CodeDetail: ['Catalogue', { query: '170503' }, /^17 05 03/],
@@ -84,7 +92,7 @@ for (const { name, language, viewport } of VIEWS) {
 
         for (const route of Object.keys(ROUTES)) {
             test(`${route} is accessible, whole and translated`, async ({ page }) => {
-                await openApp(page, { language, records: { profile: PROFILE, ...caseRecords(CASE, SIGNED) } });
+                await openApp(page, { language, records: { profile: PROFILE, ...caseRecords(CASE, SIGNED, DUE) } });
                 await reach(page, route, language);
                 await page.screenshot({ path: `test-results/screens/${viewport.width}-${language}-${route}.png` });
 

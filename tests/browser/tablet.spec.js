@@ -1,4 +1,7 @@
-import { button, expect, field, openApp, openTab, PHONE, TABLET, test } from './fixtures.js';
+import { issueRevision } from '../../domain/documents/issue.js';
+import { caseRecords, completeCase, PROFILE, SIGNING } from '../support/cases.js';
+import { drawSignature } from './caseSteps.js';
+import { button, expect, field, openApp, openTab, PHONE, shown, TABLET, test } from './fixtures.js';
 
 test.use({ viewport: TABLET });
 
@@ -32,3 +35,39 @@ test('a list keeps its place through Back and a rotation, and a new search start
     await field(page, /^Cerca/).fill('16');
     await expect(button(page, /^16 01 03/)).toBeInViewport();
 });
+
+const THEN = new Date(2024, 2, 6, 10);
+const signedThen = (changes) => issueRevision(completeCase(changes, THEN), PROFILE, SIGNING, THEN).wasteCase;
+const ARCHIVE = caseRecords(
+    signedThen(),
+    { ...signedThen({ job: 'Tettoia' }), isDiscontinued: true, isConflictCopy: true },
+    completeCase({ client: 'Edil Bianchi' }),
+);
+
+for (const [subscribed, viewport] of [
+    [true, TABLET],
+    [false, { width: TABLET.height, height: TABLET.width }],
+]) {
+    test(`a due sheet is renewed from the list beside it, ${subscribed ? 'with' : 'without'} a subscription`, async ({
+        page,
+    }) => {
+        await page.setViewportSize(viewport);
+        await openApp(page, { subscribed, records: { profile: PROFILE, ...ARCHIVE } });
+        await openTab(page, 'Pratiche');
+        await button(page, 'Mostra solo queste').click();
+        await button(page, /17 06 05/).click();
+        await expect(shown(page, 'Scheda da rivedere entro il 06/03/2025')).toBeVisible();
+
+        await button(page, /^Rinnova/)
+            .first()
+            .click();
+        if (!subscribed) await button(page, 'Abbonati').click();
+        await field(page, 'Quantità').fill('900');
+        await button(page, /^Rivedi e firma/).click();
+        await button(page, /^Firma$/).click();
+        await drawSignature(page);
+        await button(page, 'Salva la firma').click();
+        await expect(shown(page, '4 pratiche')).toBeVisible();
+        await expect(shown(page, /revisione annuale/)).toBeHidden();
+    });
+}

@@ -148,6 +148,7 @@ export function documentFrame(kind, wasteCase, company, language) {
         identity: `${t('documents.number', { reference: wasteCase.reference })} · ${edition}`,
         dateLine: [
             t('documents.caseOf', { date: fieldText(wasteCase, 'date', language) }),
+            revision?.number > 1 && t('documents.replaces', { number: revision.number - 1 }),
             reviewDay && t('documents.reviewBy', { date: displayDay(reviewDay) }),
         ]
             .filter(Boolean)

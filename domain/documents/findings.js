@@ -103,14 +103,14 @@ function calculationJudgements({ assessment, code }, language) {
 export function calculationText({ assessment, code }, language) {
     const t = translatorFor(language);
     const found = describeVerdict(assessment, language).grounds.map(({ code: hp, cause }) =>
-        cause ? `${hp} (${cause})` : hp,
+        cause ? t('documents.calculation.cause', { hp, cause }) : hp,
     );
     const open = openGrounds(assessment);
     const isOpen = verdictOf(assessment, code) === 'open';
     const cleared = calculationJudgements({ assessment, code }, language).length > 0 ? 'noneJudged' : 'none';
     return [
         found.length > 0
-            ? t('documents.calculation.triggered', { grounds: found.join(', ') })
+            ? t('documents.calculation.triggered', { grounds: found.join('; ') })
             : t(`documents.calculation.${isOpen ? 'noneYet' : cleared}`),
         open.length > 0
             ? t('documents.calculation.open', { grounds: open.join(', ') })

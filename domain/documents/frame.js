@@ -38,9 +38,15 @@ export function letterhead({ company, title, identity, dateLine }, images) {
     ];
 }
 
+const withWholeCodes = (text) => text.replace(/\b\d\d \d\d \d\d\b/g, (code) => code.replaceAll(' ', '\u00a0'));
+
 export function banner({ label, code, wording, hazardous, verdict, remarks }) {
     const number = stack(BANNER.code, ['label', label], ['code', code]);
-    const words = stack(BANNER.wording, ['wording', wording], ...remarks.map((remark) => ['label', remark]));
+    const words = stack(
+        BANNER.wording,
+        ['wording', withWholeCodes(wording)],
+        ...remarks.map((remark) => ['label', withWholeCodes(remark)]),
+    );
     return {
         html: markup`<div class="banner${hazardous && ' hazardous'}">${number.html}${words.html}${
             verdict && markup`<div class="verdict" style="max-width: ${BANNER.verdict}px">${verdict}</div>`

@@ -32,8 +32,8 @@ function describeResult(result, assessment, language) {
     const t = translatorFor(language);
     const { hp, outcome, checks, highChecks } = result;
     const isHighCase = highChecks.length > 0;
-    const figureOf = ({ valueMgKg, limitPercent }) =>
-        limitPercent === null
+    const figureOf = ({ valueMgKg, limitPercent, contributors }) =>
+        limitPercent === null || contributors.length === 0
             ? ''
             : t(isHighCase ? 'hazard.highFigure' : 'hazard.figure', {
                   value: mgKgText(valueMgKg, language, isHighCase ? Big.roundUp : Big.roundDown),

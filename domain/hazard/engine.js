@@ -32,8 +32,13 @@ const nearerToLimit = (a, b) => (b.value.times(a.criterion.limit).gt(a.value.tim
 function calculate(hp, measures, conditions) {
     if (hp === 'HP9') return { outcome: 'testNeeded', reason: 'judgement', shown: [] };
 
-    const relevant = CRITERIA_BY_HP.get(hp).flatMap((criterion) => measures.get(criterion) ?? []);
-    if (relevant.length === 0) return { outcome: 'notTriggered', reason: 'noSubstance', shown: [] };
+    const measured = CRITERIA_BY_HP.get(hp).flatMap((criterion) => measures.get(criterion) ?? []);
+    if (measured.length === 0) return { outcome: 'notTriggered', reason: 'noSubstance', shown: [] };
+
+    // For a solid the aspiration limit is shown only once reached, to say why it does not count.
+    const isFluid = mayBeFluid(conditions.physicalState);
+    const relevant = measured.filter((one) => isFluid || one.reached || one.criterion.maxViscosity === undefined);
+    if (relevant.length === 0) return { outcome: 'notTriggered', reason: 'notFluid', shown: [] };
 
     const reached = relevant.filter((measure) => measure.reached);
     const triggering = reached.filter(({ criterion }) => consequence(criterion, conditions).outcome === 'triggered');

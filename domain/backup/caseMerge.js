@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
 import { parse } from 'valibot';
+import { caseName } from '../cases/values.js';
 import { caseFolder, isDraft, storedCaseSchema } from '../cases/wasteCase.js';
 import { withPaths } from '../filePaths.js';
 
@@ -31,6 +32,14 @@ export function restoreActionFor(incoming, { get, isUnreadable }) {
     const copyId = copyIdOf(incoming);
     return { action: get(copyId) || isUnreadable(copyId) ? 'keep' : 'copy', id: copyId };
 }
+
+/** `revisions` are the numbers that each side has signed in its own way. `local` is null if it cannot be read. */
+export const conflictBetween = (incoming, local) => ({
+    name: [incoming.reference, caseName(incoming)].filter(Boolean).join(' · '),
+    revisions: incoming.revisions
+        .filter(({ signedAt }, index) => local?.revisions[index] && local.revisions[index].signedAt !== signedAt)
+        .map(({ number }) => number),
+});
 
 /** Maps the paths of one case's files to those of another's. */
 export const movingPaths = (fromId, toId) => (path) => path.replace(`${caseFolder(fromId)}/`, `${caseFolder(toId)}/`);

@@ -2,7 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { caseFolder, tombstoneOf } from '../cases/wasteCase.js';
 import { pathsIn, withPaths } from '../filePaths.js';
 import { RECORD_KINDS } from '../recordKinds.js';
-import { conflictCopyOf, movingPaths, restoreActionFor } from './caseMerge.js';
+import { conflictBetween, conflictCopyOf, movingPaths, restoreActionFor } from './caseMerge.js';
 import { filesOf, MERGED_KINDS } from './format.js';
 
 // `backup` comes from `openBackup`, `local` from the case store's `localCases`, and `device` reaches storage.
@@ -40,12 +40,16 @@ async function recordStep(key, backup, device) {
     return { value, added, isDamaged, paths };
 }
 
-/** How many cases each action takes, how many items each other kind gains, and how many lost `files` come back. */
+/**
+ * How many cases each action takes, how many items each other kind gains, and how many lost `files` come back.
+ * `conflicts` names the cases that will be kept twice.
+ */
 export async function planRestore(backup, local, device, onProgress) {
-    const counts = { add: 0, update: 0, copy: 0, keep: 0, files: 0 };
+    const counts = { add: 0, update: 0, copy: 0, keep: 0, files: 0, conflicts: [] };
     for (const [index, caseId] of backup.caseIds.entries()) {
-        const { action, paths } = await caseStep(caseId, backup, local, device);
+        const { incoming, action, paths } = await caseStep(caseId, backup, local, device);
         counts[action]++;
+        if (action === 'copy') counts.conflicts.push(conflictBetween(incoming, local.get(caseId)));
         if (action === 'keep') counts.files += paths.length;
         await onProgress(index / backup.caseIds.length);
     }

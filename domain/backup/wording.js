@@ -3,6 +3,23 @@ import { MERGED_KINDS } from './format.js';
 
 const CHANGES = ['add', 'update', 'copy', 'files', ...MERGED_KINDS];
 
+const MOST_NAMED = 5;
+
+/** Those with two signed sheets under one number come first. */
+function conflictsText(conflicts, t) {
+    const lines = [...conflicts]
+        .sort((a, b) => b.revisions.length - a.revisions.length)
+        .slice(0, MOST_NAMED)
+        .map(({ name, revisions }) =>
+            t(`backup.preview.${revisions.length > 0 ? 'signedTwice' : 'keptTwice'}`, {
+                name,
+                numbers: revisions.join(', '),
+            }),
+        );
+    const others = conflicts.length - lines.length;
+    return [...lines, ...(others > 0 ? [t('backup.preview.otherConflicts', { count: others })] : [])].join('\n');
+}
+
 /** What a restore will do, from the counts of `planRestore`. */
 export function restorePreview(counts, language) {
     const t = translatorFor(language);
@@ -11,7 +28,8 @@ export function restorePreview(counts, language) {
     );
     if (changes.length === 0) return { hasChanges: false, message: t('backup.preview.nothing') };
     const kept = counts.keep > 0 ? `${t('backup.preview.keep', { count: counts.keep })} ` : '';
-    return { hasChanges: true, message: `${changes.join('\n')}\n\n${kept}${t('backup.preview.promise')}` };
+    const paragraphs = [changes.join('\n'), conflictsText(counts.conflicts, t), kept + t('backup.preview.promise')];
+    return { hasChanges: true, message: paragraphs.filter(Boolean).join('\n\n') };
 }
 
 /** What a finished backup holds, and what it had to leave out. */

@@ -1,5 +1,6 @@
 import { sharedFiles } from '../../support/device';
 
+import { restorePreview } from '../../../domain/backup/wording';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 import { unzipSync } from 'fflate';
@@ -150,7 +151,11 @@ describe('into a used device', () => {
         await restore(store, common);
         await signAgain(store, id, '222');
         const [ours, ourSheet] = [store.get(id), await printed(store.get(id), 2)];
-        expect(await restore(store, theirs)).toMatchObject({ copy: 1 });
+        const counts = await restore(store, theirs);
+        expect(counts).toMatchObject({ copy: 1 });
+        expect(restorePreview(counts, 'en').message).toMatch(
+            new RegExp(`${ours.reference} .*same number \\(Rev. 2\\)`),
+        );
         const merged = await deviceContents();
         expect(await restore(store, theirs)).toMatchObject({ keep: 1, copy: 0 });
         expect(await deviceContents()).toEqual(merged);

@@ -13,7 +13,7 @@ function deletionQuestion(wasteCase) {
         wasteCase.photos.length > 0 && i18n.t('cases.detail.deletePhotos', { count: wasteCase.photos.length }),
     ].filter(Boolean);
     return {
-        title: i18n.t(isDraft(wasteCase) ? 'cases.detail.deleteDraftTitle' : 'cases.detail.deleteTitle', {
+        title: i18n.t(wasteCase.revisions.length > 0 ? 'cases.detail.deleteTitle' : 'cases.detail.deleteDraftTitle', {
             reference: wasteCase.reference,
         }),
         message: [caseName(wasteCase), ...losses].filter(Boolean).join('\n'),

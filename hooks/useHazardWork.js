@@ -10,7 +10,7 @@ import { draftSchema } from '../domain/hazard/schema';
 // The calculation waits for a pause in typing, so that a keystroke costs only its own row.
 const TYPING_PAUSE_MS = 250;
 
-const workSchema = v.object({
+export const workSchema = v.object({
     draft: draftSchema,
     reports: v.array(
         v.object({

@@ -9,6 +9,7 @@ import {
     RevisionList,
     StatusTag,
     UnsavedNotice,
+    UnsavedResultsNotice,
 } from '../components/cases';
 import { CodeSummary } from '../components/catalogue';
 import { Copy, Fact, Glyph, Page, Row, Section } from '../components/common';
@@ -108,6 +109,7 @@ const CasePage = ({ wasteCase, navigation }) => {
             }
         >
             <UnsavedNotice />
+            {canCalculate && <UnsavedResultsNotice caseId={wasteCase.id} />}
             <Card>
                 <Row wrap>
                     <StatusTag status={wasteCase.status} />

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ActionButton, IconAction } from '../components/buttons';
 import {
     ArchiveNotices,
@@ -18,6 +19,9 @@ import { useCaseList } from '../hooks/useCaseList';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
 
+// Under this height the notices leave no room for a case, so the button for a new one moves to the header.
+const LOW_SCREEN = 700;
+
 export default function CasesScreen() {
     const { t } = useText();
     const open = useOpen();
@@ -27,6 +31,7 @@ export default function CasesScreen() {
     const list = useCaseList();
     const showCase = useCallback((caseId) => open('CaseDetail', { caseId }), [open]);
 
+    const isLow = useWindowDimensions().height < LOW_SCREEN;
     const hasRows = list.hasCases;
     const create = {
         icon: active ? 'add' : 'lock-closed',
@@ -39,7 +44,7 @@ export default function CasesScreen() {
             <UnsavedNotice />
             <ArchiveNotices />
             {hasRows && !active && <Notice icon="lock-closed">{t('cases.list.readOnly')}</Notice>}
-            {hasRows && <ActionButton {...create} />}
+            {hasRows && !isLow && <ActionButton {...create} />}
             <BackupNotice />
             {list.due.size > 0 && <DueSheetsNotice due={list.due} />}
             <CaseFilterChips list={list} />
@@ -67,12 +72,15 @@ export default function CasesScreen() {
             subtitle={hasRows && [t('cases.list.count', { count: list.rows.length }), ...list.names].join(' · ')}
             actions={
                 hasRows && (
-                    <IconAction
-                        onDark
-                        icon="download-outline"
-                        label={t('cases.list.exportCsv')}
-                        onPress={() => open('Export', {})}
-                    />
+                    <>
+                        {isLow && <IconAction onDark {...create} />}
+                        <IconAction
+                            onDark
+                            icon="download-outline"
+                            label={t('cases.list.exportCsv')}
+                            onPress={() => open('Export', {})}
+                        />
+                    </>
                 )
             }
             headerContent={

@@ -10,12 +10,14 @@ import { useCaseIds } from '../hooks/useCase';
 import { useSuggester } from '../hooks/useCaseDraft';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
+import { useUnsavedResults } from '../hooks/useUnsavedResults';
 
 const JobActions = ({ draftIds, signedIds, onReview }) => {
     const { t, language } = useText();
     const store = useCaseStore();
     const { progress, shareSheets } = useExports();
-    const ready = useCaseIds(draftIds, (draft) => canSign(draft)).length;
+    const unsaved = useUnsavedResults(draftIds);
+    const ready = useCaseIds(draftIds, (draft) => canSign(draft) && !unsaved[draft.id]).length;
     return (
         <>
             <UnsavedNotice />

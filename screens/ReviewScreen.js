@@ -9,6 +9,7 @@ import { useCases } from '../hooks/useCase';
 import { useOpen } from '../hooks/useOpen';
 import { usePrintProblems } from '../hooks/usePrintProblems';
 import { useText } from '../hooks/useText';
+import { useUnsavedResults } from '../hooks/useUnsavedResults';
 
 const Letterhead = () => {
     const { t } = useText();
@@ -27,11 +28,12 @@ const Letterhead = () => {
     );
 };
 
-const ReviewPage = ({ drafts }) => {
+const ReviewPage = ({ drafts, unsaved }) => {
     const { t } = useText();
     const open = useOpen();
     const printProblems = usePrintProblems(drafts);
-    const readyIds = drafts.filter((draft) => canSign(draft) && !printProblems[draft.id]).map(({ id }) => id);
+    const isReady = (draft) => canSign(draft) && !printProblems[draft.id] && !unsaved[draft.id];
+    const readyIds = drafts.filter(isReady).map(({ id }) => id);
     // Those that need attention come first, and stay there while they are seen to.
     const [readyAtFirst] = useState(readyIds);
     const isLast = ({ id }) => Number(readyAtFirst.includes(id));
@@ -59,7 +61,11 @@ const ReviewPage = ({ drafts }) => {
     return (
         <Page
             title={t('cases.review.title')}
-            subtitle={t('cases.review.subtitle', { count: drafts.length })}
+            subtitle={
+                heldBack > 0 && drafts.length > 1
+                    ? t('cases.review.someReady', { ready: readyIds.length, total: drafts.length })
+                    : t('cases.review.subtitle', { count: drafts.length })
+            }
             scroll={false}
             footer={footer}
         >
@@ -81,5 +87,8 @@ const ReviewPage = ({ drafts }) => {
 /** The step before the pad, for the drafts among `caseIds`. */
 export default function ReviewScreen({ route }) {
     const drafts = useCases(route.params.caseIds, isDraft);
-    return drafts.length > 0 ? <ReviewPage drafts={drafts} /> : <MissingCase />;
+    const unsaved = useUnsavedResults(route.params.caseIds);
+    if (drafts.length === 0) return <MissingCase />;
+    // One small record a case, read while the screen slides in.
+    return Object.values(unsaved).includes(undefined) ? null : <ReviewPage drafts={drafts} unsaved={unsaved} />;
 }

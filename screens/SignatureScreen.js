@@ -91,7 +91,7 @@ const SigningPage = ({ cases, navigation }) => {
                     keyboardShouldPersistTaps="handled"
                 >
                     <PhotoProgress caseId={cases[0].id} />
-                    <SignerFields signer={signer} onChange={changeSigner} showsErrors={wasRefused} />
+                    <SignerFields signer={signer} onChange={changeSigner} showsErrors={wasRefused} stacked={isLow} />
                     <Copy variant="caption" color="muted">
                         {t('documents.declaration')}
                     </Copy>

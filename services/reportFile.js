@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { isWholePdf } from '../domain/cases/attachments.js';
 import { isTooLarge } from '../domain/lab/limits.js';
 import { removeTemporaryFile } from './files';
 import { pickedBytes } from './pickedBytes';
@@ -10,6 +11,7 @@ const TYPES = ['application/pdf', 'text/*', 'application/csv', 'application/vnd.
 async function read(asset) {
     if (isTooLarge(asset.size)) return { error: 'tooLarge' };
     const bytes = await pickedBytes(asset);
+    if (isPdf(bytes) && !isWholePdf(bytes)) return { error: 'damaged' };
     const file = { name: asset.name, uri: asset.uri, size: bytes.length, isPdf: isPdf(bytes) };
     return { ...(await readReportBytes(bytes)), file };
 }

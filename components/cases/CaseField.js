@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { SUBJECTS } from '../../domain/cases/dependents';
 import { BASES, CHOICE_FIELDS, DAY_FIELDS, TEXT_FIELDS, UNITS } from '../../domain/cases/fields';
 import { useCaseField, useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
@@ -43,7 +44,7 @@ const Suggestions = memo(function Suggestions({ field, draft: { caseId, change, 
     );
 });
 
-const Control = ({ field, draft: { caseId, change }, showsProblem, ...inputProps }) => {
+const Control = ({ field, draft: { caseId, change }, showsProblem, inputRef, ...inputProps }) => {
     const { t, language } = useText();
     const value = useCaseField(caseId, field);
     const error = useFieldProblem(caseId, field, showsProblem);
@@ -64,6 +65,7 @@ const Control = ({ field, draft: { caseId, change }, showsProblem, ...inputProps
     return (
         <LimitedField
             {...frame}
+            ref={inputRef}
             field={field}
             placeholder={t(`cases.examples.${field}`, { defaultValue: '' })}
             maxLength={maxLength}
@@ -82,7 +84,7 @@ export const CaseField = ({ ref, ...props }) => {
         <Column gap="sm" ref={ref} collapsable={false}>
             <Control {...props} />
             {TEXT_FIELDS[field]?.suggest ? <Suggestions field={field} draft={draft} /> : null}
-            {field === 'client' || field === 'code' ? <ChangeQuestion subject={field} draft={draft} /> : null}
+            {field in SUBJECTS ? <ChangeQuestion subject={field} draft={draft} /> : null}
         </Column>
     );
 };

@@ -9,6 +9,7 @@ import { AttachmentEditor } from './Attachments';
 import { CaseField } from './CaseField';
 import { Calculation, DeclaredHps, PopGround } from './HazardFields';
 import { PhotoEditor } from './PhotoEditor';
+import { UnsavedResultsNotice } from './UnsavedResultsNotice';
 
 const FOLDED = { attachments: ['attachments'], ...OPTIONAL_GROUPS };
 
@@ -97,6 +98,7 @@ const LaterSections = (form) => {
                 {anchored('declaredHps', <DeclaredHps draft={draft} showsProblem={showsProblems} />)}
                 <PopGround draft={draft} />
                 {anchored('assessment', <Calculation draft={draft} />)}
+                <UnsavedResultsNotice caseId={draft.caseId} />
                 {fieldsOf(form, 'bases', 'hazardBasis')}
             </Group>
             {anchored('photos', <PhotoEditor draft={draft} />)}

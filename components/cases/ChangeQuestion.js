@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCaseStore } from '../../contexts/CasesContext';
 import { useCaseFault } from '../../contexts/useCaseFault';
-import { answeringChange, awaitsAnswer, DEPENDENTS, staleGroups } from '../../domain/cases/dependents';
+import { answeringChange, awaitsAnswer, formerNames, staleFields, staleGroups } from '../../domain/cases/dependents';
 import { answerText } from '../../domain/cases/values';
 import { displayCode } from '../../domain/catalogue/entries';
 import { useCaseIds, useCaseValue } from '../../hooks/useCase';
@@ -22,18 +22,19 @@ const Question = ({ subject, caseIds }) => {
     const store = useCaseStore();
     const reportAs = useCaseFault();
     const [kept, setKept] = useState([]);
-    const before = useCaseValue(caseIds[0], ({ enteredFor }) => enteredFor[subject]);
+    const before = useCaseValue(caseIds[0], (wasteCase) => formerNames(wasteCase, subject).join(' · '));
 
     // What each group holds, in any of the cases. Compared by its words, so that typing the name redraws nothing here.
     const summaries = useCaseValue(caseIds[0], () => {
         const cases = caseIds.map(store.get).filter(Boolean);
-        const textsOf = (field) => cases.map((wasteCase) => answerText(wasteCase, field, language));
+        const textsOf = (wasteCase, group) =>
+            staleFields(wasteCase, subject, group).map((field) => answerText(wasteCase, field, language));
         const summaryOf = (group) =>
-            [...new Set(DEPENDENTS[subject][group].flatMap(textsOf))].filter(Boolean).join(' · ');
+            [...new Set(cases.flatMap((one) => textsOf(one, group)))].filter(Boolean).join(' · ');
         const groups = cases.flatMap((wasteCase) => staleGroups(wasteCase, subject));
         return Object.fromEntries(groups.map((group) => [group, shortened(summaryOf(group))]));
     });
-    if (!summaries) return null;
+    if (!summaries || !before) return null;
 
     const cleared = Object.keys(summaries).filter((group) => !kept.includes(group));
     function answer(groups) {
@@ -44,7 +45,9 @@ const Question = ({ subject, caseIds }) => {
     return (
         <Column gap="sm" style={styles.question}>
             <Copy variant="strong" color="warning">
-                {t('cases.change.title', { before: subject === 'code' ? displayCode(before) : before.trim() })}
+                {t('cases.change.title', {
+                    before: subject === 'code' ? displayCode(before) : shortened(before.trim()),
+                })}
             </Copy>
             {Object.entries(summaries).map(([group, summary]) => (
                 <CheckField
@@ -70,7 +73,7 @@ const Question = ({ subject, caseIds }) => {
     );
 };
 
-/** After a change of `subject`, `client` or `code`, asks what becomes of the answers given for the previous one. */
+/** After a change of `subject`, one of `SUBJECTS`, asks what becomes of the answers given for the previous one. */
 export const ChangeQuestion = ({ subject, draft }) => {
     const caseIds = useCaseIds(draft.caseIds, (wasteCase) => awaitsAnswer(wasteCase, subject));
     return caseIds.length > 0 && <Question subject={subject} caseIds={caseIds} />;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { MENDED_AT, usualReasonsForDoubt } from '../../domain/cases/doubts';
+import { DOUBTS, usualReasonsForDoubt } from '../../domain/cases/doubts';
 import { useText } from '../../hooks/useText';
 import { Copy, Notice } from '../common';
 import { ReasonChoices } from '../hazard/ReasonChoices';
 import { BottomSheet } from '../modals';
 
 /** A described doubt. `onMend` takes the field that mends it, and `onSettle` a reason, or null to open it again. */
-export const DoubtNotice = ({ doubt: { kind, text, advice, reason }, onMend, onSettle }) => {
+export const DoubtNotice = ({ wasteCase, doubt: { kind, text, advice, reason }, onMend, onSettle }) => {
     const { t } = useText();
     const [isChoosing, setChoosing] = useState(false);
 
@@ -25,8 +25,9 @@ export const DoubtNotice = ({ doubt: { kind, text, advice, reason }, onMend, onS
         setChoosing(false);
         onSettle(chosen);
     }
+    const { mendedAt } = DOUBTS[kind];
     const actions = [
-        kind in MENDED_AT && { label: t('cases.review.mend'), onPress: () => onMend(MENDED_AT[kind]) },
+        mendedAt && { label: t('cases.review.mend'), onPress: () => onMend(mendedAt) },
         { label: t('cases.review.giveReason'), onPress: () => setChoosing(true) },
     ];
     return (
@@ -37,7 +38,7 @@ export const DoubtNotice = ({ doubt: { kind, text, advice, reason }, onMend, onS
             <BottomSheet visible={isChoosing} title={t('cases.review.giveReason')} onClose={() => setChoosing(false)}>
                 <Copy>{text}</Copy>
                 <ReasonChoices
-                    reasons={usualReasonsForDoubt(kind)}
+                    reasons={usualReasonsForDoubt(wasteCase, kind)}
                     label={t('cases.review.reasonPrints')}
                     onPick={settle}
                 />

@@ -1,7 +1,9 @@
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { calculationProblem, codesCalledFor } from '../../domain/cases/signing';
 import { calculationSummary } from '../../domain/cases/values';
+import { removingAssessment, withAssessment } from '../../domain/cases/wasteCase';
 import { displayCode } from '../../domain/catalogue/entries';
+import { assessDraft, draftOf } from '../../domain/hazard/draft';
 import { useCaseField, useCaseValue } from '../../hooks/useCase';
 import { useOpen } from '../../hooks/useOpen';
 import { useText } from '../../hooks/useText';
@@ -29,7 +31,7 @@ export const Calculation = ({ draft: { caseId, change } }) => {
             confirmLabel: t('cases.photos.removeConfirm'),
             destructive: true,
         });
-        if (isAgreed) change({ assessment: null });
+        if (isAgreed) change(removingAssessment);
     }
 
     if (!basis?.assessment) {
@@ -43,12 +45,27 @@ export const Calculation = ({ draft: { caseId, change } }) => {
         );
     }
     const problem = problemText(t, calculationProblem(basis), 'cases.problems');
+    const { physicalState } = basis;
+    function recalculate() {
+        const { assessment } = assessDraft({ ...draftOf(basis.assessment, language), physicalState }, language);
+        return assessment ? change((draft) => withAssessment(draft, assessment)) : calculate();
+    }
     const actions = [
+        physicalState &&
+            physicalState !== basis.assessment.conditions.physicalState && {
+                label: t('cases.calculation.forState', { state: t(`common.states.${physicalState}`) }),
+                onPress: recalculate,
+            },
         { label: t('cases.calculation.review'), onPress: calculate },
         { label: t('cases.calculation.remove'), onPress: remove },
     ];
     return (
-        <Notice icon="flask-outline" tone={problem ? 'danger' : 'info'} title={problem} actions={actions}>
+        <Notice
+            icon="flask-outline"
+            tone={problem ? 'danger' : 'info'}
+            title={problem}
+            actions={actions.filter(Boolean)}
+        >
             {calculationSummary(basis.assessment, language)}
         </Notice>
     );

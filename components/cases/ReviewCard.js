@@ -14,6 +14,7 @@ import { problemText } from '../inputs';
 import { CaseFacts, CasePhotos } from './CaseFacts';
 import { CaseField } from './CaseField';
 import { DoubtNotice } from './DoubtNotice';
+import { UnsavedResultsNotice } from './UnsavedResultsNotice';
 
 /** What stops a draft from being signed, its doubts, and then all that will print. */
 export const ReviewCard = memo(function ReviewCard({ wasteCase, printProblem }) {
@@ -33,6 +34,7 @@ export const ReviewCard = memo(function ReviewCard({ wasteCase, printProblem }) 
     return (
         <Card>
             {entry ? <CodeSummary entry={entry} /> : <Copy variant="heading">{t('cases.list.noCode')}</Copy>}
+            <UnsavedResultsNotice caseId={caseId} />
             {problems.map(([field, problem]) => (
                 <Notice
                     key={field}
@@ -45,6 +47,7 @@ export const ReviewCard = memo(function ReviewCard({ wasteCase, printProblem }) 
             {describeDoubts(wasteCase, language).map((doubt) => (
                 <DoubtNotice
                     key={doubt.key}
+                    wasteCase={wasteCase}
                     doubt={doubt}
                     onMend={mend}
                     onSettle={(reason) => store.edit(caseId, (latest) => settling(latest, doubt.key, reason))}

@@ -1,18 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PROFILE_LIMITS } from '../../domain/cases/profile';
 import { signerProblems } from '../../domain/cases/signing';
 import { useText } from '../../hooks/useText';
-import { Row } from '../common';
+import { Column, Row } from '../common';
 import { problemText } from '../inputs';
 import { LimitedField } from './LimitedField';
 
-/** Side by side on every screen, which leaves the height to the pad. */
-export const SignerFields = ({ signer, onChange, showsErrors }) => {
+/** Side by side, which leaves the height to the pad, unless they are `stacked` beside it. */
+export const SignerFields = ({ signer, onChange, showsErrors, stacked }) => {
     const { t } = useText();
     const problems = showsErrors ? signerProblems(signer) : {};
     const input = (field, props) => (
         <LimitedField
-            grow
             field={field}
             label={t(`cases.signature.${field}`)}
             value={signer[field]}
@@ -22,14 +21,23 @@ export const SignerFields = ({ signer, onChange, showsErrors }) => {
             {...props}
         />
     );
-    return (
+    const name = input('signerName', { autoCapitalize: 'words', autoComplete: 'name', autoCorrect: false });
+    const role = input('signerRole', { placeholder: t('cases.signature.roleExample') });
+    return stacked ? (
+        <Column gap="sm">
+            {name}
+            {role}
+        </Column>
+    ) : (
         <Row style={styles.fields}>
-            {input('signerName', { autoCapitalize: 'words', autoComplete: 'name', autoCorrect: false })}
-            {input('signerRole', { placeholder: t('cases.signature.roleExample') })}
+            <View style={styles.name}>{name}</View>
+            <View style={styles.role}>{role}</View>
         </Row>
     );
 };
 
 const styles = StyleSheet.create({
     fields: { alignItems: 'flex-start' },
+    name: { flex: 4 },
+    role: { flex: 3 },
 });

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useCaseStore } from '../../contexts/CasesContext';
 import { declaredGrounds } from '../../domain/cases/hazardGrounds';
 import { fieldText } from '../../domain/cases/values';
@@ -74,6 +74,7 @@ const Renewal = ({ draft, renews, showsProblems }) => {
     const { t, language } = useText();
     const store = useCaseStore();
     const { caseId } = draft;
+    const reportInput = useRef(null);
     const [asksBasis] = useState(() => store.get(caseId).bases.length === 0);
     const before = useCaseValue(renews, (earlier) => fieldText(earlier, 'quantity', language));
     const shown = useCaseValue(caseId, ({ code, client, description, unit, bases }) => ({
@@ -85,6 +86,11 @@ const Renewal = ({ draft, renews, showsProblems }) => {
     }));
     if (!shown) return null;
     const entry = findEntry(shown.code);
+    const toReport = {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => reportInput.current.focus(),
+    };
     return (
         <>
             {entry && <CodeSummary entry={entry} />}
@@ -95,10 +101,16 @@ const Renewal = ({ draft, renews, showsProblems }) => {
                 showsProblem={showsProblems}
                 suffix={t(`cases.units.${shown.unit}`)}
                 placeholder={before ? t('cases.renewal.before', { quantity: before }) : ''}
+                {...(shown.hasAnalysis && toReport)}
             />
             {asksBasis && fieldsOf(draft, showsProblems, ['bases'])}
-            {shown.hasAnalysis && fieldsOf(draft, showsProblems, REPORT)}
-            {shown.hasAnalysis && <AttachmentEditor caseId={caseId} kinds={['labReport']} />}
+            {shown.hasAnalysis && (
+                <>
+                    <CaseField field="testReport" draft={draft} showsProblem={showsProblems} inputRef={reportInput} />
+                    <CaseField field="testReportDate" draft={draft} showsProblem={showsProblems} />
+                    <AttachmentEditor caseId={caseId} kinds={['labReport']} />
+                </>
+            )}
         </>
     );
 };

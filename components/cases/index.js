@@ -17,3 +17,4 @@ export { SignaturePad } from './SignaturePad';
 export { SignerFields } from './SignerFields';
 export { StoredImage } from './StoredImage';
 export { WasteCard } from './WasteCard';
+export { UnsavedResultsNotice } from './UnsavedResultsNotice';

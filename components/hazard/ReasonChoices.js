@@ -16,11 +16,13 @@ export const ReasonChoices = ({ subject, reasons = usualReasonsFor(subject), lab
             <Copy variant="label" color="muted">
                 {label ?? t('hazardPoints.reason.choose')}
             </Copy>
-            <RowCard>
-                {reasons.map((reason) => (
-                    <DetailRow key={reason.en} title={reason[language]} onPress={() => onPick(reason)} />
-                ))}
-            </RowCard>
+            {reasons.length > 0 && (
+                <RowCard>
+                    {reasons.map((reason) => (
+                        <DetailRow key={reason.en} title={reason[language]} onPress={() => onPick(reason)} />
+                    ))}
+                </RowCard>
+            )}
             <TextField
                 label={t('hazardPoints.reason.own')}
                 maxLength={MAX_REASON_LENGTH}

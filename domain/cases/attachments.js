@@ -22,3 +22,12 @@ export function attachmentProblem({ name, size }, attachments) {
 
 // Readers accept a PDF whose header is anywhere in its first kilobyte.
 export const isPdf = (bytes) => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
+
+const TAIL_BYTES = 32_768;
+
+/** A whole PDF has an end mark after its last object. One that was saved in steps has earlier marks too. */
+export function isWholePdf(bytes) {
+    const tail = String.fromCharCode(...bytes.subarray(-TAIL_BYTES));
+    const end = tail.lastIndexOf('%%EOF');
+    return end >= 0 && !/\d\s+\d+\s+obj\b/.test(tail.slice(end));
+}

@@ -1,100 +1,65 @@
 import { LANGUAGES, translatorFor } from '../../locales/index.js';
-import { findEntry } from '../catalogue/entries.js';
-import { dayOf, displayDay, displayMoment } from '../dates.js';
-import { describePoints } from '../hazard/describePoints.js';
-import { addMonths } from '../storage/calendar.js';
-import { calculatedGrounds, declaredGrounds } from './hazardGrounds.js';
-import { currentRevision, isDraft } from './wasteCase.js';
+import { findDoubts, hasReport, namesReport } from './doubtRules.js';
+import { calculatedGrounds } from './hazardGrounds.js';
+import { currentRevision } from './wasteCase.js';
 
-// A doubt is the technician's to settle: `{ kind, facts, values }`. A reason holds only while the `facts` stay the same.
-
-const ASBESTOS_CODES = ['060701', '061304', '101309', '160111', '160212', '170601', '170605'];
-
-const USUAL_REASONS = {
-    calculatedNotDeclared: ['testPrevails', 'chemistReport'],
-    foundOnAbsolute: ['absoluteEntry', 'chemistReport'],
-    openPoints: ['ruledOutByProcess', 'chemistReport'],
-    oldReport: ['processUnchanged', 'sameLot'],
-    reportNotNamed: ['reportSentApart'],
-    asbestosDenied: ['chemistReport'],
-    asbestosOnNonHazardous: ['belowLimit'],
-    clockBehind: ['earlierDateWrong'],
+/** Each kind of doubt, with the field of the editor that mends it and its ready-made reasons. */
+export const DOUBTS = {
+    wasHazardous: { mendedAt: 'code', reasons: ['newAnalysis', 'earlierCodeWrong'] },
+    findingRemoved: { mendedAt: 'declaredHps', reasons: ['entryError', 'chemistReport'] },
+    calculatedNotDeclared: { mendedAt: 'declaredHps', reasons: ['testPrevails', 'chemistReport'] },
+    foundOnAbsolute: { mendedAt: 'code', reasons: ['absoluteEntry', 'chemistReport'] },
+    openPoints: { mendedAt: 'assessment', reasons: ['ruledOutByProcess', 'chemistReport'] },
+    oldReport: { mendedAt: 'testReportDate', reasons: ['processUnchanged', 'sameLot'] },
+    oldSample: { mendedAt: 'samplingDate', reasons: ['processUnchanged', 'sameLot'] },
+    reportUndated: { mendedAt: 'testReportDate', reasons: [] },
+    reportRenewed: { mendedAt: 'testReport', reasons: ['processUnchanged'] },
+    reportNotNamed: { mendedAt: 'testReport', reasons: ['reportSentApart'] },
+    safetyDataNotNamed: { mendedAt: 'attachments', reasons: ['safetyDataSentApart'] },
+    originNotStated: { mendedAt: 'originProcess', reasons: [] },
+    asbestosDenied: { mendedAt: 'containsAsbestos', reasons: ['chemistReport'] },
+    asbestosOnNonHazardous: { mendedAt: 'containsAsbestos', reasons: ['belowLimit'] },
+    asbestosWithoutHp7: { mendedAt: 'declaredHps', reasons: ['belowLimit', 'chemistReport'] },
+    popsFound: { mendedAt: 'containsPops', reasons: ['popsUnderLimit'] },
+    unNumberWithoutAdr: { mendedAt: 'adr', reasons: ['adrExempt'] },
+    lotWithFrequency: { mendedAt: 'production', reasons: ['severalLoads'] },
+    unknownOperation: { mendedAt: 'operation', reasons: ['asInPermit'] },
+    clockBehind: { reasons: ['earlierDateWrong'] },
 };
 
-/** Where in the editor each doubt is mended. */
-export const MENDED_AT = {
-    calculatedNotDeclared: 'declaredHps',
-    foundOnAbsolute: 'code',
-    openPoints: 'assessment',
-    oldReport: 'testReportDate',
-    reportNotNamed: 'testReport',
-    asbestosDenied: 'containsAsbestos',
-    asbestosOnNonHazardous: 'containsAsbestos',
+/** A ready-made reason that cites a paper or a result holds only while the case bears it out. */
+const CONDITIONS = {
+    newAnalysis: (wasteCase) => hasReport(wasteCase) && !namesReport(wasteCase, wasteCase.earlierSheet.testReport),
+    testPrevails: hasReport,
+    chemistReport: hasReport,
+    belowLimit: (wasteCase) => hasReport(wasteCase) && !calculatedGrounds(wasteCase.assessment).includes('HP7'),
+    popsUnderLimit: ({ assessment }) => Boolean(assessment.pops?.every(({ outcome }) => outcome === 'under')),
 };
 
-const doubt = (kind, facts, values = () => ({})) => ({ kind, facts, values });
+/** A reason is stored as its words in each language, so that it prints as it was given. */
+const reasonWords = (id) =>
+    Object.fromEntries(LANGUAGES.map((language) => [language, translatorFor(language)(`cases.reasons.${id}`)]));
 
-function undeclaredDoubt(wasteCase, entry) {
-    const declared = declaredGrounds(wasteCase);
-    const grounds = calculatedGrounds(wasteCase.assessment).filter((ground) => !declared.includes(ground));
-    const kind = entry.hazardous ? 'calculatedNotDeclared' : 'foundOnAbsolute';
-    return grounds.length > 0 && doubt(kind, grounds, () => ({ grounds: grounds.join(', ') }));
+const isBorneOut = (wasteCase, id) => CONDITIONS[id]?.(wasteCase) ?? true;
+
+export const usualReasonsForDoubt = (wasteCase, kind) =>
+    DOUBTS[kind].reasons.filter((id) => isBorneOut(wasteCase, id)).map(reasonWords);
+
+function reasonFor(wasteCase, kind, key) {
+    const reason = wasteCase.doubtReasons[key];
+    const hasLapsed = (id) => reasonWords(id).it === reason.it && !isBorneOut(wasteCase, id);
+    return reason && !DOUBTS[kind].reasons.some(hasLapsed) ? reason : null;
 }
 
-function openPointsDoubt(wasteCase) {
-    const declared = declaredGrounds(wasteCase);
-    // Declaring a property answers the points that kept it open.
-    const isOpen = ({ reason, hps }) => !reason && !(hps.length > 0 && hps.every((hp) => declared.includes(hp)));
-    const points = (language) => describePoints(wasteCase.assessment, language).filter(isOpen);
-    const keys = points('it').map(({ key }) => key);
-    const titles = (language) => points(language).map(({ title }) => title);
-    return keys.length > 0 && doubt('openPoints', keys, (language) => ({ points: titles(language).join('; ') }));
-}
-
-/** With a non-hazardous mirror code these are no doubts: they stop the signing. */
-function calculationDoubts(wasteCase, entry) {
-    if (!entry || !wasteCase.assessment || (entry.mirror && !entry.hazardous)) return [];
-    return [undeclaredDoubt(wasteCase, entry), openPointsDoubt(wasteCase)];
-}
-
-function reportDoubts({ bases, testReport, testReportDate, attachments }, today) {
-    const isNamed = testReport.trim() || attachments.some(({ kind }) => kind === 'labReport');
-    return [
-        testReportDate &&
-            addMonths(testReportDate, 12) < today &&
-            doubt('oldReport', [testReportDate], () => ({ date: displayDay(testReportDate) })),
-        bases.includes('analysis') && !isNamed && doubt('reportNotNamed', []),
-    ];
-}
-
-const statementDoubts = ({ containsAsbestos }, entry) => [
-    containsAsbestos === 'no' && ASBESTOS_CODES.includes(entry?.code) && doubt('asbestosDenied', []),
-    containsAsbestos === 'yes' && entry && !entry.hazardous && doubt('asbestosOnNonHazardous', []),
-];
-
-function clockDoubt(wasteCase, now) {
-    const earlier = wasteCase.revisions[wasteCase.revisions.length - (isDraft(wasteCase) ? 1 : 2)];
-    if (!earlier || new Date(earlier.signedAt) <= now) return null;
-    const values = () => ({ number: earlier.number, moment: displayMoment(earlier.signedAt) });
-    return doubt('clockBehind', [earlier.signedAt], values);
-}
-
-/** Every doubt about a case, as `{ key, kind, values, reason }`. A signed case is judged as of its signing. */
-export function doubtsOf(wasteCase, now = new Date()) {
-    const moment = new Date(currentRevision(wasteCase)?.signedAt ?? now);
-    const entry = findEntry(wasteCase.code);
-    return [
-        ...calculationDoubts(wasteCase, entry),
-        ...reportDoubts(wasteCase, dayOf(moment)),
-        ...statementDoubts(wasteCase, entry),
-        clockDoubt(wasteCase, moment),
-    ]
-        .filter(Boolean)
-        .map(({ kind, facts, values }) => {
-            const key = [kind, wasteCase.code, ...facts].join('|');
-            return { key, kind, values, reason: wasteCase.doubtReasons[key] ?? null };
-        });
-}
+/**
+ * Every doubt about a case, as `{ key, kind, values, reason }`. A signed case is judged as of its signing.
+ * The key holds the code and the facts, so a reason lapses when they change.
+ */
+export const doubtsOf = (wasteCase, now = new Date()) =>
+    findDoubts(wasteCase, new Date(currentRevision(wasteCase)?.signedAt ?? now)).map(({ kind, facts, values }) => {
+        const key = [kind, wasteCase.code, ...facts].join('|');
+        return { key, kind, values, reason: reasonFor(wasteCase, kind, key) };
+    });
 
 /** The doubts in words: `text` states the fact and may print; `advice` is for the screen; `reason` is "" while open. */
 export function describeDoubts(wasteCase, language, now) {
@@ -107,12 +72,6 @@ export function describeDoubts(wasteCase, language, now) {
         reason: reason?.[language] ?? '',
     }));
 }
-
-/** A reason is stored as its words in each language, so that it prints as it was given. */
-export const usualReasonsForDoubt = (kind) =>
-    USUAL_REASONS[kind].map((id) =>
-        Object.fromEntries(LANGUAGES.map((language) => [language, translatorFor(language)(`cases.reasons.${id}`)])),
-    );
 
 /** The change that settles a doubt or, with a null `reason`, opens it again. */
 export function settling({ doubtReasons: { ...doubtReasons } }, key, reason) {

@@ -77,7 +77,7 @@ export const JOB_FIELDS = [
 ];
 
 /** What belongs to one sample of one waste. */
-export const REPORT_FIELDS = [...OPTIONAL_GROUPS.analysis, 'attachments', 'assessment'];
+export const REPORT_FIELDS = [...OPTIONAL_GROUPS.analysis, 'attachments', 'assessment', 'removedFinding'];
 
 export const isFilled = (value) => Boolean(typeof value === 'string' ? value.trim() : (value?.length ?? value));
 

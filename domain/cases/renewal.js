@@ -33,5 +33,6 @@ export function renewalOf(wasteCase, now) {
         laboratory,
         bases: hadReport && bases.length === 0 ? ['analysis'] : bases,
         renews: wasteCase.id,
+        renewedReport: wasteCase.testReport,
     };
 }

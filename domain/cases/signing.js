@@ -4,6 +4,7 @@ import { verdictOf } from '../hazard/assessment.js';
 import { awaitsAnswer } from './dependents.js';
 import { doubtsOf } from './doubts.js';
 import { declaredGrounds, hazardGrounds } from './hazardGrounds.js';
+import { findsAsbestos } from './presence.js';
 import { quantityOf } from './values.js';
 
 // A problem is `{ error, ...values }`, worded by `problemText` under `cases.problems`.
@@ -49,22 +50,26 @@ export function calculationProblem({ assessment, code, physicalState }) {
 
 /** Why a case cannot be signed, by field, in the editor's order. Empty when nothing but its doubts could stop it. */
 export function signingProblems(wasteCase, now = new Date()) {
-    const { bases, containsPops, samplingDate, testReportDate } = wasteCase;
+    const { assessment, bases, containsAsbestos, containsPops, samplingDate, testReportDate } = wasteCase;
     const entry = findEntry(wasteCase.code);
     const unanswered = (subject) => awaitsAnswer(wasteCase, subject) && { error: `${subject}Changed` };
     const future = (field) => wasteCase[field] > dayOf(now) && { error: 'futureDate' };
     const problems = {
         code: codeProblem(entry) ?? unanswered('code'),
         client: required(wasteCase.client, 'clientMissing') ?? unanswered('client'),
+        originProcess: unanswered('originProcess'),
         quantity: quantityProblem(wasteCase),
         destinationFacility: required(wasteCase.destinationFacility, 'destinationMissing'),
         declaredHps: hazardProblem(wasteCase, entry),
         assessment: calculationProblem(wasteCase),
         bases: isSafeSideOfMirror(entry) && bases.length === 0 && { error: 'basisMissing' },
+        producerName: unanswered('producerName'),
+        testReport: unanswered('testReport'),
         testReportDate: future('testReportDate'),
         samplingDate:
             future('samplingDate') ||
             (testReportDate && samplingDate > testReportDate && { error: 'sampledAfterReport' }),
+        containsAsbestos: containsAsbestos === 'no' && findsAsbestos(assessment) && { error: 'asbestosFound' },
         containsPops: containsPops === 'no' && hazardGrounds(wasteCase).includes('POP') && { error: 'popsDenied' },
         date: future('date'),
     };

@@ -28,9 +28,9 @@ const INITIAL_STATE = {
     blank: null,
     /** Sorts when first called after a change, so that typing under a hidden list sorts nothing. */
     listing: () => [],
-    /** Why some edits are only in memory, or null. */
     /** Counts the cases made since launch. */
     createdCount: 0,
+    /** Why some edits are only in memory, or null. */
     saveFault: null,
     /** `{ caseId, done, total }` while photos are being added. */
     photoImport: null,
@@ -193,7 +193,8 @@ export function createCaseStore(storage) {
 
         edit: (id, changes) => editAll([id], changes),
         editAll,
-        duplicate: (id) => add(duplicateOf(get(id))),
+        // An empty edit settles a name that was still being typed.
+        duplicate: (id) => add(duplicateOf(edited(get(id), {}))),
         addToJob: (id) => add(anotherWasteOf(get(id))),
 
         /** Gives the id of the draft that renews a sheet. One that was begun earlier is taken up again. */
@@ -212,7 +213,10 @@ export function createCaseStore(storage) {
         reopen: (id) => commit(id, reopened),
         markExported: (id, revision) => commit(id, (wasteCase) => markedExported(wasteCase, revision)),
         attachAssessment: (id, assessment, changes) =>
-            commit(id, (wasteCase) => withAssessment(edited(reopened(wasteCase), changes ?? {}), assessment)),
+            commit(id, (wasteCase) => {
+                const draft = reopened(wasteCase);
+                return edited(draft, { ...withAssessment(draft, assessment), ...changes });
+            }),
 
         /** One write, after which the case is gone. Resolves to the case, which `restore` takes until its `purge`. */
         delete: (id) =>

@@ -46,7 +46,7 @@ export function declaredHazards(wasteCase, language) {
 /** Any answer of a case in a few words, or "" when it is empty. */
 export function answerText(wasteCase, field, language) {
     const value = wasteCase[field];
-    if (!isFilled(value) || field === 'classification') return '';
+    if (!isFilled(value) || ['classification', 'removedFinding'].includes(field)) return '';
     if (field === 'declaredHps') return value.join(', ');
     if (field === 'popGround') return 'POP';
     const t = translatorFor(language);

@@ -33,8 +33,18 @@ const fieldsSchema = v.object({
     renews: v.optional(v.nullable(idSchema), null),
     /** The waste is no longer produced, so its sheet never falls due. */
     isDiscontinued: v.optional(v.boolean(), false),
-    /** The client and code that the other answers were entered for. Null means the present ones. */
-    enteredFor: v.optional(v.nullable(v.object({ client: v.string(), code: v.nullable(codeSchema) })), null),
+    /** For each changed subject of `dependents.js`, its former names and the fields that were entered for them. */
+    changedFrom: v.optional(
+        v.record(v.string(), v.object({ names: v.array(v.nullable(v.string())), fields: v.array(v.string()) })),
+        {},
+    ),
+    /** The signed sheet that this case was last reopened, duplicated or renewed from. */
+    earlierSheet: v.optional(
+        v.nullable(v.object({ reference: v.string(), number: v.number(), code: codeSchema, testReport: v.string() })),
+        null,
+    ),
+    /** The report number of the sheet that this one renews. */
+    renewedReport: v.optional(v.string(), ''),
     status: v.picklist(['draft', 'signed', 'exported']),
     createdAt: v.string(),
     updatedAt: v.string(),
@@ -65,6 +75,8 @@ const fieldsSchema = v.object({
         }),
     ),
     assessment: v.nullable(assessmentSchema),
+    /** What a removed calculation had found, and in which report. */
+    removedFinding: v.optional(v.nullable(v.object({ grounds: v.array(v.string()), testReport: v.string() })), null),
     /** The grounds that the assessment found and the user had already ticked. */
     ownGrounds: v.optional(v.array(v.string()), []),
     attachments: v.optional(v.array(attachmentSchema), []),
@@ -108,6 +120,7 @@ function freshIdentity(now) {
         earlierVersions: [],
         isConflictCopy: false,
         renews: null,
+        renewedReport: '',
         isDiscontinued: false,
         doubtReasons: {},
         date,
@@ -139,12 +152,21 @@ export const emptied = (fields) => pick(newCase(), fields);
 /** A draft for another waste of the same job. */
 export const anotherWasteOf = (wasteCase, now) => ({ ...newCase({}, now), ...pick(wasteCase, JOB_FIELDS) });
 
+/** What a draft starts with when it is made from a signed case. */
+function leavingSheet(wasteCase) {
+    const { reference, code, testReport } = wasteCase;
+    return {
+        changedFrom: {},
+        earlierSheet: { reference, number: currentRevision(wasteCase).number, code, testReport },
+    };
+}
+
 /** A new draft with the same answers. The photos show the earlier waste, so they stay behind with the signature. */
 export const duplicateOf = (wasteCase, now = new Date()) => ({
     ...wasteCase,
     ...freshIdentity(now),
     copyOf: wasteCase.reference,
-    enteredFor: isDraft(wasteCase) ? wasteCase.enteredFor : null,
+    ...(!isDraft(wasteCase) && leavingSheet(wasteCase)),
 });
 
 /** Dates a change. `settled` is the version last read or backed up: a restore tells older from diverged by these. */
@@ -166,7 +188,7 @@ export const currentRevision = (wasteCase) =>
     isDraft(wasteCase) ? null : wasteCase.revisions[wasteCase.revisions.length - 1];
 
 export const reopened = (wasteCase) =>
-    isDraft(wasteCase) ? wasteCase : { ...wasteCase, status: 'draft', enteredFor: null };
+    isDraft(wasteCase) ? wasteCase : { ...wasteCase, status: 'draft', ...leavingSheet(wasteCase) };
 
 /** Sharing the current sheet makes a signed case an exported one. */
 export const markedExported = (wasteCase, { number }) =>
@@ -185,6 +207,12 @@ export function withAssessment(wasteCase, assessment) {
         ownGrounds: own.filter((ground) => found.includes(ground)),
         ...declarationOf([...own, ...found]),
     };
+}
+
+/** The changes that remove the calculation. What it found is remembered, since the report still says it. */
+export function removingAssessment({ assessment, testReport, removedFinding }) {
+    const grounds = calculatedGrounds(assessment);
+    return { assessment: null, removedFinding: grounds.length > 0 ? { grounds, testReport } : removedFinding };
 }
 
 export function newAttachment(caseId, kind, name, size) {

@@ -54,7 +54,7 @@ for (const [subscribed, viewport] of [
         await page.setViewportSize(viewport);
         await openApp(page, { subscribed, records: { profile: PROFILE, ...ARCHIVE } });
         await openTab(page, 'Pratiche');
-        await button(page, 'Mostra solo queste').click();
+        await button(page, 'Solo queste').click();
         await button(page, /17 06 05/).click();
         await expect(shown(page, 'Scheda da rivedere entro il 06/03/2025')).toBeVisible();
 

@@ -105,7 +105,7 @@ describe('a sheet that is due', () => {
 
     test('is renewed in one draft, however often that is begun', async () => {
         await start('Cases', [old, rubble({ id: 'B' })]);
-        await press('Show only these');
+        await press('Only these');
         expect(screen.queryByRole('button', { name: /Draft/ })).toBeNull();
         await press('Renew');
         await type('Estimated quantity *', '900');

@@ -4,7 +4,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
 import { newPhoto } from '../../../domain/cases/wasteCase';
+import { dayOf } from '../../../domain/dates';
+import { assessDraft, EMPTY_DRAFT } from '../../../domain/hazard/draft';
 import * as files from '../../../services/files';
+import { caseRecords, completeCase, PROFILE, row } from '../../support/cases';
 import { press, renderApp, settle, type } from '../../support/renderApp';
 import { drawSignature, openCase, signFromEditor, storedCases } from './steps';
 
@@ -36,7 +39,7 @@ describe('the review', () => {
     });
 
     test('leads to the folded field that mends a problem, and back', async () => {
-        await openCase('Review', { bases: ['analysis'] });
+        await openCase('Review', { bases: ['analysis'], testReportDate: dayOf(new Date()) });
         await press('Mend');
         await type('Test report no.', '12/A');
         await press('Done');
@@ -44,10 +47,22 @@ describe('the review', () => {
     });
 
     test('takes the basis of a non-hazardous mirror code in one tap', async () => {
-        await openCase('CaseEditor', { code: '170302', declaredHps: [], bases: [] });
+        await openCase('CaseEditor', { code: '170302', declaredHps: [], bases: [], originProcess: 'Milling' });
         await press('Review and sign');
         expect(signButton()).toBeDisabled();
-        await press('Safety data sheets', 'checkbox');
+        await press(/^Known origin/, 'checkbox');
+        expect(signButton()).toBeEnabled();
+    });
+
+    test('stops on results that a kill left unsaved, until they are discarded', async () => {
+        const wasteCase = completeCase();
+        const work = { draft: { ...EMPTY_DRAFT, rows: [row('asbestos', '5000')] }, reports: [], seed: null };
+        const records = { profile: PROFILE, ...caseRecords(wasteCase), [`work:hpAssessment:${wasteCase.id}`]: work };
+        await renderApp({ route: 'Review', params: { caseIds: [wasteCase.id] }, records });
+        expect(screen.getByText(/not saved to the case/)).toBeOnTheScreen();
+        expect(signButton()).toBeDisabled();
+        await press('Discard them');
+        await press('Discard');
         expect(signButton()).toBeEnabled();
     });
 
@@ -80,6 +95,21 @@ describe('a change', () => {
         ]);
     });
 
+    test('of producer in a job asks about the tax code', async () => {
+        await openCase('Job', { producerTaxCode: '01234567890' });
+        await press(/^Producer/);
+        await type('Producer', 'Demolizioni Neri');
+        await press('Clear those ticked');
+        expect(await storedCases()).toMatchObject([{ producerName: 'Demolizioni Neri', producerTaxCode: '' }]);
+    });
+
+    test('of state is taken into the calculation in one tap', async () => {
+        const { assessment } = assessDraft({ ...EMPTY_DRAFT, rows: [row('benzene', '5')] }, 'it');
+        await openCase('CaseEditor', { assessment });
+        await press('Recalculate as Solid');
+        expect(await storedCases()).toMatchObject([{ assessment: { conditions: { physicalState: 'solid' } } }]);
+    });
+
     test('of code asks about the HPs, and a kept HP is refused on a non-hazardous code', async () => {
         await openCase('CaseEditor', { declaredHps: ['HP14'] });
         await chooseCode('160103', /^16 01 03/);
@@ -98,7 +128,7 @@ describe('a change', () => {
 });
 
 describe('attachments', () => {
-    const REPORT = '%PDF-1.7 results';
+    const REPORT = '%PDF-1.7 results %%EOF';
 
     async function attach(buttonName, textsByName) {
         const assets = Object.entries(textsByName).map(([name, text]) => ({
@@ -110,11 +140,18 @@ describe('attachments', () => {
         await press(buttonName);
     }
 
-    test('a file that is no PDF is refused by name, and stops no other', async () => {
+    test('a file that is no whole PDF is refused by name, and stops no other', async () => {
         await openCase('CaseEditor');
         await press(/PDF attachments/);
-        await attach('Attach a safety data sheet', { 'scan.pdf': 'a picture', 'oil.pdf': REPORT });
-        expect(screen.getByText('scan.pdf is not a PDF.')).toBeOnTheScreen();
+        await attach('Attach a safety data sheet', {
+            'scan.pdf': 'a picture',
+            'cut.pdf': REPORT.slice(0, 12),
+            'cut later.pdf': `${REPORT}\n7 0 obj`,
+            'oil.pdf': REPORT,
+        });
+        expect(
+            screen.getByText(/scan.pdf is not a PDF[^]*cut.pdf is incomplete[^]*later.pdf is incomplete/),
+        ).toBeOnTheScreen();
         expect(await storedCases()).toMatchObject([{ attachments: [{ name: 'oil.pdf', kind: 'safetyData' }] }]);
         expect(filesUnder(Paths.cache)).toEqual({});
 
@@ -124,7 +161,7 @@ describe('attachments', () => {
     });
 
     test('stay with their revision after leaving the case, and are shared unchanged', async () => {
-        await openCase('CaseEditor');
+        await openCase('CaseEditor', { testReportDate: dayOf(new Date()) });
         await press(/PDF attachments/);
         await attach('Attach a test report', { 'RdP 12.pdf': REPORT });
         await signFromEditor();

@@ -1,3 +1,4 @@
+import { dayOf } from '../../../domain/dates.js';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { TEXT_FIELDS } from '../../../domain/cases/fields.js';
@@ -30,7 +31,11 @@ describe('the documents', () => {
         const classification = { text, code: '170605', confidence: 'high', reasoning: { it: text, en: text } };
         const profile = { ...PROFILE, name: text, details: text };
         const signing = { ...SIGNING, signerName: text, signerRole: text };
-        const { frozen } = issueRevision({ ...withEveryField(() => text), photos, classification }, profile, signing);
+        const { frozen } = issueRevision(
+            { ...withEveryField(() => text), photos, classification, testReportDate: dayOf(new Date()) },
+            profile,
+            signing,
+        );
         const html = renderDocument(frozen[kind].it, {}, frozen.signature);
         expect(html).toContain('&lt;LOQ &quot;&lt;/style&gt;&lt;i&gt;&amp;amp;');
         expect(html).not.toMatch(/<LOQ|<i>/);
@@ -72,7 +77,7 @@ describe('the documents', () => {
 
     test("the sheet shows a calculation's findings even when they are not declared", () => {
         const html = draftHtml(completeCase({ assessment: assessmentOf({ 'lead-compounds': '3500' }) }));
-        expect(html).toContain('The parameters measured give: HP10 (Lead');
+        expect(html).toContain('The parameters measured give: HP10 from Lead');
     });
 
     test('a file name is safe whatever the client is called', () => {

@@ -6,13 +6,14 @@ import { fieldText } from '../../../domain/cases/values.js';
 import { ENTRIES } from '../../../domain/catalogue/entries.js';
 import { issueRevision } from '../../../domain/documents/issue.js';
 import { assessDraft, EMPTY_DRAFT } from '../../../domain/hazard/draft.js';
+import { typedReason } from '../../../domain/hazard/reasons.js';
 import { assessmentOf, clearAssessment, completeCase, PROFILE, row, SIGNING } from '../../support/cases.js';
 
 const LEAD = assessmentOf({ 'lead-compounds': '3500' });
 const CLEAN = clearAssessment('170504');
 const PCB = assessmentOf({ pcb: '60' });
 const problemsOf = (changes) => signingProblems(completeCase(changes));
-const cleanSoil = (changes) => completeCase({ code: '170504', declaredHps: [], ...changes });
+const cleanSoil = (changes) => completeCase({ code: '170504', declaredHps: [], originProcess: 'Scavo', ...changes });
 
 describe('signing rules', () => {
     test('an empty case lacks the four essentials, in the order of the editor', () => {
@@ -98,6 +99,12 @@ describe('signing rules', () => {
             'samplingDate',
             'sampledAfterReport',
         ],
+        ...[{ asbestos: '5000' }, { asbestos: '200' }, { chrysotile: '300' }].map((results) => [
+            `asbestos denied beside ${JSON.stringify(results)}`,
+            { code: '170503', declaredHps: ['HP7'], assessment: assessmentOf(results), containsAsbestos: 'no' },
+            'containsAsbestos',
+            'asbestosFound',
+        ]),
         ['POPs denied', { code: '170503', popGround: true, containsPops: 'no' }, 'containsPops', 'popsDenied'],
     ])('refuses %s', (_name, changes, field, error) => {
         const draft = cleanSoil({ date: '2027-01-06', ...changes });
@@ -134,13 +141,29 @@ describe('signing rules', () => {
         ['asbestosDenied', { containsAsbestos: 'no' }],
         ['asbestosOnNonHazardous', { code: '170904', declaredHps: [], containsAsbestos: 'yes' }],
         ['clockBehind', { revisions: [LATER] }],
+        ['oldSample', { samplingDate: '2019-03-01', testReportDate: '2026-12-10' }],
+        ['reportUndated', { testReport: '2026/4471' }],
+        ['reportUndated', { attachments: [{ kind: 'labReport', name: 'rdp.pdf' }] }],
+        ['safetyDataNotNamed', { code: '170302', declaredHps: [], bases: ['safetyData'] }],
+        ['originNotStated', { code: '170302', declaredHps: [] }],
+        ['asbestosWithoutHp7', { declaredHps: ['HP14'] }],
+        ['asbestosWithoutHp7', { code: '170903', declaredHps: ['HP14'], containsAsbestos: 'yes' }],
+        ['popsFound', { assessment: assessmentOf({ pcb: '30' }), containsPops: 'no' }],
+        ['unNumberWithoutAdr', { adr: 'no', unNumber: 'UN 3077, classe 9' }],
+        ['lotWithFrequency', { production: 'singleLot', deliveryFrequency: 'mensile' }],
+        ['lotWithFrequency', { production: 'singleLot', deliveryFrequency: 'una volta al mese' }],
+        ['unknownOperation', { operation: 'R99' }],
+        ['unknownOperation', { operation: 'R13, d 16' }],
     ])('the doubt %s stops the signing until it has a reason, which is kept with the sheet', (kind, changes) => {
         let draft = completeCase(changes, NOW);
         expect(signingProblems(draft, NOW)).toEqual({});
         expect(doubtsOf(draft, NOW).map((doubt) => doubt.kind)).toContain(kind);
         for (const doubt of doubtsOf(draft, NOW)) {
             expect(canSign(draft, NOW)).toBe(false);
-            draft = { ...draft, ...settling(draft, doubt.key, usualReasonsForDoubt(doubt.kind)[0]) };
+            draft = {
+                ...draft,
+                ...settling(draft, doubt.key, usualReasonsForDoubt(draft, doubt.kind)[0] ?? typedReason('Motivo')),
+            };
         }
         const { wasteCase, frozen } = issueRevision(draft, PROFILE, SIGNING, NOW);
         const { text, advice, reason } = describeDoubts(wasteCase, 'it').find((doubt) => doubt.kind === kind);
@@ -150,9 +173,40 @@ describe('signing rules', () => {
 
     test('a reason holds only for the facts and the case that it was given for', () => {
         const draft = completeCase({ testReportDate: '2024-03-06' });
-        const settled = { ...draft, ...settling(draft, doubtsOf(draft)[0].key, usualReasonsForDoubt('oldReport')[0]) };
+        const settled = {
+            ...draft,
+            ...settling(draft, doubtsOf(draft)[0].key, usualReasonsForDoubt(draft, 'oldReport')[0]),
+        };
         const variants = [settled, { ...settled, testReportDate: '2021-03-06' }, duplicateOf(settled)];
         expect(variants.map((one) => canSign(one))).toEqual([true, false, false]);
+    });
+
+    test.each([
+        { operation: 'R13, D15, R05, recupero' },
+        { adr: 'no', unNumber: 'non soggetto' },
+        { production: 'singleLot', deliveryFrequency: 'Una tantum' },
+        { bases: ['safetyData'], hazardBasis: 'SDS Guaina Esempio, rev. 3' },
+        { samplingDate: '2026-12-01', testReport: '12/A', testReportDate: '2026-12-10' },
+    ])('%j raises no doubt', (changes) => expect(doubtsOf(completeCase(changes, NOW), NOW)).toEqual([]));
+
+    test('"<" results contradict no statement', () => {
+        const assessment = assessmentOf({ asbestos: '<100', pcb: '<0,1' });
+        const draft = completeCase({ code: '170503', assessment, containsAsbestos: 'no', containsPops: 'no' });
+        expect(signingProblems(draft)).toEqual({});
+        expect(doubtsOf(draft).map(({ kind }) => kind)).not.toContain('popsFound');
+    });
+
+    test('a reason that cites an analysis is offered, and holds, only with a report', () => {
+        const kind = 'asbestosOnNonHazardous';
+        const bare = cleanSoil({ code: '170904', containsAsbestos: 'yes', date: '2027-01-06' });
+        expect(usualReasonsForDoubt(bare, kind)).toEqual([]);
+
+        const draft = { ...bare, testReport: '12/A', testReportDate: '2026-12-10' };
+        const settled = {
+            ...draft,
+            ...settling(draft, doubtsOf(draft, NOW)[0].key, usualReasonsForDoubt(draft, kind)[0]),
+        };
+        expect([canSign(settled, NOW), canSign({ ...settled, testReport: '' }, NOW)]).toEqual([true, false]);
     });
 
     test('a report is old from the day after its first year', () => {

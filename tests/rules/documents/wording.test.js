@@ -90,7 +90,7 @@ describe('the sheet', () => {
 
     test('prints a settled doubt with its reason', () => {
         const old = completeCase({ testReportDate: '2020-03-02' });
-        const [reason] = usualReasonsForDoubt('oldReport');
+        const [reason] = usualReasonsForDoubt(old, 'oldReport');
         const settled = { ...old, ...settling(old, doubtsOf(old)[0].key, reason) };
         expect(sections('sheet', settled)["The technician's judgements"]).toMatch(
             new RegExp(`02/03/2020.* \\| ${reason.en}$`),
@@ -155,4 +155,24 @@ test('no notice, point or rule that can print advises the technician', () => {
         ...['reasons', 'roles', 'notes'].flatMap((group) => Object.values(hazardWords[group])),
     ];
     expect(printable.filter((text) => ADVICE.test(text))).toEqual([]);
+});
+
+describe("the report's properties", () => {
+    const lineOf = (hp, results) =>
+        Object.values(sections('report', assessed(results)))
+            .join('\n')
+            .match(new RegExp(`^${hp} [^]*?(?=\\nHP\\d)`, 'm'))[0];
+
+    test('give no figure of zero for substances under the cut-off', () => {
+        expect(lineOf('HP14', { Pb: '20' })).toMatch(/cut-off/);
+        expect(lineOf('HP14', { Pb: '20' })).not.toMatch(/\b0 mg\/kg/);
+    });
+
+    test('do not deny that "<" results were entered', () => {
+        expect(lineOf('HP11', { benzene: '<0,1' })).toContain('No quantified substance');
+    });
+
+    test('do not judge a solid by the aspiration limit', () => {
+        expect(lineOf('HP5', { 'hydrocarbons-heavy': '300' })).not.toContain('H304');
+    });
 });

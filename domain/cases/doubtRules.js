@@ -1,0 +1,151 @@
+import { displayCode, findEntry } from '../catalogue/entries.js';
+import { dayOf, displayDay, displayMoment } from '../dates.js';
+import { describePoints } from '../hazard/describePoints.js';
+import { addMonths } from '../storage/calendar.js';
+import { isFilled } from './fields.js';
+import { calculatedGrounds, declaredGrounds, hazardGrounds } from './hazardGrounds.js';
+import { nameKey } from './names.js';
+import { popsFound } from './presence.js';
+import { isDraft } from './wasteCase.js';
+
+const ASBESTOS_CODES = ['060701', '061304', '101309', '160111', '160212', '170601', '170605'];
+
+// Annexes II and I of Directive 2008/98/EC.
+const LAST_OPERATION = { R: 13, D: 15 };
+const ONCE_ONLY = /una tantum|una (sola )?volta|unic[oa]|singol[oa]|\bonce\b|one.?off|single/i;
+const RECURRING = /\b(al|ogni|per|a|an|every)\b|all'|l'anno/i;
+
+const doubt = (kind, facts, values = () => ({})) => ({ kind, facts, values });
+
+function undeclaredDoubt(wasteCase, entry) {
+    const declared = declaredGrounds(wasteCase);
+    const grounds = calculatedGrounds(wasteCase.assessment).filter((ground) => !declared.includes(ground));
+    const kind = entry.hazardous ? 'calculatedNotDeclared' : 'foundOnAbsolute';
+    return grounds.length > 0 && doubt(kind, grounds, () => ({ grounds: grounds.join(', ') }));
+}
+
+function openPointsDoubt(wasteCase) {
+    const declared = declaredGrounds(wasteCase);
+    // Declaring a property answers the points that kept it open.
+    const isOpen = ({ reason, hps }) => !reason && !(hps.length > 0 && hps.every((hp) => declared.includes(hp)));
+    const points = (language) => describePoints(wasteCase.assessment, language).filter(isOpen);
+    const keys = points('it').map(({ key }) => key);
+    const titles = (language) => points(language).map(({ title }) => title);
+    return keys.length > 0 && doubt('openPoints', keys, (language) => ({ points: titles(language).join('; ') }));
+}
+
+/** With a non-hazardous mirror code these are no doubts: they stop the signing. */
+function calculationDoubts(wasteCase, entry) {
+    if (!entry || !wasteCase.assessment || (entry.mirror && !entry.hazardous)) return [];
+    return [undeclaredDoubt(wasteCase, entry), openPointsDoubt(wasteCase)];
+}
+
+const isAttached = ({ attachments }, wanted) => attachments.some(({ kind }) => kind === wanted);
+
+export const hasReport = (wasteCase) => isFilled(wasteCase.testReport) || isAttached(wasteCase, 'labReport');
+
+const numbersIn = (text) => text.split(',').map(nameKey).filter(Boolean);
+export const namesReport = ({ testReport }, earlier) =>
+    numbersIn(earlier).some((one) => numbersIn(testReport).includes(one));
+
+function reportDoubts(wasteCase, today) {
+    const { testReport, testReportDate, samplingDate, renewedReport } = wasteCase;
+    const old = (kind, day) =>
+        day && addMonths(day, 12) < today && doubt(kind, [day], () => ({ date: displayDay(day) }));
+    return [
+        old('oldReport', testReportDate) || old('oldSample', samplingDate),
+        hasReport(wasteCase) && !testReportDate && doubt('reportUndated', [testReport]),
+        namesReport(wasteCase, renewedReport) &&
+            doubt('reportRenewed', [testReport], () => ({ report: renewedReport.trim() })),
+    ];
+}
+
+/** A basis that points to something the case lacks. */
+function basisDoubts(wasteCase, entry) {
+    const { bases, hazardBasis, originProcess } = wasteCase;
+    const restsOnOrigin = entry?.mirror && !entry.hazardous && bases.join() === 'knownOrigin' && !wasteCase.assessment;
+    return [
+        bases.includes('analysis') && !hasReport(wasteCase) && doubt('reportNotNamed', []),
+        bases.includes('safetyData') &&
+            !isAttached(wasteCase, 'safetyData') &&
+            !isFilled(hazardBasis) &&
+            doubt('safetyDataNotNamed', []),
+        restsOnOrigin && !isFilled(originProcess) && !isFilled(hazardBasis) && doubt('originNotStated', []),
+    ];
+}
+
+function removedFindingDoubt(wasteCase) {
+    const { removedFinding, testReport, assessment } = wasteCase;
+    if (!removedFinding) return null;
+    // Where a number is missing, only new results show that the report is another.
+    const areBothNamed = isFilled(removedFinding.testReport) && isFilled(testReport);
+    const isSameReport = areBothNamed ? namesReport(wasteCase, removedFinding.testReport) : !assessment;
+    const grounds = removedFinding.grounds.filter((ground) => !hazardGrounds(wasteCase).includes(ground));
+    return (
+        isSameReport && grounds.length > 0 && doubt('findingRemoved', grounds, () => ({ grounds: grounds.join(', ') }))
+    );
+}
+
+/** A duplicate is taken for the same waste only while it names the same report. */
+function downgradeDoubt(wasteCase, entry) {
+    const { earlierSheet, renews } = wasteCase;
+    if (!earlierSheet || !entry || entry.hazardous || !findEntry(earlierSheet.code)?.hazardous) return null;
+    const { reference, number, code, testReport } = earlierSheet;
+    const isSameWaste = reference === wasteCase.reference || renews || namesReport(wasteCase, testReport);
+    const values = () => ({ reference, number, code: displayCode(code) });
+    return isSameWaste && doubt('wasHazardous', [reference, number], values);
+}
+
+function statementDoubts({ containsAsbestos, containsPops, declaredHps, assessment }, entry) {
+    const isAsbestosCode = ASBESTOS_CODES.includes(entry?.code);
+    const pops = (language) => popsFound(assessment).map((name) => name[language]);
+    const lacksHp7 = !declaredHps.includes('HP7');
+    return [
+        containsAsbestos === 'no' && isAsbestosCode && doubt('asbestosDenied', []),
+        containsAsbestos === 'yes' && entry && !entry.hazardous && doubt('asbestosOnNonHazardous', []),
+        entry?.hazardous &&
+            (isAsbestosCode || containsAsbestos === 'yes') &&
+            lacksHp7 &&
+            doubt('asbestosWithoutHp7', []),
+        containsPops === 'no' &&
+            pops('it').length > 0 &&
+            doubt('popsFound', pops('it'), (language) => ({ pops: pops(language).join(', ') })),
+    ];
+}
+
+function deliveryDoubts({ adr, unNumber, production, deliveryFrequency, operation }) {
+    const unknown = [...operation.toUpperCase().matchAll(/\b([RD])[ .-]?(\d+)/g)]
+        .filter(([, letter, number]) => Number(number) < 1 || Number(number) > LAST_OPERATION[letter])
+        .map(([written]) => written);
+    const isOnce = ONCE_ONLY.test(deliveryFrequency) && !RECURRING.test(deliveryFrequency);
+    return [
+        adr === 'no' && /\d{4}/.test(unNumber) && doubt('unNumberWithoutAdr', [unNumber]),
+        production === 'singleLot' &&
+            /\w/.test(deliveryFrequency) &&
+            !isOnce &&
+            doubt('lotWithFrequency', [deliveryFrequency]),
+        unknown.length > 0 && doubt('unknownOperation', unknown, () => ({ operations: unknown.join(', ') })),
+    ];
+}
+
+function clockDoubt(wasteCase, now) {
+    const earlier = wasteCase.revisions[wasteCase.revisions.length - (isDraft(wasteCase) ? 1 : 2)];
+    if (!earlier || new Date(earlier.signedAt) <= now) return null;
+    const values = () => ({ number: earlier.number, moment: displayMoment(earlier.signedAt) });
+    return doubt('clockBehind', [earlier.signedAt], values);
+}
+
+/** What the technician has to settle at `moment`, as `{ kind, facts, values }`. */
+export function findDoubts(wasteCase, moment) {
+    const entry = findEntry(wasteCase.code);
+    return [
+        downgradeDoubt(wasteCase, entry),
+        removedFindingDoubt(wasteCase),
+        ...calculationDoubts(wasteCase, entry),
+        ...reportDoubts(wasteCase, dayOf(moment)),
+        ...basisDoubts(wasteCase, entry),
+        ...statementDoubts(wasteCase, entry),
+        ...deliveryDoubts(wasteCase),
+        clockDoubt(wasteCase, moment),
+    ].filter(Boolean);
+}

@@ -1,0 +1,19 @@
+import { inCurrentShape } from '../hazard/formatOne.js';
+import { parameterById } from '../lab/parameters.js';
+
+// What a calculation, if there is one, shows to be present, whatever the amount. A "<" result shows nothing.
+
+const isAsbestos = ({ parameterId, substance }) =>
+    [parameterId, substance?.id, parameterById(parameterId)?.partOf].includes('asbestos');
+
+const isPresent = ({ sign, value }) => sign === '>' || (sign === '=' && value > 0);
+
+const rowsOf = (assessment) => (assessment ? inCurrentShape(assessment).rows.filter(isPresent) : []);
+
+export const findsAsbestos = (assessment) => rowsOf(assessment).some(isAsbestos);
+
+/** The names of the POPs, each in both languages. Format 1 kept no list of POP checks, so its rows stand in. */
+export function popsFound(assessment) {
+    if (assessment?.pops) return assessment.pops.filter(({ lowMgKg }) => lowMgKg > 0).map(({ name }) => name);
+    return rowsOf(assessment).flatMap(({ substance, label }) => (substance?.pop ? [label] : []));
+}

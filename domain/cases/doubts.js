@@ -16,7 +16,7 @@ export const DOUBTS = {
     reportRenewed: { mendedAt: 'testReport', reasons: ['processUnchanged'] },
     reportNotNamed: { mendedAt: 'testReport', reasons: ['reportSentApart'] },
     safetyDataNotNamed: { mendedAt: 'attachments', reasons: ['safetyDataSentApart'] },
-    originNotStated: { mendedAt: 'originProcess', reasons: [] },
+    originNotStated: { mendedAt: 'originProcess', reasons: ['originInDescription'] },
     asbestosDenied: { mendedAt: 'containsAsbestos', reasons: ['chemistReport'] },
     asbestosOnNonHazardous: { mendedAt: 'containsAsbestos', reasons: ['belowLimit'] },
     asbestosWithoutHp7: { mendedAt: 'declaredHps', reasons: ['belowLimit', 'chemistReport'] },
@@ -30,6 +30,7 @@ export const DOUBTS = {
 /** A ready-made reason that cites a paper or a result holds only while the case bears it out. */
 const CONDITIONS = {
     newAnalysis: (wasteCase) => hasReport(wasteCase) && !namesReport(wasteCase, wasteCase.earlierSheet.testReport),
+    originInDescription: ({ description }) => description.trim() !== '',
     testPrevails: hasReport,
     chemistReport: hasReport,
     belowLimit: (wasteCase) => hasReport(wasteCase) && !calculatedGrounds(wasteCase.assessment).includes('HP7'),

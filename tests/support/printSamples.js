@@ -41,7 +41,8 @@ function printed(kind, ...revisions) {
 /** Documents that each print engine must break where the app did: usual ones, and the hardest to measure. */
 export function printSamples() {
     const [roof, soil] = [completeCase(), soilCase()].map(issued);
-    const fullest = (filler) => printed('sheet', issued(soilCase(filledWith(filler))));
+    const fullest = (filler) =>
+        printed('sheet', issued(soilCase({ ...filledWith(filler), adr: 'yes', production: 'regular' })));
     return {
         roof: printed('sheet', roof),
         'soil-sheet': printed('sheet', soil),

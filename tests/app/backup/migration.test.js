@@ -26,7 +26,7 @@ async function saveEverything() {
 
 async function userData() {
     const { cases, ...rest } = await deviceContents();
-    const { status, updatedAt, earlierVersions, ...content } = cases[id];
+    const { status, updatedAt, earlierVersions, earlierSheet, ...content } = cases[id];
     return { content, ...rest };
 }
 

@@ -89,7 +89,7 @@ test('a random archive is restored elsewhere with the same records and bytes, an
             expect(await restore(store, zip)).toMatchObject({ add: archive.cases.length, profile: 1 });
             expect(await deviceContents()).toEqual(original);
             const { keep, ...changes } = await restore(store, zip);
-            expect(Object.values(changes).filter(Boolean)).toEqual([]);
+            expect(Object.values(changes).flat().filter(Boolean)).toEqual([]);
             expect(await deviceContents()).toEqual(original);
         }),
         { numRuns: 20 },

@@ -1,6 +1,7 @@
 import { sharedFiles, wipeDevice } from '../../support/device';
 
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { dayOf } from '../../../domain/dates';
 import { issueRevision } from '../../../domain/documents/issue';
 import { caseRecords, completeCase, PROFILE, SIGNING } from '../../support/cases';
 import { press, renderApp, settle, type } from '../../support/renderApp';
@@ -101,7 +102,12 @@ describe('the archive', () => {
 
 describe('a sheet that is due', () => {
     const then = new Date(Date.now() - 400 * 24 * 3600 * 1000);
-    const old = issueRevision(completeCase({ id: 'A', testReport: '3/A' }, then), PROFILE, SIGNING, then).wasteCase;
+    const old = issueRevision(
+        completeCase({ id: 'A', testReport: '3/A', testReportDate: dayOf(then) }, then),
+        PROFILE,
+        SIGNING,
+        then,
+    ).wasteCase;
 
     test('is renewed in one draft, however often that is begun', async () => {
         await start('Cases', [old, rubble({ id: 'B' })]);

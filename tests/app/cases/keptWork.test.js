@@ -121,6 +121,13 @@ describe('deleting', () => {
         expect(screen.getByText(`Copy of case ${original.reference}`)).toBeOnTheScreen();
     });
 
+    test('calls a reopened case signed, since its sheet goes too', async () => {
+        await openCase('CaseEditor');
+        await signFromEditor();
+        for (const step of ['Edit', 'Return to draft', 'Back', 'Delete']) await press(step);
+        expect(screen.getByText(/^Delete signed case/)).toBeOnTheScreen();
+    });
+
     test("needs no subscription, and takes the case's unfinished work with it", async () => {
         const wasteCase = completeCase();
         const records = { ...caseRecords(wasteCase), [`work:notes:${wasteCase.id}`]: 'typed' };

@@ -35,6 +35,7 @@ test('acceptance check 8: a case without a destination is blocked with an error 
     expect(screen.queryByLabelText('Signature pad')).toBeNull();
 
     await type('Destination facility *', 'Cava');
+    await type('Origin process and raw materials', 'Demolizione');
     await press('Review and sign');
     await press('Known origin and composition', 'checkbox');
     await press('Sign');

@@ -25,7 +25,7 @@ async function openPdf(name, ...lines) {
     pdfPages.mockResolvedValueOnce({
         pages: [lines.map((text, at) => ({ text, x: 0, y: 20 * at, width: 200, height: 10 }))],
     });
-    await open(name, `%PDF-1.7 ${name}`);
+    await open(name, `%PDF-1.7 ${name} %%EOF`);
 }
 
 async function paste(text) {
@@ -62,7 +62,7 @@ test('a second report is added to the first, and a third replaces both with thei
     await openPdf('a.pdf', 'Rapporto di prova n. 1 del 01/12/2026', 'Piombo mg/kg 12');
     await press('Use 1 result');
     expect(await saved()).toEqual(['1', '2026-12-01', ['a.pdf'], 1]);
-    expect(Object.values(archivedFiles())).toEqual(['%PDF-1.7 a.pdf']);
+    expect(Object.values(archivedFiles())).toEqual(['%PDF-1.7 a.pdf %%EOF']);
 
     await openPdf('b.pdf', 'Rapporto di prova n. 2 del 02/12/2026', 'Zinco mg/kg 40');
     await press('Use 1 result');
@@ -103,8 +103,10 @@ test('doubtful and unread lines must be settled, and one answer chooses the samp
 test('a file that cannot be read gets its cause', async () => {
     await openFor(soilCase());
     pdfPages.mockResolvedValueOnce({ error: 'locked' });
-    await open('locked.pdf', '%PDF-1.7');
+    await open('locked.pdf', '%PDF-1.7 %%EOF');
     expect(screen.getByText(/locked with a password/)).toBeOnTheScreen();
+    await open('cut.pdf', '%PDF-1.7');
+    expect(screen.getByText(/damaged or incomplete/)).toBeOnTheScreen();
     await open('large.csv', 'x'.repeat(11 * 1024 * 1024));
     expect(screen.getByText(/over 10 MB/)).toBeOnTheScreen();
     expect(filesUnder(Paths.cache)).toEqual({});

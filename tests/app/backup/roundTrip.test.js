@@ -59,7 +59,7 @@ async function build({ logo, areaNames, cases }) {
             const path = `cases/${id}/attachment-A.pdf`;
             await writeBytes(path, attachment);
             await store.edit(id, {
-                attachments: [{ id: 'A', kind: 'labReport', path, name: notes, size: attachment.length }],
+                attachments: [{ id: 'A', kind: 'safetyData', path, name: notes, size: attachment.length }],
             });
         }
         for (let count = 0; count < revisionCount; count++) {

@@ -18,7 +18,7 @@ const start = (route, cases) =>
 
 const statuses = async () => Object.fromEntries((await storedCases()).map(({ id, status }) => [id, status]));
 
-const rubble = (changes) => completeCase({ code: '170101', declaredHps: [], ...changes });
+const rubble = (changes) => completeCase({ code: '170101', declaredHps: [], hazardBasis: 'Foundations', ...changes });
 
 describe('a job', () => {
     test('takes its shared answers once, and leaves alone those that differ', async () => {

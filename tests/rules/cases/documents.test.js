@@ -25,6 +25,11 @@ describe('the documents', () => {
         expect(PROSE_FIELDS.filter((field) => !printed.every((text) => text.includes(`[${field}]`)))).toEqual([]);
     });
 
+    test('the heading never breaks a code across lines', () => {
+        const html = draftHtml(completeCase({ code: '170302' }), 'sheet', 'it');
+        expect(html.match(/17\u00a003\u00a001/g)).toHaveLength(2);
+    });
+
     test.each(['sheet', 'report'])('markup typed anywhere stays text in the %s', (kind) => {
         const text = '<LOQ "</style><i>&amp;';
         const photos = [{ id: 'P', path: 'p.jpg', caption: text, takenAt: '' }];

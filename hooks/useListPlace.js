@@ -18,6 +18,7 @@ export function useListPlace({ name, showing, data }) {
     const ref = useRef(null);
     const place = useRef(null);
     const retry = useRef(null);
+    const lastIndex = useRef(-1);
     const [isScrolled, setScrolled] = useState(false);
 
     useEffect(() => {
@@ -29,14 +30,21 @@ export function useListPlace({ name, showing, data }) {
         return () => clearTimeout(retry.current);
     }, [name, showing]);
 
+    useEffect(() => {
+        lastIndex.current = data.length - 1;
+    }, [data.length]);
+
     // The web's FlatList throws if this function ever changes.
-    const notePlace = useCallback(({ viewableItems: [first] }) => {
-        if (first && place.current && !place.current.isReturning) place.current.index = first.index;
+    const notePlace = useCallback(({ viewableItems }) => {
+        const [now, first] = [place.current, viewableItems[0]];
+        if (!now || !first) return;
+        if (!now.isReturning) now.index = first.index;
+        // A scroll stops short until the rows below are drawn, so the return ends only when it is seen to arrive.
+        else if (first.index >= now.index || viewableItems.at(-1).index === lastIndex.current) now.isReturning = false;
     }, []);
 
     function returnToPlace() {
         if (!place.current?.isReturning || data.length === 0) return;
-        place.current.isReturning = false;
         ref.current?.scrollToIndex({ index: Math.min(place.current.index, data.length - 1), animated: false });
     }
 
@@ -46,12 +54,14 @@ export function useListPlace({ name, showing, data }) {
         maxToRenderPerBatch: 5,
         windowSize: isScrolled ? SCROLLED_WINDOW : RESTING_WINDOW,
         onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
+        onScrollBeginDrag() {
+            place.current.isReturning = false;
+        },
         viewabilityConfig: VIEWABILITY,
         onContentSizeChange: returnToPlace,
         onViewableItemsChanged: notePlace,
         // Rows are drawn a few at a time, so a distant one is reached in steps.
         onScrollToIndexFailed({ index, averageItemLength }) {
-            place.current.isReturning = true;
             ref.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
             clearTimeout(retry.current);
             retry.current = setTimeout(returnToPlace, RETRY_MS);

@@ -36,6 +36,29 @@ test('a list keeps its place through Back and a rotation, and a new search start
     await expect(button(page, /^16 01 03/)).toBeInViewport();
 });
 
+test('a list comes back to the same row after another tab, and after a rotation', async ({ page }) => {
+    await openApp(page);
+    await field(page, /^Cerca/).fill('fanghi');
+    const row = button(page, /^02 02 04/).first();
+    await expect(async () => {
+        await page.mouse.move(400, 600);
+        await page.mouse.wheel(0, 300);
+        await expect(button(page, /^02 07 05/).first()).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+    await row.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await page.waitForTimeout(300);
+    const expectRowFirst = async () => {
+        await expect(row).toBeInViewport({ ratio: 0.9 });
+        await expect(button(page, /^02 01 01/)).not.toBeInViewport();
+    };
+
+    await openTab(page, 'Norme');
+    await openTab(page, 'Catalogo');
+    await expectRowFirst();
+    await page.setViewportSize(PHONE);
+    await expectRowFirst();
+});
+
 const THEN = new Date(2024, 2, 6, 10);
 const signedThen = (changes) => issueRevision(completeCase(changes, THEN), PROFILE, SIGNING, THEN).wasteCase;
 const ARCHIVE = caseRecords(

@@ -21,6 +21,13 @@ test.each([
     ['bancale', ['150103']],
     ['oli esausti', ['130205', '130208']],
     ['calcestruzo', ['170101']],
+    ['olio fritto', ['200125']],
+    ['pneumatici usati', ['160103']],
+    ['vecchio frigo', ['160211', '200123']],
+    ['vecchie piastrelle rotte', ['170103']],
+    ['sacchi vuoti', ['150102', '150110']],
+    ['scarti di cartongeso', ['170802']],
+    ['old tyres', ['160103']],
 ])('"%s" finds %j', (query, codes) => expect(found(query)).toEqual(expect.arrayContaining(codes)));
 
 test('the words as typed come first, then other forms, then everyday names', () => {
@@ -39,6 +46,18 @@ test('digits narrow an everyday name, and a word that means nothing here finds n
     expect(found('1701 macerie')).toEqual(['170107', '170106']);
     expect(found('99 macerie')).toEqual([]);
     expect(found('carbonara')).toEqual([]);
+});
+
+test('a word that changes the code is never left out', () => {
+    expect(found('bancali contaminati')).not.toContain('150103');
+    expect(found('olio usato')).not.toContain('160107');
+    expect(found('vecchia carbonara')).toEqual([]);
+});
+
+test('a code is found without its zeros, unless the digits start another', () => {
+    expect(found('17 5 4')).toEqual(['170504']);
+    expect(found('80111*')).toEqual(['080111']);
+    expect(found('10101')).not.toContain('010101');
 });
 
 test('every everyday name finds its codes, which are all in force', () => {

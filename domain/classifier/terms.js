@@ -8,6 +8,7 @@ const FUNCTION_WORDS = setOf(`di del della dello dei degli delle dell il lo la g
     dagli dalle dall che si ci tra the of and or an to for from with on at by is are was were be been it its as that
     this these including do does did has have had`);
 const NEGATORS = setOf('senza non tranne eccetto escluso esclusa esclusi escluse not no without excluding except');
+const UNITS = setOf('mg kg ppm ppb ss');
 const FRAGMENT_LENGTHS = [3, 4, 5];
 
 /** How much a word in each role counts towards what the waste is. */
@@ -20,7 +21,7 @@ export const STANCE = '=';
 const PAIRED = '+';
 const FRAGMENT = '#';
 
-export const carriesMeaning = (word) => word.length > 1 && !FUNCTION_WORDS.has(word) && !/^\d/.test(word);
+export const carriesMeaning = (word) => word.length > 1 && !FUNCTION_WORDS.has(word) && !UNITS.has(word) && !/^\d/.test(word);
 
 /**
  * The words that describe the waste, as `{ token, typed, key, weight, isDenied }`, from tokens that carry their `roles`.

@@ -25,11 +25,15 @@ export const StreamList = ({ streams, questionsAt }) => {
                     </Fold>
                 ) : (
                     <Notice key={at} tone="warning" title={stream.text}>
-                        {t('classifier.streams.unplaced')}
+                        {stream.exclusion
+                            ? t('classifier.reason.possibleExclusion', {
+                                  ground: t(`classifier.exclusions.${stream.exclusion}`),
+                              })
+                            : t('classifier.streams.unplaced')}
                     </Notice>
                 ),
             )}
-            <CreateCasesButton streams={streams} />
+            <CreateCasesButton streams={streams.filter(({ exclusion }) => !exclusion)} />
         </Section>
     );
 };

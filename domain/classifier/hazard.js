@@ -1,9 +1,8 @@
 import { findFigures, hasAmount } from './figures.js';
 import { judgeFigures } from './figureVerdict.js';
-import { chanceOfOneWaste, decidingClause, hasRole, readNote, stanceOf, wordsUnder } from './note.js';
+import { chanceOfAny, decidingClause, hasRole, readNote, stanceOf, textOf, wordsUnder } from './note.js';
 import { STANCES } from './readings.js';
 import { GRAVE_SUBSTANCES, substanceNamedBy } from './substances.js';
-import { quoteOf } from './tokens.js';
 
 // Every one of the reader's networks must give a verdict this chance before it settles a side. See docs/classifier.md.
 export const SURE = { verdict: 0.97, silence: 0.85 };
@@ -15,7 +14,7 @@ const certainly = (stance) => Object.fromEntries(STANCES.map((name) => [name, na
 
 function byText(note) {
     const stance = stanceOf(note);
-    const total = chanceOfOneWaste(note) || 1;
+    const total = chanceOfAny(STANCES, note) || 1;
     const least = (stance === 'part' ? note.leastKinds.no : 0) + note.leastKinds[stance];
     return {
         source: 'text',
@@ -67,7 +66,7 @@ function substancesIn(words) {
  * - `mentioned` and `excluded` list the substances that the note names without and with a denial.
  */
 export function readHazard(note, read, { state, answer }) {
-    const ownText = quoteOf(note.text, note.tokens[0], note.tokens[note.tokens.length - 1]);
+    const ownText = textOf(note);
     const figures = findFigures(note.text, note.tokens).filter(
         ({ tokens }) => !tokens.every((token) => hasRole(token, 'aside')),
     );
@@ -94,7 +93,7 @@ export function readHazard(note, read, { state, answer }) {
         ...substancesIn(words.filter(({ token }) => !hasRole(token, 'aside'))),
         hasAmount: hasAmount(ownText),
         rows: figures.map(({ rows }) => rows[0]),
-        figureQuotes: quoted.map(({ tokens }) => quoteOf(note.text, tokens[0], tokens[tokens.length - 1])),
+        figureQuotes: quoted.map(({ tokens }) => textOf({ text: note.text, tokens })),
     };
     return { hazard, words };
 }

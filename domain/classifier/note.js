@@ -1,4 +1,4 @@
-import { STANCES } from './readings.js';
+import { EXCLUSIONS, STANCES } from './readings.js';
 import { wordsOf } from './terms.js';
 import { quoteOf } from './tokens.js';
 
@@ -18,7 +18,13 @@ export function readNote(read, text, tokens) {
 
 export const stanceOf = ({ kinds }) => likeliestOf(STANCES, kinds);
 
-export const chanceOfOneWaste = ({ kinds }) => STANCES.reduce((sum, stance) => sum + kinds[stance], 0);
+export const chanceOfAny = (names, { kinds }) => names.reduce((sum, name) => sum + kinds[name], 0);
+
+/** The ground on which the note is outside waste law, if its chance of being so is at least `least`. Else null. */
+export const exclusionOf = (note, least = 0.5) =>
+    chanceOfAny(EXCLUSIONS, note) >= least ? likeliestOf(EXCLUSIONS, note.kinds) : null;
+
+export const textOf = ({ text, tokens }) => quoteOf(text, tokens[0], tokens[tokens.length - 1]);
 
 export const isDenial = (stance) => stance === 'no' || stance === 'part';
 

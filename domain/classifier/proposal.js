@@ -1,14 +1,14 @@
 import { findEntry, isResidual } from '../catalogue/entries.js';
 import { counterpartsOf } from './counterparts.js';
-import { chanceOfOneWaste } from './note.js';
-import { NO_WASTE } from './readings.js';
+import { chanceOfAny } from './note.js';
+import { EXCLUSIONS, NO_WASTE } from './readings.js';
 import { likeliest, sideOf } from './side.js';
 import { CODES_NAMING, GRAVE_SUBSTANCES, isCalledFor } from './substances.js';
 
 // Set on the validation rows and on real descriptions: see docs/classifier.md.
 export const LEAST_CLARITY = { proposal: 3.6, high: 6, perChanceOfNoWaste: 6 };
 export const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
-// No more than this may speak for a note that is not about one waste, or for the other side of the hazard line.
+// No more than this may speak for a note that is about no waste, or for the other side of the hazard line.
 export const MOST_DOUBT = { kind: 0.15, side: 0.08 };
 const ALTERNATIVES = 2;
 const SOILING_SUBSTANCES = ['oil', 'tar'];
@@ -33,7 +33,7 @@ function rivalsOf(code, { leaders, chanceOf }, hazard) {
 }
 
 /** True if any part of the model has a doubt, however likely the code. */
-function isDoubted(code, side, { hazard, citedCodes, note }) {
+function isDoubted(code, side, { hazard, citedCodes, note, mayBeList }) {
     const { yes, no, open } = hazard.chances;
     const against = open + (findEntry(code).hazardous ? no : yes);
     return (
@@ -41,7 +41,8 @@ function isDoubted(code, side, { hazard, citedCodes, note }) {
         side.status === 'disputed' ||
         against > MOST_DOUBT.side ||
         (hazard.source === 'text' && hazard.hasAmount) ||
-        1 - chanceOfOneWaste(note) > MOST_DOUBT.kind ||
+        chanceOfAny([NO_WASTE, ...EXCLUSIONS], note) > MOST_DOUBT.kind ||
+        mayBeList ||
         isResidual(code) ||
         citedCodes.includes(code)
     );

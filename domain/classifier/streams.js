@@ -1,50 +1,65 @@
-import { likeliestOf } from './note.js';
-import { ROLES } from './readings.js';
-import { carriesMeaning } from './terms.js';
+import { splitList } from './listItems.js';
+import { exclusionOf, hasRole, readNote, stanceOf, textOf, wordsUnder } from './note.js';
+import { resultOf, weighNote } from './oneWaste.js';
+import { propose } from './proposal.js';
+import { rankCodes } from './ranking.js';
+import { NO_WASTE } from './readings.js';
 
-const SEPARATORS = [',', ';', '.', '+', '/', '-', ':', 'e', 'ed', 'and', 'piu', 'plus'];
+// The reader's chance of several wastes from which a note is shown as a list, or at least is not "high".
+export const LIST_CHANCE = { shown: 0.5, doubted: 0.15 };
 
-const isSeparator = ({ word }) => SEPARATORS.includes(word);
-const roleOf = ({ roles }) => likeliestOf(ROLES, roles);
-const namesWaste = ({ roles }) => roles.wasteStart + roles.waste > 0.5;
+const speaksOfHazard = (tokens) => tokens.some((token) => hasRole(token, 'clause'));
 
-/** The positions at which a waste's name starts. */
-function startsIn(tokens) {
-    const starts = [];
-    let isBracketed = false;
-    tokens.forEach((token, at) => {
-        // Brackets after a name say more about that waste.
-        if (token.word === '(' || token.word === ')') isBracketed = token.word === '(' && starts.length > 0;
-        if (isBracketed || !namesWaste(token) || isSeparator(token)) return;
-        const since = tokens.slice(starts[starts.length - 1] ?? 0, at);
-        const isParted = since.some((other) => isSeparator(other) && roleOf(other) !== 'waste');
-        const isNew = roleOf(token) === 'wasteStart' ? since.some(({ word }) => carriesMeaning(word)) : isParted;
-        if (starts.length === 0 || isNew) starts.push(at);
+/** Each item as a note of its own. */
+function itemNotes({ read }, { text }, heading, items) {
+    // A verdict in the heading is about every item.
+    const shared = speaksOfHazard(heading) ? heading : [];
+    return items.map((tokens) => {
+        const own = readNote(read, text, [...shared, ...tokens]);
+        // The list has shown that the item is a waste, and which of its words name it.
+        const roles = stanceOf(own) === 'silent' && { tokens: [...shared, ...tokens] };
+        return { ...own, ...roles, kinds: { ...own.kinds, [NO_WASTE]: 0 }, ownText: textOf({ text, tokens }) };
     });
-    return starts;
 }
 
-/** An item takes what leads up to its name, such as "due fusti di", from the last separator on. */
-function cutBefore(tokens, start, earliest) {
-    for (let at = start - 1; at >= earliest; at--) {
-        if (isSeparator(tokens[at])) return at + 1;
-        if (namesWaste(tokens[at])) return start;
+/** How much of the other items' chances falls in each chapter: wastes listed together tend to share an origin. */
+function chapterSharesOf(rankings) {
+    const shares = {};
+    for (const { leaders, chanceOf } of rankings) {
+        for (const code of leaders) {
+            const chapter = code.slice(0, 2);
+            shares[chapter] = (shares[chapter] ?? 0) + chanceOf(code) / rankings.length;
+        }
     }
-    return earliest;
+    return shares;
 }
 
-function trimmed(tokens) {
-    let end = tokens.length;
-    while (end > 1 && isSeparator(tokens[end - 1])) end--;
-    return tokens.slice(0, end);
-}
+/**
+ * A result for each waste of a list, with its `text`, or null if the note does not list two that differ. One with no
+ * proposal has a null `code`, and its `exclusion` if it is outside waste law. Answers never change how a list is split.
+ */
+export function streamsOf(model, note, answers = []) {
+    const { heading, items } = splitList(note.tokens);
+    if (items.length < 2) return null;
+    const sharedWords = wordsUnder('silent', { tokens: heading });
+    const weigh = (item, answer) => weighNote(model, item, { answer, sharedWords });
+    const listed = itemNotes(model, note, heading, items).map((item) => {
+        const weighed = weigh(item);
+        const ranking = rankCodes(model.namer, weighed.scores, weighed.clues);
+        const exclusion = exclusionOf(item);
+        return { item, weighed, ranking, exclusion, found: exclusion ?? propose(ranking, weighed.clues)?.code };
+    });
+    // Opening words that name no waste are a heading. Later ones stay, so that no waste is forgotten.
+    const wastes = listed[0].found ? listed : listed.slice(1);
+    const isList = new Set(wastes.map(({ found }) => found).filter(Boolean)).size > 1;
+    if (!isList || !wastes.some(({ found, exclusion }) => found && !exclusion)) return null;
 
-/** Splits a list of wastes into the tokens of each of its `items`, and those of the `heading` that they share. */
-export function splitList(tokens) {
-    const starts = startsIn(tokens);
-    const cuts = starts.map((start, at) => cutBefore(tokens, start, at === 0 ? 0 : starts[at - 1] + 1));
-    return {
-        heading: tokens.slice(0, cuts[0]),
-        items: cuts.map((cut, at) => trimmed(tokens.slice(cut, cuts[at + 1]))),
-    };
+    return wastes.map(({ item, weighed, exclusion }, at) => {
+        const text = item.ownText;
+        if (exclusion) return { text, code: null, exclusion };
+        const chapterShares = chapterSharesOf(wastes.filter((_, other) => other !== at).map(({ ranking }) => ranking));
+        const { clues, ...rest } = answers[at] ? weigh(item, answers[at]) : weighed;
+        const mayBeList = item.kinds.several >= LIST_CHANCE.doubted;
+        return { text, code: null, ...resultOf(model, { ...rest, clues: { ...clues, chapterShares, mayBeList } }) };
+    });
 }

@@ -10,6 +10,7 @@ const LONGEST_NAME = 7;
 const LONGEST_LISTED_NAME = 4;
 const FURTHER_REMARK = 0.4;
 
+const isJoiner = (word) => JOINERS.includes(word) || LAST_JOINERS.includes(word) || PAUSES.includes(word);
 const bitsOf = (all, names) => names.reduce((bits, name) => bits | (1 << all.indexOf(name)), 0);
 const kindsOf = (...names) => bitsOf(NOTE_KINDS, names);
 const rolesOf = (...names) => bitsOf(ROLES, names);
@@ -56,7 +57,12 @@ export function exampleMaker(sentences, corpusPhrases, shares, random) {
     const names = phrases.filter(
         ({ words, isPlain }) => isPlain && words.length <= LONGEST_NAME && !words.some((word) => PAUSES.includes(word)),
     );
-    const shortNames = names.filter(({ words }) => words.length <= LONGEST_LISTED_NAME);
+    const shortNames = names.filter(({ words }) => words.length <= LONGEST_LISTED_NAME && !words.some(isJoiner));
+    const shortNotes = sentences.filter(({ codes, spans }) => {
+        const words = spans.flatMap((span) => span.words);
+        const isPlain = spans.every(({ role }) => role !== 'aside') && !words.some(isJoiner);
+        return codes.length === 1 && isPlain && spans[0].role === 'waste' && words.length <= LONGEST_NAME;
+    });
     const chatter = phrases.filter(({ label }) => label === NO_WASTE);
     const remarks = [...chatter, ...sentences.filter(({ kind }) => kind === NO_WASTE).map(({ spans }) => spans[0])];
     const chance = (share) => random.next() < share;
@@ -101,8 +107,10 @@ export function exampleMaker(sentences, corpusPhrases, shares, random) {
         const joiner = random.pick(JOINERS);
         const count = 2 + Math.floor(random.next() * random.next() * 7);
         const spans = Array.from({ length: count }, (_, at) => [
-            { role: 'context', words: [at === count - 1 && chance(0.3) ? random.pick(LAST_JOINERS) : joiner] },
-            { role: 'waste', words: random.pick(shortNames).words },
+            { role: 'context', words: [at === count - 1 && chance(0.5) ? random.pick(LAST_JOINERS) : joiner] },
+            ...(chance(0.5)
+                ? random.pick(shortNotes).spans
+                : [{ role: 'waste', words: random.pick(shortNames).words }]),
         ]);
         return exampleOf(kindsOf('several'), spans.flat().slice(1));
     }
@@ -110,7 +118,7 @@ export function exampleMaker(sentences, corpusPhrases, shares, random) {
     const some = (share, make) => Array.from({ length: Math.round(share * sentences.length) }, make);
     return () =>
         [
-            ...sentences.map(fromSentence),
+            ...sentences.map((sentence) => ({ ...fromSentence(sentence), sentence })),
             ...some(shares.phrases, () => fromPhrase(random.pick(phrases))),
             ...some(shares.chatter, () => fromPhrase(random.pick(chatter))),
             ...some(shares.lists, list),

@@ -38,6 +38,11 @@ export function fitMember(data, settings, seed) {
         return { parts, weights: parts.map(() => 1 / (1 - settings.partDropout)) };
     }
 
+    // Most passes skip a sentence that was read well last time, which leaves the time to the hard ones.
+    const lastErrors = new Map();
+    const isDue = ({ sentence }) =>
+        !sentence || !(lastErrors.get(sentence) < settings.easyError) || random.next() >= settings.easySkipped;
+
     function learn(batch) {
         const sums = batch[0].words.map((_, position) => batch.map(({ words }) => sampleParts(words[position])));
         const masks = sums.map(() => dropoutMask(batch.length * sizes.word));
@@ -51,12 +56,14 @@ export function fitMember(data, settings, seed) {
             column.forEach((sum, row) => table.addTo(vectors, row * sizes.word, sum));
             return vectors;
         });
-        const gradients = member.learn(batch, words.map(masked), { roleWeight, dropoutMask }).map(masked);
+        const { toWords, errors } = member.learn(batch, words.map(masked), { roleWeight, dropoutMask });
+        batch.forEach(({ sentence }, row) => lastErrors.set(sentence, errors[row]));
+        const gradients = toWords.map(masked);
         sums.forEach((column, at) => column.forEach((sum, row) => table.step(gradients[at], row * sizes.word, sum)));
     }
 
     for (let epoch = 0; epoch < epochs; epoch++) {
-        const batches = batchesOf(makeExamples(), settings.batch, random);
+        const batches = batchesOf(makeExamples().filter(isDue), settings.batch, random);
         batches.forEach((batch, step) => {
             const progress = (epoch + step / batches.length) / epochs;
             const pace = Math.min(progress / WARM_UP, 1, 1.5 * (1 - progress));

@@ -51,7 +51,10 @@ export class Member {
         };
     }
 
-    /** Gathers the gradients for examples of one length, whose vectors are in `words`. Returns those of `words`. */
+    /**
+     * Gathers the gradients for examples of one length, whose vectors are in `words`. Returns those of the words, and the
+     * chance that it gave each example of being a wrong kind.
+     */
     learn(examples, words, { roleWeight, dropoutMask }) {
         const { layers } = this;
         const rows = examples.length;
@@ -71,7 +74,8 @@ export class Member {
         const toBehind = behind.output.map(zerosLike);
         const toStrongest = zerosLike(strongest.values);
         const truths = examples.map((example) => example.kinds);
-        const toSummary = kinds.backward(lossGradient(kinds.output, layers.kinds, truths, 1));
+        const toKinds = lossGradient(kinds.output, layers.kinds, truths, 1);
+        const toSummary = kinds.backward(toKinds);
         summary.backward(
             toSummary.map((value, at) => value * mask[at]),
             [toStrongest, toAhead[last], toBehind[last]],
@@ -92,7 +96,10 @@ export class Member {
         const toWords = words.map(zerosLike);
         ahead.backward(toAhead, toWords);
         behind.backward(toBehind, backwards(toWords));
-        return toWords;
+        const { outputs } = layers.kinds;
+        const errorOf = (_, row) =>
+            toKinds.subarray(row * outputs, (row + 1) * outputs).reduce((sum, own) => sum + Math.max(0, own), 0);
+        return { toWords, errors: examples.map(errorOf) };
     }
 
     step(rate) {

@@ -7,9 +7,31 @@ import { readValidationRows } from '../training/score.js';
 import { contentWordsOf } from '../training/split.js';
 
 // Per cent. Each floor leaves room for what retraining alone moves: about two points on a hundred rows.
-const FLOORS = {};
+const FLOORS = {
+    'Real descriptions': {
+        'public-it': { first: 76, within3: 88, afterOneAnswer: 90, saidHigh: 17, rightWhenHigh: 89 },
+        'public-en': { first: 67, within3: 83, afterOneAnswer: 80, saidHigh: 26, rightWhenHigh: 89 },
+    },
+    'Validation notes': {
+        'hazard-yes': { right: 92, saidHigh: 30 },
+        'hazard-no': { right: 90, saidHigh: 30 },
+        figure: { right: 90 },
+        order: { right: 86 },
+        outside: { right: 93 },
+        'not-waste': { right: 92 },
+        several: { right: 80 },
+        'one-mixed': { right: 85 },
+    },
+    'Field sentences': {
+        jargon: { first: 95 },
+        origin: { first: 93 },
+        negation: { first: 92 },
+        'open-mirror': { first: 93 },
+        'no-waste': { first: 93 },
+    },
+};
 const MOST_DECLINED = 4;
-const MOST_HIGH_ON_WRONG_SIDE = { reference: 0, validation: 2 };
+const MOST_HIGH_ON_WRONG_SIDE = { reference: 0, validation: 1 };
 
 const folder = resolve(process.argv[2], 'eval');
 const scorer = (name) => import(pathToFileURL(join(folder, name)));

@@ -1,3 +1,4 @@
+import { isBareList } from './listItems.js';
 import { decidingClause, exclusionOf, readNote } from './note.js';
 import { resultOf, weighNote } from './oneWaste.js';
 import { LIST_CHANCE, streamsOf } from './streams.js';
@@ -15,10 +16,12 @@ function noteOf({ read }, text) {
 export function classify(model, text, state, answer) {
     const note = noteOf(model, text);
     if (!note || exclusionOf(note)) return null;
-    const streams = note.kinds.several >= LIST_CHANCE.doubted ? streamsOf(model, note, answer?.streams) : null;
+    const isShown = note.kinds.several >= (isBareList(note.tokens) ? LIST_CHANCE.shownIfBare : LIST_CHANCE.shown);
+    const streams =
+        isShown || note.kinds.several >= LIST_CHANCE.doubted ? streamsOf(model, note, answer?.streams) : null;
     const { clues, ...weighed } = weighNote(model, note, { state, answer });
     const whole = resultOf(model, { ...weighed, clues: { ...clues, mayBeList: Boolean(streams) } });
-    if (!streams || note.kinds.several < LIST_CHANCE.shown) return whole;
+    if (!streams || !isShown) return whole;
     const { text: _, ...first } = streams.find(({ code }) => code);
     return { ...(whole ?? { ...first, confidence: 'low' }), streams };
 }

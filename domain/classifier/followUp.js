@@ -7,7 +7,7 @@ const CHAPTER = 2;
 const SUBCHAPTER = 4;
 const ENTRY = 6;
 // An option must have this much chance for each point of the proposal's.
-export const RIVAL = { share: 0.02, sideChance: 0.05, sideBonus: 0.05 };
+const RIVAL = { share: 0.02, sideChance: 0.05, sideBonus: 0.05 };
 
 /** The shortest start of a code that no other of `codes` shares. */
 const prefixAmong = (code, codes) =>

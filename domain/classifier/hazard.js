@@ -5,7 +5,7 @@ import { STANCES } from './readings.js';
 import { GRAVE_SUBSTANCES, substanceNamedBy } from './substances.js';
 
 // Every one of the reader's networks must give a verdict this chance before it settles a side. See docs/classifier.md.
-export const SURE = { verdict: 0.97, silence: 0.85 };
+const SURE = { verdict: 0.99, silence: 0.85 };
 // The name of a measured substance says little of what the waste is.
 const FIGURE_WEIGHT = 0.3;
 const ANSWERED_STANCES = { stated: 'yes', denied: 'no' };

@@ -4,13 +4,30 @@ import { carriesMeaning } from './terms.js';
 
 const SEPARATORS = [',', ';', '.', '+', '/', '-', ':', 'e', 'ed', 'and', 'piu', 'plus'];
 
+const COMMAS = [',', ';'];
+const LONGEST_BARE_NAME = 3;
+// After a separator, a word with this much chance of starting a waste's name does so.
+const START_CHANCE = 0.1;
+
 const isSeparator = ({ word }) => SEPARATORS.includes(word);
 const roleOf = ({ roles }) => likeliestOf(ROLES, roles);
 const namesWaste = ({ roles }) => roles.wasteStart + roles.waste > 0.5;
 
+/** True for three short names or more between commas, with no word on how they are kept: "carta, vetro, legno". */
+export function isBareList(tokens) {
+    const lengths = [0];
+    for (const token of tokens) {
+        if (COMMAS.includes(token.word)) lengths.push(0);
+        else if (token.word === ':' || (carriesMeaning(token.word) && !namesWaste(token))) return false;
+        else if (carriesMeaning(token.word)) lengths[lengths.length - 1]++;
+    }
+    return lengths.length > 2 && lengths.every((length) => length <= LONGEST_BARE_NAME);
+}
+
 /** The positions at which a waste's name starts. */
 function startsIn(tokens) {
     const starts = [];
+    const isBare = isBareList(tokens);
     let isBracketed = false;
     tokens.forEach((token, at) => {
         // Brackets after a name say more about that waste.
@@ -19,7 +36,9 @@ function startsIn(tokens) {
         const since = tokens.slice(starts[starts.length - 1] ?? 0, at);
         const isParted = since.some((other) => isSeparator(other) && roleOf(other) !== 'waste');
         const isNew = roleOf(token) === 'wasteStart' ? since.some(({ word }) => carriesMeaning(word)) : isParted;
-        if (starts.length === 0 || isNew) starts.push(at);
+        const isNext = at > 0 && isSeparator(tokens[at - 1]) && token.roles.wasteStart >= START_CHANCE;
+        const isListed = isBare && COMMAS.includes(tokens[at - 1]?.word);
+        if (starts.length === 0 || isNew || isNext || isListed) starts.push(at);
     });
     return starts;
 }

@@ -8,6 +8,17 @@ import { explainAlternative, explainProposal } from './reasoning.js';
 
 // With this chance of being outside waste law, a note gets a code and a remark.
 const POSSIBLE_EXCLUSION = 0.15;
+const MOST_CONTEXT_WEIGHT = 4;
+
+/** In a long message, the words around the waste share a fixed weight, so that they cannot drown its name. */
+function withBoundedContext(words) {
+    const isAround = ({ token: { roles } }) => roles.context + roles.aside > 0.5;
+    const total = words.filter(isAround).reduce((sum, { weight }) => sum + weight, 0);
+    if (total <= MOST_CONTEXT_WEIGHT) return words;
+    return words.map((word) =>
+        isAround(word) ? { ...word, weight: (word.weight * MOST_CONTEXT_WEIGHT) / total } : word,
+    );
+}
 
 /** The namer's scores for a note about one waste, with the `clues` that the rules add to them. */
 export function weighNote({ read, namer }, note, { state, answer, sharedWords = [] }) {
@@ -22,7 +33,7 @@ export function weighNote({ read, namer }, note, { state, answer, sharedWords = 
     };
     // A figure says which side a waste is on, not which waste it is.
     const stance = hazard.isOnlyElements ? 'silent' : hazard.stance;
-    return { clues, ...namer.weigh([...words, ...sharedWords], stance) };
+    return { clues, ...namer.weigh(withBoundedContext([...words, ...sharedWords]), stance) };
 }
 
 /** The proposal for a weighed note as `classify` returns it, or null. */

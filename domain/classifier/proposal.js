@@ -6,10 +6,10 @@ import { likeliest, sideOf } from './side.js';
 import { CODES_NAMING, GRAVE_SUBSTANCES, isCalledFor } from './substances.js';
 
 // Set on the validation rows and on real descriptions: see docs/classifier.md.
-export const LEAST_CLARITY = { proposal: 3.6, high: 6, perChanceOfNoWaste: 6 };
-export const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
+const LEAST_CLARITY = { proposal: 3.6, high: 6, perChanceOfNoWaste: 5 };
+const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
 // No more than this may speak for a note that is about no waste, or for the other side of the hazard line.
-export const MOST_DOUBT = { kind: 0.15, side: 0.08 };
+const MOST_DOUBT = { kind: 0.15, side: 0.08 };
 const ALTERNATIVES = 2;
 const SOILING_SUBSTANCES = ['oil', 'tar'];
 

@@ -6,7 +6,7 @@ import { stateFit } from './stateFit.js';
 import { isCalledFor, isRuledOut } from './substances.js';
 
 // Training with dropout leaves the network's scores too flat. Times this, they are natural logarithms of odds.
-export const WEIGHTS = {
+const WEIGHTS = {
     score: 1.3,
     // What the list's logic adds to them.
     common: 0.35,
@@ -16,7 +16,7 @@ export const WEIGHTS = {
     citedCode: 5,
     ruledOut: -4,
     wrongSide: -2,
-    municipal: 0,
+    municipal: -0.3,
     sharedChapter: 2,
 };
 // A code this far behind the best score has too small a chance to be worth ranking.

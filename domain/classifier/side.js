@@ -6,6 +6,7 @@ import { GRAVE_SUBSTANCES, isCalledFor, isRuledOut } from './substances.js';
 const LIKELY_SHARE = { hazardous: 0.9, packaging: 0.97 };
 // With no counterpart to show, this much chance that the note says the opposite is worth a remark.
 const DISPUTING_CHANCE = 0.3;
+const UNDENIED_CHANCE = 0.97;
 
 export const likeliest = (codes, { chanceOf }) =>
     codes.reduce((best, code) => (best && chanceOf(best) >= chanceOf(code) ? best : code), undefined);
@@ -16,10 +17,12 @@ const PACKAGING = '1501';
 function hazardousStatus(code, share, hazard) {
     const { stance, isSure, mentioned } = hazard;
     if (stance === 'no' && isCalledFor(code, hazard)) return 'disputed';
+    // Naming the entry's own substance is enough, whether or not the reader takes that as a verdict.
+    const isUndenied = hazard.source === 'text' && hazard.chances.yes + hazard.chances.silent >= UNDENIED_CHANCE;
+    if (isUndenied && !hazard.hasAmount && isCalledFor(code, hazard)) return 'settled';
     if (!isSure) return 'open';
     if (stance === 'yes') return 'settled';
     if (stance !== 'silent') return 'open';
-    if (isCalledFor(code, hazard)) return 'settled';
     return mentioned.length > 0 && share >= LIKELY_SHARE.hazardous ? 'likely' : 'open';
 }
 

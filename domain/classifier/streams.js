@@ -6,7 +6,7 @@ import { rankCodes } from './ranking.js';
 import { NO_WASTE } from './readings.js';
 
 // The reader's chance of several wastes from which a note is shown as a list, or at least is not "high".
-export const LIST_CHANCE = { shown: 0.5, doubted: 0.15 };
+export const LIST_CHANCE = { shown: 0.7, shownIfBare: 0.08, doubted: 0.15 };
 
 const speaksOfHazard = (tokens) => tokens.some((token) => hasRole(token, 'clause'));
 

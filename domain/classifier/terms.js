@@ -12,7 +12,7 @@ const UNITS = setOf('mg kg ppm ppb ss');
 const FRAGMENT_LENGTHS = [3, 4, 5];
 
 /** How much a word in each role counts towards what the waste is. */
-export const ROLE_WEIGHTS = { context: 0.8, wasteStart: 1, waste: 1, aside: 0.3, clause: 0.6 };
+const ROLE_WEIGHTS = { context: 0.8, wasteStart: 1, waste: 1, aside: 0.3, clause: 0.6 };
 const ROLE_NAMES = Object.keys(ROLE_WEIGHTS);
 
 // A word's key is its stem. The other kinds of term are told apart by a sign.

@@ -93,7 +93,7 @@ test('a material outside waste law gets no code, and the article that says so', 
     expect(screen.getByText(/radioactive waste/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Use in case' })).toBeNull();
 
-    await press(/art\. 185/, 'link');
+    await press(/Art\. 185/);
     expect(navigationRef.getCurrentRoute().params).toMatchObject({ article: '185' });
 });
 

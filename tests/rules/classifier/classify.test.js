@@ -126,7 +126,7 @@ describe('the follow-up question', () => {
 });
 
 test('the reasoning quotes the words that counted as they were typed, and no idle ones', async () => {
-    const { reasoning } = await classify('domani mattina 3 bancali di ETERNIT qzxwv');
+    const { reasoning } = await classify('domani mattina 3 bancali di lastre di ETERNIT qzxwv');
     const [cited] = reasoning.en.split('\n');
     expect(cited).toContain('“ETERNIT”');
     expect(cited).not.toContain('domani');

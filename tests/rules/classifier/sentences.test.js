@@ -75,9 +75,21 @@ describe('a list', () => {
         ]);
     });
 
+    test.each([
+        ['cemento, mattoni, legno, vetro e cartongesso', ['170101', '170102', '170201', '170202', '170802']],
+        ['concrete, timber, plasterboard, cables', ['170101', '170201', '170802', '170411']],
+    ])('of bare names, "%s", is split at each', async (text, codes) => {
+        expect((await classify(text)).streams.map(({ code }) => code)).toEqual(codes);
+    });
+
     test('keeps a verdict with the waste that it is about', async () => {
         const { streams } = await classify('stracci sporchi di olio, pneumatici e terra da scavo non contaminata');
         expect(streams.map(({ code }) => code)).toEqual(['150202', '160103', '170504']);
+    });
+
+    test('gives no code to an item that is outside waste law', async () => {
+        const { streams } = await classify('pneumatici, filtri olio, batterie, parafulmine radioattivo');
+        expect(streams[3]).toEqual({ text: 'parafulmine radioattivo', code: null, exclusion: 'radioactive' });
     });
 
     test('takes an answer for each waste', async () => {
@@ -87,10 +99,12 @@ describe('a list', () => {
         expect(streams.map(({ code }) => code)).toEqual(['160103', '170503', '170802']);
     });
 
-    test.each(['un cassone di macerie miste: mattoni, intonaco e piastrelle', 'terre e rocce da scavo'])(
-        '"%s" is one waste',
-        async (text) =>
-            expect(await classify(text)).toEqual(expect.not.objectContaining({ streams: expect.anything() })),
+    test.each([
+        'un cassone di macerie miste: mattoni, intonaco e piastrelle',
+        'macerie miste, mattoni, intonaco',
+        'terre e rocce da scavo',
+    ])('"%s" is one waste', async (text) =>
+        expect(await classify(text)).toEqual(expect.not.objectContaining({ streams: expect.anything() })),
     );
 });
 

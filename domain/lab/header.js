@@ -235,7 +235,8 @@ function headerOf(given) {
     const { columns, floating } = isPlaced ? { columns: stacked(rows), floating: [] } : inReadingOrder(rows);
     // Two tables side by side repeat their headings.
     const again = columns.findIndex(
-        (column, index) => index > 1 && column.role === 'name' && column.text === columns[0].text,
+        ({ role, text }, index) =>
+            index > 1 && role === 'name' && (text === columns[0].text || columns[index + 1]?.text === columns[1].text),
     );
     return {
         layout: widest.layout,

@@ -19,7 +19,7 @@ const MONTHS = [
     'dic|dec',
 ];
 const DATE = raw`(\d{4}-\d\d-\d\d|\d{1,2}(?:st|nd|rd|th)?[-/. ]{1,2}(?:\d{1,2}|[a-z]{3,9})[-/. ]{1,2}(?:\d{4}|\d\d))(?!\d)`;
-const REPORT = raw`(?:rapporto(?: di (?:prova|analisi)| analitico)?|certificato(?: di analisi| analitico)?|referto|\br\.?d\.?p\b\.?|(?:test |analytical )?report|certificate(?: of analysis)?)`;
+const REPORT = raw`(?:rapporto(?: di (?:prova|analisi)| analitico)?|certificato(?: di analisi| analitico)?|referto(?: analitico| di (?:prova|analisi))?|\br\.?d\.?p\b\.?|(?:test |analytical )?report|certificate(?: of analysis)?)`;
 const NUMBER_WORD = raw`(?:numero|number|num\.?|nr\.?|no\.?|n\.? ?°|n\.?|ref\.?|id|#)`;
 const NUMBER = raw`(?:${NUMBER_WORD}\s+(?:del |di )?${REPORT}|${REPORT}[\s:-]*${NUMBER_WORD}?)[\s:.]*((?:[a-z]{1,5}[-/_.]?|(?!del|dal|of|di|in|il|rev|pag|n)[a-z]{1,3} )?\d[\w/.-]*(?: ?\/ ?\d+| - \d{3,}(?![\w/.]))?)`;
 const ISSUED = raw`(?:data (?:di |del )?(?:emissione|rapporto|rapp\.|r\.?d\.?p\.?|referto|refertazione|certificato|stampa)(?: (?:del )?(?:rapporto|rdp))?(?:(?: di)? prova)?|emess[oa] (?:il|in data)|date (?:of )?(?:issued?|report(?:ed)?)|(?:issue|report|reporting) date|(?:report )?issued(?: on)?|\bl[iì](?=[\s,]))[\s:,]*${DATE}`;
@@ -27,6 +27,7 @@ const AFTER_NUMBER = raw`^[\s,-]*(?:rev\.? ?\d+[\s,-]*)?(?:del|of|dated|in data|
 // "Brescia, 23/11/2026".
 const DATELINE = raw`^(?!.*(?:campion|preliev|ricev|accett|inizio|fine|arriv))[a-z' ]{3,30}(?: \([a-z]{2}\))?, (?:il )?${DATE}$`;
 const BARE_DATE = raw`(?:^|\t)dat[ae][\s:]+${DATE}(?:\t|$)`;
+const LABEL = /\b(?:n|nr|no|num|numero|number|dat[ae])\b/;
 const TITLE_LINES = 40;
 const ANOTHER_REPORT = /annulla|sostitui|supersed|replac|supplemento al|accredit|istisan/;
 
@@ -57,7 +58,12 @@ function numberOn({ text, folded }) {
 function labelledPairs(lines) {
     return lines.slice(1).flatMap((line, at) => {
         const labels = lines[at];
-        if (labels.cells.length < 2 || /\d/.test(labels.text)) return [];
+        if (/\d/.test(labels.text)) return [];
+        if (labels.cells.length < 2) {
+            // Several values in a row may follow several labels, in any order.
+            const isPair = LABEL.test(labels.folded) && /^\S+$/.test(line.text) && !/^\S*\d\S*$/.test(lines[at + 2]?.text);
+            return isPair ? { text: `${labels.text} ${line.text}`, folded: `${labels.folded} ${line.folded}` } : [];
+        }
         return labels.cells.flatMap((label) => {
             const text = `${label.text} ${line.cells.find((cell) => overlap(cell, label) > 0)?.text ?? ''}`;
             return { text, folded: foldText(text) };

@@ -58,9 +58,10 @@ export function isUnread(line, lines, at) {
         const isInTable = line.header && [-1, 1].every((step) => isNearRow(lines, at, step));
         const isTitle = !values.some(isPrecise) && (ELUATE.test(line.folded) || basesIn(line.folded).length > 0);
         if (isInTable && !isTitle && !isProse(line) && (line.cells.length > 1 || values.some(isPrecise))) return true;
+        const isBetweenRows = [-1, 1].every((step) => lines[at + step]?.isTaken);
         return (
             isConcentration &&
-            (line.tokens.some(({ type, text }) => type === 'word' && text.length > 2 && lookUp(text)) ||
+            (isBetweenRows || line.tokens.some(({ type, text }) => type === 'word' && text.length > 2 && lookUp(text)) ||
                 !SENTENCE.test(line.folded))
         );
     }

@@ -26,8 +26,13 @@ export function lineOf(layout, pieces) {
 }
 
 /** Takes off what keeps a cell as text in Excel, and parts a database's heading such as "NomeParametro". */
-const cellText = (text) =>
-    /^(?:[A-Z][a-z]{2,}){2,}$/.test(text) ? text.replace(/\B[A-Z]/g, ' $&') : text.replace(/^(?:'|=")(.*?)"?$/, '$1');
+function cellText(text) {
+    if (/^(?:[A-Z][a-z]{2,}|RdP){2,}$/.test(text)) return text.replace(/\B(?:RdP|[A-Z])/g, ' $&');
+    return /^[a-z]+(?:_[a-z]+)+$/i.test(text) ? text.replace(/_/g, ' ') : text.replace(/^(?:'|=")(.*?)"?$/, '$1');
+}
+
+/** An email's quotation marks would make every result a "more than". */
+const unquoted = (text) => (text.match(/^>[> ]*[a-z]/gim)?.length > 2 ? text.replace(/^(?:> ?)+/gm, '') : text);
 
 const gridLine = (row) =>
     lineOf(
@@ -65,7 +70,7 @@ function upright(rows) {
 
 /** The lines of pasted text or of a CSV file. */
 export function textLines(input) {
-    const text = input.replace(/\r\n?|[\f\u2028]/g, '\n').replace(/^\ufeff?sep=.\n/i, '');
+    const text = unquoted(input.replace(/\r\n?|[\f\u2028]/g, '\n').replace(/^\ufeff?sep=.\n/i, ''));
     const rows = text.split('\n');
     const delimiter = delimiterOf(rows);
     if (!delimiter) return rows.map((row) => (row.includes('\t') ? gridLine(row.split('\t')) : spacedLine(row)));

@@ -53,12 +53,24 @@ function nameFrom(tokens, from) {
     if (after?.type === 'word') {
         // A wide space can part one name into two cells.
         const longer = named(name.start, endOfWords(tokens, name.end));
+        const second = lookUp(textOf(tokens.slice(name.end, longer.end)));
         if (
             longer.parameter &&
             longer.parameter !== name.parameter &&
-            !lookUp(textOf(tokens.slice(name.end, longer.end)))?.cas
+            !second?.cas &&
+            second !== longer.parameter
         )
             name = longer;
+    } else if (after?.type === 'method' && !name.parameter?.cas && tokens[name.end + 1]?.type === 'word') {
+        // A standard can be part of a name: "Total EPA-16 PAHs".
+        const longer = named(name.start, endOfWords(tokens, name.end + 1));
+        const isSum = /^(?:total[ei]?|sum|somma(?:toria)?)(?: of| di)?$/i.test(name.text);
+        if (isSum && tokens[longer.end - 1].cell === tokens[from].cell)
+            name = { ...longer, parameter: longer.parameter ?? lookUp(textOf(tokens.slice(name.end + 1, longer.end))) };
+    } else if (after && isNumber(after) && name.end === tokens.length - 1 && after.cell === tokens[from].cell) {
+        // A congener whose figures are on the next line.
+        const longer = named(name.start, tokens.length);
+        if (longer.parameter && /^p?(?:cb|bde)$/i.test(name.text)) name = longer;
     } else if (after && isNumber(after) && after.cell === tokens[from].cell && hasOtherValue) {
         const next = tokens[name.end + 1];
         const longer = named(

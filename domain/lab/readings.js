@@ -166,7 +166,7 @@ function numberStyleOf(rows) {
         // "1.085" beside "12400" may be a decimal from another system.
         groupsThousands: !results.some((text) => /^\D*[1-9]\d{4}/.test(text)),
         spacesThousands: pairs.some(
-            ([, second, row]) => second.folded[0] === '0' || (!printsThousandsWhole && row.choices),
+            ([, second, row]) => second.folded[0] === '0' || (!printsThousandsWhole && (row.choices || row.isByFigures)),
         ),
     };
 }

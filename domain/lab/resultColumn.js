@@ -1,11 +1,14 @@
 // Decides which figure of each row is the result. Where the evidence leaves a choice, the row gets a doubt.
 import { arrangements, resultIn } from './columnOrder.js';
 import { NUMERIC_ROLES } from './headings.js';
+import { judgeColumns } from './measuredColumn.js';
 import { isSigned, ofType, overlap } from './tokens.js';
 
 const MIN_VOTES = 3;
+const QUOTED_LIMIT = /^\((?:(?:valore )?lim|csc|max|soglia|lo?q|col)/;
 
 const valuesOf = (row) => ofType(row.tokens, 'value');
+const isOnPage = ({ line }) => line.layout === 'page';
 const unique = (list) => [...new Set(list)];
 const withSpread = (row) => {
     const figures = row.tokens.filter(({ type }) => ['value', 'spread', 'dash'].includes(type));
@@ -19,14 +22,13 @@ function decide(row, result, limits = []) {
 
 function doubt(row, choices, reason = 'column') {
     const likeliest = choices.find((token) => withSpread(row).includes(token) || isSigned(token)) ?? choices[0];
-    Object.assign(row, { result: reason === 'sample' ? choices[0] : likeliest, limits: [], choices });
-    row.doubts.add(reason);
+    Object.assign(row, { result: reason === 'sample' ? choices[0] : likeliest, limits: [], choices, choiceDoubt: reason });
 }
 
 function withoutHeader(row) {
     const [values, measured] = [valuesOf(row), withSpread(row)];
     const hasOddFigure = row.tokens.some(
-        ({ type, folded }) => (type === 'word' && /\d/.test(folded)) || type === 'range',
+        ({ type, folded }) => (type === 'word' && /\d/.test(folded) && !QUOTED_LIMIT.test(folded)) || type === 'range',
     );
     if (measured.length === 1 && (values[0] === measured[0] || values.length === 1)) decide(row, measured[0]);
     else if (values.length === 1 && !(hasOddFigure && row.parameter?.id !== 'ph')) decide(row, values[0]);
@@ -56,9 +58,10 @@ function inGrid(rows, { columns }) {
                 (['word', 'dash'].includes(token.type) && token.cell === results[0]?.cell) ||
                 (token.type === 'word' && /^(?:qualif|flag|segno|operator)/.test(columnOver(token, columns)?.text)),
         );
+        row.isOdd = hasWords || row.line.cells[row.line.cells.length - 1].right > row.header.width;
         if (results.length === 0) row.isUnread = true;
         else if (isSeveral) doubt(row, results, 'sample');
-        else if (results.length > 1 || hasWords || row.line.cells[row.line.cells.length - 1].right > row.header.width)
+        else if (results.length > 1 || row.isOdd)
             doubt(row, valuesOf(row));
         else decide(row, results[0], limits);
     }
@@ -169,6 +172,17 @@ function inOrder(rows, header) {
     }
 }
 
+/** The figures settle what the headings left open, and raise a doubt where they go against the headings. */
+function checkAgainstFigures(rows, isPlaced) {
+    const { measured, rival } = judgeColumns(rows, isPlaced);
+    for (const row of rows) {
+        const figure = row.choices ? !row.isOdd && measured(row) : rival(row);
+        if (figure && row.choices) Object.assign(row, { result: figure, choices: undefined, isByFigures: true });
+        else if (figure) doubt(row, [figure, row.result]);
+        if (row.choices) row.doubts.add(row.choiceDoubt);
+    }
+}
+
 /** Gives each row its `result` token, and `choices` with a doubt when it could be another. */
 export function findResults(rows) {
     // A header repeated on each page heads one table.
@@ -184,6 +198,7 @@ export function findResults(rows) {
         const { header } = table[0];
         if (!header) {
             table.forEach(withoutHeader);
+            checkAgainstFigures(table, table.every(isOnPage));
             continue;
         }
         const keepsEmptyCells =
@@ -206,5 +221,7 @@ export function findResults(rows) {
                     ? doubt(row, valuesOf(row))
                     : withoutHeader(row),
             );
+        checkAgainstFigures(table.filter((row) => isGridded(row) && !row.isUnread), true);
+        checkAgainstFigures(rest, rest.every(isOnPage));
     }
 }

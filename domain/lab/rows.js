@@ -111,7 +111,7 @@ function rowOfLooseFigures(lines, at, order) {
         line.layout !== 'page' &&
         line.rest.filter(({ type }) => type === 'value' || type === 'unit').length === 1
     ) {
-        while (isLoose(lines[last + 1])) last++;
+        while (isLoose(lines[last + 1]) && !/\S ?= ?[a-z]/.test(lines[last + 1].folded)) last++;
         const between = lines.slice(from + 1, last + 1);
         between.forEach((other) => other !== line && take(row, other));
         row.tokens = between.flatMap((other) => other.rest);

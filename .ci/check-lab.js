@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 
 // The least share of lines read right with no help. Half of the lines in `seen` have no unit, no headings or two
 // samples, so the app must ask about them.
-const FLOORS = { reports: { pdf: 99, csv: 99, txt: 99 }, seen: { txt: 55 } };
+const FLOORS = { reports: { pdf: 99, csv: 99, txt: 99 }, seen: { txt: 59 } };
 const RECOGNISED_FLOOR = 99;
 
 const reference = resolve(process.argv[2], 'lab');

@@ -22,13 +22,13 @@ function fits(item, column, signedLimits) {
     if (item.type === 'dash') return role !== 'result' && role !== 'name';
     if (item.type === 'spread') return role === 'uncertainty' || role === 'other';
     if (item.type === 'range') return role === 'limit' || role === 'other' || role === 'method';
-    if (item.type === 'word') return ['method', 'text', 'other', 'unit', 'limit'].includes(role);
+    if (item.type === 'word') return ['method', 'text', 'compound', 'other', 'unit', 'limit'].includes(role);
     if (role === 'result') return true;
     if (/^n\.? ?[ad]|^n\/a/.test(item.folded)) return role !== 'name';
     if (isSigned(item)) return (role === 'limit' || role === 'loq') && signedLimits;
     if (role === 'recovery') return !(sizeOf(item) < 20 || sizeOf(item) > 200);
     if (role === 'method' || role === 'text') return item.mayBeText;
-    return role !== 'name' && role !== 'unit';
+    return !['name', 'compound', 'unit'].includes(role);
 }
 
 /** A quantified result is not under its own limit, and a "<" result has no uncertainty. */

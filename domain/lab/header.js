@@ -10,6 +10,7 @@ const TITLE = /^(?:risultati|results|analytical results|test results|esiti|anali
 const OVER_SEVERAL = /^(?:risultati|results)\b/;
 const UNDER_RESULTS = ['unit', 'uncertainty', 'loq', 'recovery'];
 const ENGLISH = /^(?:results?|values?|uncertainty|units?|methods?|limits?|parameters?)$/;
+const OF_COMPOUND = /compost[oi]|compound|sostanza (?:di rif|pertinente|associata)|specie/;
 const WEAK = ['other', 'filler', 'measure'];
 // When one heading holds several of these words, the first in this order tells its column: "Unità di misura del limite".
 const STRONGEST = [
@@ -80,6 +81,9 @@ function headingsOn(line) {
                 isOfLast ||
                 (role === 'found' && (last?.role === 'result' || (/[a-z]/.test(text[start]) && /[A-Z]/.test(text)))) ||
                 isTranslation ||
+                (role === 'other' &&
+                    last?.role === 'result' &&
+                    /^[A-Z]\S* [a-z]/.test(text.slice(last.start, start + 1))) ||
                 role === 'filler' ||
                 isInBrackets ||
                 (role === 'result' &&
@@ -190,14 +194,19 @@ function inReadingOrder(rows) {
 
 /** With no "Risultato", the result stands under a sample's name, under its unit, or under a heading of no known kind. */
 function withResult(columns) {
-    const has = (role) => columns.some((column) => column.role === role);
     const first = columns.findIndex(({ role }) => role === 'name');
-    const standIn = has('result')
+    // "Valore concordato" may be a limit, so it is no surer than a column of no known kind.
+    const isVague = ({ text }) => /^valor[ei] [a-z]+$/.test(text) && phrasesIn(text)[1]?.role === 'other';
+    const standIn = columns.some((column) => column.role === 'result' && !isVague(column))
         ? 'measure'
         : ['found', 'sample', 'measure', 'outcome', 'other'].find((role) =>
               columns.slice(first + 1).some((column) => column.role === role),
           );
+    const firstResult = columns.findIndex(({ role }) => role === 'result');
     return columns.map((column, index) => {
+        // After the result, a classification adds the compound that it assumes, and the amount of that.
+        if (first >= 0 && first < firstResult && firstResult < index && OF_COMPOUND.test(column.text))
+            return { ...column, role: column.role === 'name' ? 'compound' : 'other' };
         if (column.role === standIn && index > first && /\w/.test(column.text)) return { ...column, role: 'result' };
         if (column.role === 'sample') return { ...column, role: index > first ? 'other' : 'text' };
         if (column.role === 'found') return { ...column, role: 'other' };

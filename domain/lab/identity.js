@@ -61,7 +61,8 @@ function labelledPairs(lines) {
         if (/\d/.test(labels.text)) return [];
         if (labels.cells.length < 2) {
             // Several values in a row may follow several labels, in any order.
-            const isPair = LABEL.test(labels.folded) && /^\S+$/.test(line.text) && !/^\S*\d\S*$/.test(lines[at + 2]?.text);
+            const isPair =
+                LABEL.test(labels.folded) && /^\S+$/.test(line.text) && !/^\S*\d\S*$/.test(lines[at + 2]?.text);
             return isPair ? { text: `${labels.text} ${line.text}`, folded: `${labels.folded} ${line.folded}` } : [];
         }
         return labels.cells.flatMap((label) => {

@@ -61,7 +61,8 @@ export function isUnread(line, lines, at) {
         const isBetweenRows = [-1, 1].every((step) => lines[at + step]?.isTaken);
         return (
             isConcentration &&
-            (isBetweenRows || line.tokens.some(({ type, text }) => type === 'word' && text.length > 2 && lookUp(text)) ||
+            (isBetweenRows ||
+                line.tokens.some(({ type, text }) => type === 'word' && text.length > 2 && lookUp(text)) ||
                 !SENTENCE.test(line.folded))
         );
     }

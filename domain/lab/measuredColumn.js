@@ -10,8 +10,7 @@ const isBelow = ({ folded }) => /^(?:[<≤]|inf|n\.? ?r)/.test(folded);
 const sizeOf = ({ folded }) => Number(folded.replace(',', '.'));
 
 /** 0,5, 25, 120 and 2.500, as against 0,43, 17 and 88,4. */
-const isRound = (token) =>
-    !isSigned(token) && /^0*(?:\d5?0*|\d\d0+)$/.test(token.folded.replace(/[.,]0+$/, (end) => (end[3] ? end : '')).replace(/\D/g, ''));
+const isRound = (token) => !isSigned(token) && /^0*(?:\d5?0*|\d\d0+)$/.test(token.folded.replace(/[.,]00?$|\D/g, ''));
 
 const isUneven = (token) => !isSigned(token) && !isRound(token);
 
@@ -31,7 +30,7 @@ function byPosition(rows) {
 /** Without positions, only the rows that have the usual number of figures can be lined up. */
 function byOrder(rows) {
     const figures = rows
-        .filter(({ tokens }) => !tokens.some(({ type, folded }) => type === 'word' && /\d/.test(folded)))
+        .filter(({ tokens }) => !tokens.some(({ type, folded }) => type === 'word' && /^[^(].*\d|^\d/.test(folded)))
         .map(({ tokens }) => tokens.filter(({ type }) => ['value', 'dash', 'range'].includes(type)));
     const counts = [...new Set(figures.map(({ length }) => length))];
     const usual = counts
@@ -42,6 +41,10 @@ function byOrder(rows) {
 }
 
 const isOfLimits = (column) => !column.some(isBelow) && column.filter(isRound).length >= ROUND_SHARE * column.length;
+
+/** A method's number or a factor, the same on most rows. */
+const isOfCodes = (column) =>
+    !column.some(isBelow) && new Set(column.map(({ folded }) => folded)).size <= column.length / MIN_ROWS;
 
 const isOfRecoveries = (column) =>
     column.length >= MIN_ROWS && column.every((token) => sizeOf(token) >= RECOVERY[0] && sizeOf(token) <= RECOVERY[1]);
@@ -69,25 +72,38 @@ export function judgeColumns(rows, isPlaced) {
     const others = columns.filter((column) => column !== best);
     const isOfUncertainties = (column) =>
         column.judged.length >= MIN_ROWS &&
-        rows.every((row) => !figureIn(column, row) || sizeOf(figureIn(column, row)) < sizeOf(figureIn(best, row) ?? { folded: '' }));
+        rows.every(
+            (row) =>
+                !figureIn(column, row) || sizeOf(figureIn(column, row)) < sizeOf(figureIn(best, row) ?? { folded: '' }),
+        );
     const isAlone =
         best &&
-        others.every((column) => isOfLimits(column.judged) || isOfRecoveries(column.judged) || isOfUncertainties(column));
-    // A few round figures may be a second sample's.
-    const isFull = others.every(({ judged }) => judged.length >= MIN_ROWS);
+        others.every(
+            (column) =>
+                [isOfLimits, isOfCodes, isOfRecoveries].some((test) => test(column.judged)) ||
+                isOfUncertainties(column),
+        );
+    // A few round figures may be a second sample's, and without positions its empty cells leave no trace.
+    const headed = rows[0]?.header?.columns.filter(({ role }) => ['result', 'limit', 'loq'].includes(role)) ?? [];
+    const isFull =
+        others.every(({ judged }) => judged.length >= MIN_ROWS) &&
+        columns.length >= (isPlaced ? 2 : Math.max(2, headed.length));
 
-    const looksMeasured = (column) =>
-        mixes(column, 1) ||
-        (column.judged.filter(isUneven).length >= MIN_ROWS / 2 && !isOfRecoveries(column.judged));
+    const looksMeasured = ({ judged }) => judged.filter(isUneven).length >= MIN_ROWS / 2 && !isOfRecoveries(judged);
     const limits = columns.filter(({ judged }) => judged.length > 2 && judged.every(isRound));
     const rival = columns.find((column) => mixes(column, 1)) ?? columns.find(looksMeasured);
 
     return {
         measured(row) {
             const figure = isAlone && (isFull || row.choiceDoubt !== 'sample') && figureIn(best, row);
-            // Out of place, an uneven figure shows that the row is not lined up with the others.
-            const isInLine = isPlaced || !ofType(row.tokens, 'value').some((own) => own !== figure && isBelow(own)) &&
-                others.every((column) => !isOfLimits(column.judged) || !figureIn(column, row) || isRound(figureIn(column, row)));
+            // Among the limits, a figure that looks measured shows that the row is not lined up with the others.
+            const isInLine =
+                isPlaced ||
+                (!ofType(row.tokens, 'value').some((own) => own !== figure && isBelow(own)) &&
+                    others.every(
+                        (column) =>
+                            !isOfLimits(column.judged) || !figureIn(column, row) || isRound(figureIn(column, row)),
+                    ));
             return figure && isInLine ? figure : null;
         },
         rival: (row) => (limits.some(({ tokens }) => tokens.has(row.result)) ? figureIn(rival, row) : null),

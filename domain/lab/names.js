@@ -7,9 +7,10 @@ const ON_ELUATE =
     /[\s,(-]*(?:(?:nell|sull|dell)['’] ?|(?:in|su|on|da) )?(?:eluat[oei]|leachate|test di cessione)\)?\s*-?/i;
 // A column of letters for the accreditation or the site can follow the name.
 const ACCREDITATION = / (?:[ABUMN]|ISO|None|NONE)$/;
+const METHOD = / \((?:met(?:odo|\.)|UNI|EN|ISO|EPA|APAT|CNR|IRSA|ASTM)\b[^()]*\):?$/;
 
 export const lookUp = (name) =>
-    findParameter(name) ?? findParameter(name.replace(ON_ELUATE, ' ').replace(ACCREDITATION, ''));
+    findParameter(name) ?? findParameter(name.replace(ON_ELUATE, ' ').replace(METHOD, '').replace(ACCREDITATION, ''));
 
 const textOf = (tokens) => tokens.map(({ text, isGlued }, at) => (at === 0 || isGlued ? text : ` ${text}`)).join('');
 
@@ -54,12 +55,7 @@ function nameFrom(tokens, from) {
         // A wide space can part one name into two cells.
         const longer = named(name.start, endOfWords(tokens, name.end));
         const second = lookUp(textOf(tokens.slice(name.end, longer.end)));
-        if (
-            longer.parameter &&
-            longer.parameter !== name.parameter &&
-            !second?.cas &&
-            second !== longer.parameter
-        )
+        if (longer.parameter && longer.parameter !== name.parameter && !second?.cas && second !== longer.parameter)
             name = longer;
     } else if (after?.type === 'method' && !name.parameter?.cas && tokens[name.end + 1]?.type === 'word') {
         // A standard can be part of a name: "Total EPA-16 PAHs".
@@ -111,8 +107,11 @@ export function namesIn(tokens) {
 /** The run that names a line's parameter: by its column, by being known, or by standing before the figures. */
 export function mainName({ tokens, names, header, layout }) {
     const columns = header?.isPlaced && layout !== 'text' && !header.isDouble ? header.columns : [];
-    const headed = names.filter((name) =>
-        columns.some((column) => column.role === 'name' && overlap(column, name) > 0),
+    // A short name can miss its centred heading, and must not give way to a name that follows its figures.
+    const followsResult = ({ start }) =>
+        names[0].parameter && hasType(tokens.slice(names[0].end, start), 'value') && columns[0].role === 'name';
+    const headed = names.filter(
+        (name) => columns.some((column) => column.role === 'name' && overlap(column, name) > 0) && !followsResult(name),
     );
     const isLeading = ({ start }) =>
         !hasType(tokens.slice(0, start), 'unit') && ofType(tokens.slice(0, start), 'value').length < 2;

@@ -1,12 +1,13 @@
 // Turns rows into readings: a value, a unit and a basis, with a doubt for whatever the report does not decide.
 import { foldText } from '../text.js';
 import { isEluate } from './eluate.js';
+import { phrasesIn } from './headings.js';
 import { ELUATE } from './notes.js';
 import { parameterById } from './parameters.js';
 import { QUALITY_CONTROL } from './sections.js';
 import { hasType, ofType, overlap } from './tokens.js';
 import { basesIn, readUnit, toMgPerKg, UNIT } from './unit.js';
-import { readValue } from './value.js';
+import { NUMBER, readValue } from './value.js';
 
 const TWO_READINGS = /^\D*[1-9]\d{0,2}[.,]\d{3}$/;
 const ROUNDING = 0.05;
@@ -92,6 +93,15 @@ function basisOf(row, own, doubts) {
     return bases[0] ?? row.stated.basis ?? 'asReceived';
 }
 
+/** Quantification limits that the row itself labels, as `{ item, column }`. */
+const quotedLimits = ({ tokens }) =>
+    ofType(tokens, 'quoted')
+        .filter(({ folded }) => phrasesIn(folded)[0]?.role === 'loq')
+        .map(({ folded }) => ({
+            item: { folded: new RegExp(NUMBER).exec(folded.replace(/^\D+/, ''))[0] },
+            column: { text: folded },
+        }));
+
 function valueOf(row, { decimalMark, groupsThousands, spacesThousands }, doubts) {
     const read = ({ folded }) => {
         const text = folded.replace(/\t/g, ' ');
@@ -116,17 +126,18 @@ function valueOf(row, { decimalMark, groupsThousands, spacesThousands }, doubts)
     if (value !== null || sign !== '<') return { value, sign };
 
     const isDetection = (text) => /l\.?o?\.?[dr]\b|d\.?l|rilev|detect/.test(text);
+    const limits = row.limits.length > 0 ? row.limits : quotedLimits(row);
     const named =
-        row.limits.length > 1
-            ? row.limits.filter(({ column }) => isDetection(column.text) === isDetection(row.result.folded))
-            : row.limits;
+        limits.length > 1
+            ? limits.filter(({ column }) => isDetection(column.text) === isDetection(row.result.folded))
+            : limits;
     const citesLimit = /^[<i]/.test(row.result.folded);
     const mayHaveLimit =
         ofType(row.tokens, 'value').length > 1 &&
         (citesLimit ||
             !row.header ||
             [...row.header.columns, ...row.header.floating].some(({ role }) => role === 'loq'));
-    if (named.length === 1 ? !citesLimit && (row.limits.length > 1 || /^a/.test(row.result.folded)) : mayHaveLimit)
+    if (named.length === 1 ? !citesLimit && (limits.length > 1 || /^a/.test(row.result.folded)) : mayHaveLimit)
         doubts.add('limit');
     return { value: named.length > 0 ? (read(named[0].item).value ?? null) : null, sign };
 }
@@ -166,7 +177,8 @@ function numberStyleOf(rows) {
         // "1.085" beside "12400" may be a decimal from another system.
         groupsThousands: !results.some((text) => /^\D*[1-9]\d{4}/.test(text)),
         spacesThousands: pairs.some(
-            ([, second, row]) => second.folded[0] === '0' || (!printsThousandsWhole && (row.choices || row.isByFigures)),
+            ([, second, row]) =>
+                second.folded[0] === '0' || (!printsThousandsWhole && (row.choices || row.isByFigures)),
         ),
     };
 }
@@ -217,6 +229,8 @@ export function readingsOf(rows) {
             parameterById(`pcb-${row.result.folded}`)
         )
             doubts.add('name');
+        // "Risultato" or "Limite" names no substance: the row's own name is elsewhere.
+        if (!parameter && phrasesIn(foldText(row.name)).every(({ role }) => role !== 'other')) doubts.add('name');
         if (parameter?.id === 'moisture' && measure.basis === 'dry') doubts.add('basis');
 
         const choiceOf = (token) => {

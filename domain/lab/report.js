@@ -5,6 +5,7 @@ import { identityOf } from './identity.js';
 import { MAX_CHARACTERS } from './limits.js';
 import { isBareName, neighbour } from './lineKinds.js';
 import { textLines } from './lines.js';
+import { stateMergedUnits } from './mergedUnits.js';
 import { namesIn } from './names.js';
 import { readNotDetected } from './notes.js';
 import { pageLines } from './pageLines.js';
@@ -72,6 +73,7 @@ function readLines(given, unreadPages = []) {
     findHeaders(analysedLines);
     const lines = analysedLines.length > 0 ? findRows(analysedLines) : [];
     findSections(lines);
+    stateMergedUnits(lines);
     const allRows = lines.flatMap(({ row }) => row ?? []);
     findResults(allRows);
 

@@ -1,11 +1,11 @@
 // Decides which figure of each row is the result. Where the evidence leaves a choice, the row gets a doubt.
 import { arrangements, resultIn } from './columnOrder.js';
+import { flagsOf } from './flags.js';
 import { NUMERIC_ROLES } from './headings.js';
 import { judgeColumns } from './measuredColumn.js';
 import { isSigned, ofType, overlap } from './tokens.js';
 
 const MIN_VOTES = 3;
-const QUOTED_LIMIT = /^\((?:(?:valore )?lim|csc|max|soglia|lo?q|col)/;
 
 const valuesOf = (row) => ofType(row.tokens, 'value');
 const isOnPage = ({ line }) => line.layout === 'page';
@@ -22,13 +22,18 @@ function decide(row, result, limits = []) {
 
 function doubt(row, choices, reason = 'column') {
     const likeliest = choices.find((token) => withSpread(row).includes(token) || isSigned(token)) ?? choices[0];
-    Object.assign(row, { result: reason === 'sample' ? choices[0] : likeliest, limits: [], choices, choiceDoubt: reason });
+    Object.assign(row, {
+        result: reason === 'sample' ? choices[0] : likeliest,
+        limits: [],
+        choices,
+        choiceDoubt: reason,
+    });
 }
 
 function withoutHeader(row) {
     const [values, measured] = [valuesOf(row), withSpread(row)];
     const hasOddFigure = row.tokens.some(
-        ({ type, folded }) => (type === 'word' && /\d/.test(folded) && !QUOTED_LIMIT.test(folded)) || type === 'range',
+        ({ type, folded }) => (type === 'word' && /\d/.test(folded)) || type === 'range',
     );
     if (measured.length === 1 && (values[0] === measured[0] || values.length === 1)) decide(row, measured[0]);
     else if (values.length === 1 && !(hasOddFigure && row.parameter?.id !== 'ph')) decide(row, values[0]);
@@ -36,6 +41,11 @@ function withoutHeader(row) {
 }
 
 const columnOver = (token, columns) => columns.find((column) => overlap(column, token) > 0);
+
+const limitsUnder = (row, columns) =>
+    valuesOf(row)
+        .map((item) => ({ item, column: columnOver(item, columns) }))
+        .filter(({ column }) => column?.role === 'loq');
 
 function inGrid(rows, { columns }) {
     const headed = columns.filter(({ role }) => role === 'result');
@@ -47,23 +57,27 @@ function inGrid(rows, { columns }) {
             ? token.left > columns[0].left
             : columns.filter(({ left }) => left < token.left).pop()?.role === 'result';
     };
-    const isSeveral = unique(rows.flatMap((row) => valuesOf(row).filter(isResult)).map(({ left }) => left)).length > 1;
-    for (const row of rows) {
-        const results = valuesOf(row).filter(isResult);
-        const limits = valuesOf(row)
-            .map((item) => ({ item, column: columnOver(item, columns) }))
-            .filter(({ column }) => column?.role === 'loq');
-        const hasWords = row.tokens.some(
-            (token) =>
-                (['word', 'dash'].includes(token.type) && token.cell === results[0]?.cell) ||
-                (token.type === 'word' && /^(?:qualif|flag|segno|operator)/.test(columnOver(token, columns)?.text)),
-        );
+    const printed = rows.map((row) => valuesOf(row).filter(isResult));
+    // An export can give each result twice, as printed and as a number.
+    const digitsOf = ({ folded }) => folded.replace(/^[<≤] ?/, '');
+    const isTwice =
+        printed.filter((own) => own.length === 2 && !own.some(isSigned)).length >= MIN_VOTES &&
+        printed.every((own) => unique(own.map(digitsOf)).length < 2);
+    const isSeveral = !isTwice && unique(printed.flat().map(({ left }) => left)).length > 1;
+    for (const [at, row] of rows.entries()) {
+        const results =
+            isTwice && printed[at].length > 1 ? [printed[at].find(isSigned) ?? printed[at][0]] : printed[at];
+        const flags = flagsOf(row, columns);
+        if (flags.includes('below'))
+            results.filter((own) => !isSigned(own)).forEach((own) => (own.folded = `<${own.folded}`));
+        const hasWords =
+            flags.includes('unknown') ||
+            row.tokens.some(({ type, cell }) => ['word', 'dash'].includes(type) && cell === results[0]?.cell);
         row.isOdd = hasWords || row.line.cells[row.line.cells.length - 1].right > row.header.width;
         if (results.length === 0) row.isUnread = true;
         else if (isSeveral) doubt(row, results, 'sample');
-        else if (results.length > 1 || row.isOdd)
-            doubt(row, valuesOf(row));
-        else decide(row, results[0], limits);
+        else if (results.length > 1 || row.isOdd) doubt(row, valuesOf(row));
+        else decide(row, results[0], limitsUnder(row, columns));
     }
 }
 
@@ -139,7 +153,10 @@ function inOrder(rows, header) {
     // A "<" result has no uncertainty, so it stands one place earlier than the others.
     const votes = rows
         .filter((row) => row.candidates.length === 1 && valuesOf(row).length > 1 && row.parameter?.kind !== 'condition')
-        .filter((row) => !leading.includes('uncertainty') || !isSigned(row.candidates[0]))
+        .filter(
+            (row) =>
+                !leading.some((role) => role === 'uncertainty' || role === 'other') || !isSigned(row.candidates[0]),
+        )
         .map(place);
     // Legal limits and recoveries are often left empty, so they cannot be counted on to keep the result in its place.
     const isSteady = !leading.includes('limit') && !leading.includes('recovery');
@@ -175,9 +192,12 @@ function inOrder(rows, header) {
 /** The figures settle what the headings left open, and raise a doubt where they go against the headings. */
 function checkAgainstFigures(rows, isPlaced) {
     const { measured, rival } = judgeColumns(rows, isPlaced);
+    const byOrder = isPlaced && !rows[0]?.header && judgeColumns(rows, false);
     for (const row of rows) {
-        const figure = row.choices ? !row.isOdd && measured(row) : rival(row);
-        if (figure && row.choices) Object.assign(row, { result: figure, choices: undefined, isByFigures: true });
+        const figure = row.choices ? !row.isOdd && (measured(row) || (byOrder && byOrder.measured(row))) : rival(row);
+        const limits = isPlaced && row.header ? limitsUnder(row, row.header.columns) : [];
+        if (figure && row.choices)
+            Object.assign(row, { result: figure, limits, choices: undefined, isByFigures: true });
         else if (figure) doubt(row, [figure, row.result]);
         if (row.choices) row.doubts.add(row.choiceDoubt);
     }
@@ -221,7 +241,10 @@ export function findResults(rows) {
                     ? doubt(row, valuesOf(row))
                     : withoutHeader(row),
             );
-        checkAgainstFigures(table.filter((row) => isGridded(row) && !row.isUnread), true);
+        checkAgainstFigures(
+            table.filter((row) => isGridded(row) && !row.isUnread),
+            true,
+        );
         checkAgainstFigures(rest, rest.every(isOnPage));
     }
 }

@@ -28,7 +28,8 @@ const isUnderNameHeading = (name, { header, layout }) =>
     header?.isPlaced &&
     header.columns.filter(({ role }) => role === 'name').length === 1 &&
     header.columns.some(
-        (column) => column.role === 'name' && overlap(column, name) > 0 && column !== header.columns[0],
+        (column) =>
+            ['name', 'compound'].includes(column.role) && overlap(column, name) > 0 && column !== header.columns[0],
     );
 
 /** Two tables side by side, or a sentence of results, hold a second known name after the first one's figure. */

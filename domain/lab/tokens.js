@@ -20,13 +20,17 @@ const HAZARD_CLASS = raw`(?:(?:acute|asp\.?|aquatic|skin|eye|resp\.?|flam\.?|sto
 
 const ANY_UNIT = raw`(?:${OTHER_UNIT}|${UNIT})`;
 const AFTER_NUMBER = raw`(?=$|[\s*#§†¹²³(;±]|[,.](?:\s|$)|\+|${ANY_UNIT})`;
+const SIDE_FIGURE = raw`(?:(?:valore )?lim(?:ite|it|\.)(?: di legge| max\.?)?|csc|soglia|incertezza|uncertainty|recupero|recovery|${LIMIT_NAME})`;
+const LABEL = raw`(?:^(?:parametro|analita|prova|determinazione|parameter|analyte)|risultato|valore|esito|result|value|u\.m\.|unita di misura) ?:`;
 const KINDS = {
     cas: raw`(?:cas:? ?(?:n[.°r]* ?)?)?\d{2,7}-\d\d-\d${END}`,
     date: raw`-?${DAY}${END}(?: ?-(?![\d]))?(?: \d\d:\d\d(?::\d\d)?)?`,
     // Figures that belong to a name: "105 °C", "C > 12", "> 2 mm".
     inName: raw`\(c ?[<>≤≥]=?(?: ?\d+\)|(?=\t|$))|pcb ?(?:#|n[.°r]*) ?\d+|\d(?:,\d)+(?: - ?|- )(?:di|tri|tetra|penta|esa|hexa|epta|hepta|buta)[a-z]{3,}|\d{2,3}(?: ?[-/±] ?\d+)? ?° ?c?${END}|(?:\d+ ?[<≤] ?)?c ?(?:[<>≤≥]=?|inferiore a|superiore a) ?(?:5|6|8|10|12|40)(?![\d.,])|c ?\d+ ?(?:-|÷|a) ?c ?\d+|[<>]? ?\d+ ?[mc]m${END}`,
+    // A figure that says what it is: "LQ: 0,5", "(limite 100)".
+    quoted: raw`(?:(?:[([]|(?<=; ))${SIDE_FIGURE} ?[:=]?|${SIDE_FIGURE} ?[:=]) ?(?:${PLUS_MINUS} ?)?${NUMBER}(?: ?${UNIT}(?: ?${BASIS})?)?(?:[)\];]|(?=\s|$|[,.]\s))`,
     unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${BASIS}|(?![a-z0-9/]))[)\]]?`,
-    mark: raw`\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
+    mark: raw`${LABEL}|\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
     spread: raw`\(?${PLUS_MINUS}\s?${NUMBER}(?: ?%(?! ?[pm]\/)(?=\)|\s+${ANY_UNIT})|%)?\)?`,
     range: raw`${NUMBER}(?: ?÷ ?|-)${NUMBER}(?=\s|$)`,
     value: raw`(?:${SIGN}\s?${LIMIT_NAME}|${NOT_FOUND})${END}(?: ?\(<? ?${NUMBER}\))?|(?:${UNDETERMINED}|${FOUND})${END}|(?:${SIGN}\s?)?${NUMBER}${AFTER_NUMBER}`,

@@ -70,7 +70,10 @@ export function addWrappedTokens(row, lines, first, last) {
     const isInProse = (line, { cell }) => ofType(line.rest, 'word').filter((word) => word.cell === cell).length > 1;
     const wanted = (line) =>
         line.rest
-            .filter(({ type }) => type === 'basis' || (type === 'unit' && !hasType(row.tokens, 'unit')))
+            .filter(
+                ({ type }) =>
+                    type === 'basis' || type === 'quoted' || (type === 'unit' && !hasType(row.tokens, 'unit')),
+            )
             .filter((token) => !isInProse(line, token));
     const above = lines[first - 1];
     if (isLoose(above) && !hasFigure(above) && above.layout !== 'grid' && hasType(wanted(above), 'unit'))

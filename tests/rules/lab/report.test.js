@@ -32,6 +32,8 @@ test('a clean report needs no check, and gives its number, date, conditions and 
 
 test.each([
     ['N. Rapporto    Data emissione\n2026/455       12/12/2026', '2026/455', '2026-12-12'],
+    ['Numero rapporto\n20260871\nData di emissione\n22/09/2026', '20260871', '2026-09-22'],
+    ['Referto analitico N. 7/26\nData ricevimento\nData emissione\n01/09/2026\n22/09/2026', '7/26', null],
     ['Brescia, 23/11/2026\nRapporto di Prova N°: 26LA045 Rev. 0', '26LA045', '2026-11-23'],
     ['Annulla il rapporto n. 7 del 01/02/2026\nRdP 8\nData prelievo: 03/02/2026', '8', null],
     ['Rapporto di prova n. RP 26/0930 del 30/04/2026', 'RP 26/0930', '2026-04-30'],

@@ -81,6 +81,7 @@ report(
 reportNames('Validation names', readValidationRows(['names']));
 reportSentences('Reference sentences', referenceRows('wording'), MOST_HIGH_ON_WRONG_SIDE.reference);
 reportSentences('Validation notes', readValidationRows(['notes']), MOST_HIGH_ON_WRONG_SIDE.validation);
+reportSentences('Unseen notes', readValidationRows(['unseen']), MOST_HIGH_ON_WRONG_SIDE.validation);
 report('Field sentences', byGroup(judge(readValidationRows(['field']))));
 report('Reference behaviours', byGroup(judge(referenceRows('behaviour'))));
 

@@ -1,7 +1,7 @@
 const READER = {
     // One network is trained for each.
     seeds: [1, 2],
-    // Multiples of four. The time that a note takes grows with their products.
+    // Multiples of eight. The time that a note takes grows with their products.
     sizes: { word: 32, state: 64, feature: 64 },
     epochs: 16,
     batch: 32,
@@ -23,7 +23,7 @@ const READER = {
 
 const NAMER = {
     seed: 1,
-    // A multiple of four. The model's size grows in step with it.
+    // A multiple of eight. The model's size grows in step with it.
     dimensions: 96,
     epochs: 12,
     // A label's score is this times a cosine.

@@ -19,7 +19,8 @@ export function stateMergedUnits(lines) {
     const isOne = printed.length > 0 && all.every(({ folded }) => folded === printed[0].folded);
     const measure = isOne && readUnit(printed[0].text);
     const isOneTable = new Set(rows.map(({ section }) => section.kind)).size === 1;
-    if (!measure || !measure.unit.endsWith('/kg') || !isOneTable || bare.length <= 2 * others.length) return;
+    // A rarer unit may be printed only as the exception to a unit that goes unsaid.
+    if (measure?.unit !== 'mg/kg' || !isOneTable || bare.length <= 2 * others.length) return;
     for (const { stated, header } of bare) {
         if (stated.unit || !header.columns.some(({ role }) => role === 'unit')) continue;
         stated.unit = measure.unit;

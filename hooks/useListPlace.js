@@ -4,7 +4,7 @@ const RETRY_MS = 30;
 const VIEWABILITY = { itemVisiblePercentThreshold: 50 };
 
 // In screens. Each search draws few rows; scrolling needs more, or the web's guess at their height stops the list short.
-const [RESTING_WINDOW, SCROLLED_WINDOW] = [3, 11];
+const [RESTING_WINDOW, SCROLLED_WINDOW] = [2, 11];
 
 // A tab's list is drawn anew when it moves between a tablet's panes, so its place is kept outside it.
 // The place is a row and not an offset, because rows wrap differently in a pane of another width.

@@ -50,12 +50,13 @@ export const FoldedGroup = ({ name, draft, showsProblems, wanted }) => {
     );
     const isAttachments = name === 'attachments';
     const files = useCaseValue(draft.caseId, ({ attachments }) => isAttachments && attachments.length);
-    const summary = files ? t('cases.attachments.count', { count: files }) : t('cases.groups.filled', { count });
+    const summary = () =>
+        files ? t('cases.attachments.count', { count: files }) : t('cases.groups.filled', { count });
     return (
         <Fold
             icon={GROUP_ICONS[name]}
             title={t(`cases.groups.${name}`)}
-            subtitle={count > 0 ? summary : t('cases.groups.optional')}
+            subtitle={count > 0 ? summary() : t('cases.groups.optional')}
             reveal={Boolean(hasProblem) || fields.includes(wanted)}
         >
             {isAttachments ? (

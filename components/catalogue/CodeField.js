@@ -33,6 +33,7 @@ const CodeChooser = ({ current, onPick }) => {
                 showing={searched}
                 data={entries}
                 keyExtractor={codeOf}
+                initialNumToRender={6}
                 renderItem={renderRow}
                 ListEmptyComponent={<EmptyState icon="search-outline" title={t('catalogue.noMatch')} />}
             />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/tokens';
 import { Copy } from './Copy';
@@ -12,7 +13,9 @@ export const Row = ({ gap = 'sm', wrap, style, ...props }) => (
 );
 
 /** Between a list's rows. A `gap` would belong to no row, and a list whose window ends there draws all of them. */
-export const RowGap = () => <View style={styles.rowGap} />;
+export const RowGap = memo(function RowGap() {
+    return <View style={styles.rowGap} />;
+});
 
 export const Section = ({ title, children }) => (
     <Column gap="sm">

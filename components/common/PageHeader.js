@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '../../contexts/PaneContext';
@@ -10,7 +11,16 @@ import { Copy } from './Copy';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
 
-export const PageHeader = ({ title, subtitle, subtitleLines, icon, actions, onBack, hidesTitle, children }) => {
+export const PageHeader = memo(function PageHeader({
+    title,
+    subtitle,
+    subtitleLines,
+    icon,
+    actions,
+    onBack,
+    hidesTitle,
+    children,
+}) {
     const { t } = useText();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
@@ -54,7 +64,7 @@ export const PageHeader = ({ title, subtitle, subtitleLines, icon, actions, onBa
             </Column>
         </LinearGradient>
     );
-};
+});
 
 const styles = StyleSheet.create({
     header: {

@@ -2,6 +2,7 @@ import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { usualRowsFor } from '../../domain/hazard/draft';
 import { partsPlayed } from '../../domain/hazard/saved';
+import { useDraftValue } from '../../hooks/useHazardWork';
 import { useText } from '../../hooks/useText';
 import { space } from '../../utils/tokens';
 import { ActionButton } from '../buttons';
@@ -39,6 +40,33 @@ function tableItems(rows, assessment) {
     return items;
 }
 
+const TableActions = memo(function TableActions({ work, code, show }) {
+    const { t } = useText();
+    const lacksUsualRows = useDraftValue(work, (draft) => usualRowsFor(draft, code).length > 0);
+    return (
+        <Column gap="xs">
+            <ActionButton
+                variant="secondary"
+                icon="add"
+                label={t('hazard.picker.title')}
+                onPress={() => show({ type: 'picker' })}
+            />
+            {lacksUsualRows && (
+                <ActionButton
+                    variant="plain"
+                    label={t('hazard.row.usual')}
+                    onPress={() => work.edit.addRows(usualRowsFor(work.getState().draft, code))}
+                />
+            )}
+            <ActionButton
+                variant="plain"
+                label={t('hazard.tests.record')}
+                onPress={() => show({ type: 'result', hp: null })}
+            />
+        </Column>
+    );
+});
+
 const Table = memo(function Table({
     show,
     work,
@@ -62,7 +90,6 @@ const Table = memo(function Table({
     // Through text, so that the list keeps its rows while nothing in them has changed.
     const itemsText = useMemo(() => JSON.stringify(tableItems(draft.rows, assessment)), [draft.rows, assessment]);
     const items = useMemo(() => JSON.parse(itemsText), [itemsText]);
-    const usualRows = usualRowsFor(draft, code);
     const awaitsCondition = assessment?.points?.some(
         ({ kind, reason }) => !reason && SETTLED_BY_CONDITIONS.includes(kind),
     );
@@ -100,22 +127,7 @@ const Table = memo(function Table({
     // Under a long table, the working is drawn only once the user scrolls to it.
     const footer = (hasReachedEnd || items.length <= SHORT_TABLE) && (
         <Column gap="lg">
-            <Column gap="xs">
-                <ActionButton
-                    variant="secondary"
-                    icon="add"
-                    label={t('hazard.picker.title')}
-                    onPress={() => show({ type: 'picker' })}
-                />
-                {usualRows.length > 0 && (
-                    <ActionButton
-                        variant="plain"
-                        label={t('hazard.row.usual')}
-                        onPress={() => work.edit.addRows(usualRows)}
-                    />
-                )}
-                <ActionButton variant="plain" label={t('hazard.tests.record')} onPress={() => openResult(null)} />
-            </Column>
+            <TableActions {...{ work, code, show }} />
             {assessment && <PointList {...{ assessment, code }} groups={CLOSED} onOpen={openPoint} />}
             {assessment && <AssessmentDetails assessment={assessment} onOpenResult={openResult} />}
             <ResponsibilityNotice />

@@ -2,7 +2,7 @@ import analysisNames from '../../data/catalogue/analyses.json' with { type: 'jso
 import { translatorFor } from '../../locales/index.js';
 import { parameterById } from '../lab/parameters.js';
 import { unreportedAnalyses } from './analyses.js';
-import { rowName } from './describeRows.js';
+import { printedText, rowName } from './describeRows.js';
 import { inCurrentShape } from './formatOne.js';
 import { unique } from './range.js';
 
@@ -11,6 +11,9 @@ export const listOf = (names) => unique(names).join('; ');
 
 export const rowNames = ({ rows }, rowIds, language) =>
     listOf(rows.filter(({ id }) => rowIds.includes(id)).map((row) => rowName(row, language)));
+
+const printedValues = ({ rows }, rowIds, language) =>
+    listOf(rows.filter(({ id }) => rowIds.includes(id)).map((row) => printedText(row, language)));
 
 const parameterNames = (ids, language) => listOf(ids.map((id) => parameterById(id).name[language]));
 
@@ -24,6 +27,7 @@ export function describePoints(saved, language, code = null) {
     const points = assessment.points.map(({ key, kind, hps, rowIds, substanceIds, reason }) => {
         const values = {
             rows: rowNames(assessment, rowIds, language),
+            printed: printedValues(assessment, rowIds, language),
             substances: parameterNames(substanceIds, language),
         };
         return {

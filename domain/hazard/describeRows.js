@@ -35,7 +35,7 @@ export function rowCaption({ name, parameterId, substance, basis }, language) {
 }
 
 /** "<0,5 mg/kg s.s.", "120 ± 15 mg/kg", "non rilevato". */
-function printedText({ value, sign, uncertainty, unit, basis }, language) {
+export function printedText({ value, sign, uncertainty, unit, basis }, language) {
     const t = translatorFor(language);
     if (value === null) return t(sign === '>' ? 'hazard.row.present' : 'hazard.row.notDetected');
     return [

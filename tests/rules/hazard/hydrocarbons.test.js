@@ -1,3 +1,5 @@
+import { buildAssessment } from '../../../domain/hazard/assessment.js';
+import { describePoints } from '../../../domain/hazard/describe.js';
 import { substanceById } from '../../../domain/hazard/library.js';
 import { calculated, CLEAN_MARKERS, dry, summary } from './reports.js';
 
@@ -87,4 +89,16 @@ test('HP3 from a flash point carries its reason, and gives way to a recorded tes
     const results = { 'flash-point': ['21', { unit: '°C' }] };
     expect(calculated(results, { physicalState: 'liquid' }).testReasons.HP3.en).toContain('under 60 °C');
     expect(summary(results, { physicalState: 'liquid', testResults: { HP3: false } })).toBe(CLEAR);
+});
+
+test.each([
+    ['en', 'The reported flash point (<100.5 °C) does not decide HP3 by itself.'],
+    ['it', 'Il punto di infiammabilità del rapporto (<100,5 °C) da solo non decide HP3.'],
+])('an open flash point is told with its value in %s', (language, text) => {
+    const assessment = buildAssessment(
+        calculated({ 'flash-point': ['<100,5', { unit: '°C' }] }, { physicalState: 'liquid' }),
+        {},
+        [],
+    );
+    expect(describePoints(assessment, language).find(({ kind }) => kind === 'flashPointGiven').text).toBe(text);
 });

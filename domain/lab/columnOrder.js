@@ -58,6 +58,14 @@ function withoutTail(tokens, columns) {
     return end < 0 ? tokens : tokens.slice(0, end);
 }
 
+/** "mg/kg come Pb" says what the unit weighs. */
+function isOfUnit(tokens, at) {
+    const unit = tokens.findLastIndex(({ type }, index) => index < at && type === 'unit');
+    const end = tokens.findIndex(({ type }, index) => index > at && type !== 'word');
+    const words = tokens.slice(unit + 1, end).map(({ text }) => text);
+    return unit >= 0 && /^(?:(?:come|di|as) )?(?:[A-Z][a-z]|[BCFNPSV]|[CNPS][HNO]\d?)$/.test(words.join(' '));
+}
+
 function itemsOf(row, columns) {
     const own = withoutTail(
         row.tokens.filter((token) => !token.isWrapped),
@@ -82,7 +90,11 @@ function itemsOf(row, columns) {
                         own.some(({ type }) => type === 'method') === false &&
                         columns.some(({ role, text }) => role === 'method' && text === 'sop')));
         }
-        const isStrayWord = token.type === 'word' && at < firstValue && !/^(?:ph|"|[umn]|none)$/.test(token.folded);
+        const isStrayWord =
+            token.type === 'word' &&
+            at < firstValue &&
+            !isOfUnit(own, at) &&
+            !/^(?:ph|"|[umn]|none)$/.test(token.folded);
         return FILLED.includes(token.type) || token === anchor || isStrayWord ? [token] : [];
     });
 }

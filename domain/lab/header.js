@@ -214,8 +214,25 @@ function withResult(columns) {
     });
 }
 
+/** Left apart, the second half of "Unità di misura" would head a column of results. */
+function withUnitHeadingWhole(lines) {
+    const isRun = (line) => line?.layout === 'text' && line.cells.length === 1;
+    const at = lines.findIndex(
+        (line, index) =>
+            isRun(line) &&
+            isRun(lines[index + 1]) &&
+            / di$/.test(line.folded) &&
+            /^misura/.test(lines[index + 1].folded),
+    );
+    if (at < 0) return lines;
+    const text = `${lines[at].text} ${lines[at + 1].text}`;
+    const whole = { ...lines[at], text, cells: [{ text, left: 0, right: text.length }] };
+    return [...lines.slice(0, at), whole, ...lines.slice(at + 2)];
+}
+
 /** A paste can give each heading, and each word of a wrapped one, a line of its own. */
-function unwrapped(lines) {
+function unwrapped(given) {
+    const lines = withUnitHeadingWhole(given);
     const isShort = ({ text, cells }) => cells.length === 1 && text.split(' ').length <= 3;
     const isListed = lines.length > 3 && lines.filter(isShort).length >= 0.7 * lines.length;
     if (!isListed || lines.some(({ cells }) => cells.length > 1)) return lines;

@@ -10,15 +10,15 @@ const ROLES = {
     recovery: raw`(?:% ?)?(?:recuper[oi]|rec\.?|recovery)|r(?![a-z.])`,
     unit: raw`unita['’]?(?!['’]? op)(?: di)?(?: misura| mis\.?)?|un\.? ?mis\.?|u\.? ?(?:d\.?|di)? ?m(?:is(?:ura)?)?\.?|(?:result )?units?(?: of measure(?:ment)?)?|uom|u\/m|espresso in(?! ?[a-zµ]{1,2}\/)`,
     method: raw`(?:rif(?:erimento|\.)? )?metod[oi](?: di (?:prova|analisi|riferimento))?|metodic(?:a|he)|(?:test |analytical )?methods?|norma(?: di riferimento)?|tecnica|sop|procedura`,
-    text: raw`(?:n[.°r]* ?|numero )?cas(?: n[or.°]*| number)?|classificazione|classification|(?:indicazion[ei]|class[ei]|codic[ei]|caratteristic[ah]e?) di pericolo|(?:frasi|codic[ei]) (?:hp?|di rischio)|cod\.? (?:di )?pericolo|acc\.|lab\.|(?:riferito|espresso) (?:a|su)(?![a-z ]*(?:secc|quale))|accredit[a-z]*|accred\.?|not[ae]s?|giudizio|conformita|sede|base|basis|matrice|(?:data|date|inizio)(?:[ /-]+(?:di |of )?(?:inizio|fine|analisi|prova|analysed|analysis))*|fine(?: analisi| prova)?`,
+    text: raw`(?:cod(?:ice|\.)?|id) (?:prova|parametro|analisi|analita)|(?:test|analyte|parameter) (?:code|id)|(?:n[.°r]* ?|numero )?cas(?: n[or.°]*| number)?|classificazione|classification|(?:indicazion[ei]|class[ei]|codic[ei]|caratteristic[ah]e?) di pericolo|(?:frasi|codic[ei]) (?:hp?|di rischio)|cod\.? (?:di )?pericolo|acc\.|lab\.|(?:riferito|espresso) (?:a|su)(?![a-z ]*(?:secc|quale))|accredit[a-z]*|accred\.?|not[ae]s?|giudizio|conformita|sede|base|basis|matrice|(?:data|date|inizio)(?:[ /-]+(?:di |of )?(?:inizio|fine|analisi|prova|analysed|analysis))*|fine(?: analisi| prova)?`,
     result: raw`risultat[oi]|valor[ei](?:_txt)?|concentrazion[ei]|conc\.?|results?|values?|concentration|quantita['’]?|tenore|dat[oi] analitic[oi]|riscontro|misura(?:to)?|amount|ris\.`,
     outcome: raw`esit[oi]|dato`,
     // These end a heading ("Valore rilevato") or are one.
     found: raw`riscontrat[oaie]|rilevat[oaie]|trovat[oaie]|ottenut[oi]|contenuto|found|measured`,
     sample: raw`(?:campione|sample|camp\.)(?: (?:n[.°]* ?)?[a-z]{0,3}-?\d[\w/-]*| [a-z](?![a-z.]))?`,
-    name: raw`parametr[oi]|prov[ae]|analit[ai]|determinazion[ei]|descriz(?:ione)?|sostanz[ae](?! secca)|compost[oi]|elemento|denominazione|esam[ei]|caratteristica(?: misurata)?|misurando|indagine|voce|ricerca|specie chimica|inquinant[ei]|contaminant[ei]|grandezza|tipo di (?:analisi|prova)|analisi|parameters?|determinands?|analytes?|tests?|compounds?|chemicals?|substances?|description|component[ei]?`,
+    name: raw`parametr[oi]|prov[ae]|analit[ai]|determinazion[ei]|desc(?:r|riz|rizione)?|sostanz[ae](?! secca)|compost[oi]|elemento|denominazione|esam[ei]|caratteristica(?: misurata)?|misurando|indagine|voce|ricerca|specie chimica|inquinant[ei]|contaminant[ei]|grandezza|tipo di (?:analisi|prova)|analisi|parameters?|determinands?|analytes?|tests?|compounds?|chemicals?|substances?|description|component[ei]?`,
     measure: raw`(?:${UNIT})(?:\)?,? ?${BASIS})?|${BASIS}|eluat[oi](?: (?:${UNIT}))?`,
-    filler: raw`di|del|della|e|ed|in|of|and|the|su|sul|per|analitic[oaih]e?|analytical|estesa|numeric[oi]|finale?|dat[oi]|espresso|riferito|riferimento|rif\.|normativ[oi]|legge|ricercat[oi]|determinat[oi]|eseguit[aei]|effettuat[aei]|misurata|status|standard|expanded|name|nome|discarica|rifiuti|waste|landfill|reg\.|[cu]e|clp|d\.? ?lgs\.?|d\.?m\.?|all\.?|\d+\/[\d/]+`,
+    filler: raw`di|del|della|e|ed|in|of|and|the|su|sul|per|analitic[oaih]e?|analytical|estesa|num(?:eric[oi])?|finale?|dat[oi]|espresso|riferito|riferimento|rif\.|normativ[oi]|legge|ricercat[oi]|determinat[oi]|eseguit[aei]|effettuat[aei]|misurata|status|standard|expanded|name|nome|discarica|rifiuti|waste|landfill|reg\.|[cu]e|clp|d\.? ?lgs\.?|d\.?m\.?|all\.?|\d+\/[\d/]+`,
 };
 const NAMES = Object.keys(ROLES);
 

@@ -18,21 +18,26 @@ const MONTHS = [
     'nov',
     'dic|dec',
 ];
-const DATE = raw`(\d{4}-\d\d-\d\d|\d{1,2}(?:st|nd|rd|th)?[-/. ]{1,2}(?:\d{1,2}|[a-z]{3,9})[-/. ]{1,2}(?:\d{4}|\d\d))(?!\d)`;
+const DATE = raw`(\d{4}-\d\d-\d\d|\b(?:${MONTHS.join('|')})[a-z]*\.? \d{1,2}(?:st|nd|rd|th)?, \d{4}|\d{1,2}(?:st|nd|rd|th)?[-/. ]{1,2}(?:\d{1,2}|[a-z]{3,9})[-/. ]{1,2}(?:\d{4}|\d\d))(?!\d)`;
 const REPORT = raw`(?:rapporto(?: di (?:prova|analisi)| analitico)?|certificato(?: di analisi| analitico)?|referto(?: analitico| di (?:prova|analisi))?|\br\.?d\.?p\b\.?|(?:test |analytical )?report|certificate(?: of analysis)?)`;
 const NUMBER_WORD = raw`(?:numero|number|num\.?|nr\.?|no\.?|n\.? ?°|n\.?|ref\.?|id|#)`;
-const NUMBER = raw`(?:${NUMBER_WORD}\s+(?:del |di )?${REPORT}|${REPORT}[\s:-]*${NUMBER_WORD}?)[\s:.]*((?:[a-z]{1,5}[-/_.]?|(?!del|dal|of|di|in|il|rev|pag|n)[a-z]{1,3} )?\d[\w/.-]*(?: ?\/ ?\d+| - \d{3,}(?![\w/.]))?)`;
+// A number printed in groups is known to be whole only where its date follows.
+const GROUPS = raw`(?:(?: ?\/ ?| )(?!rev|del|dat|of\b|in\b|ed\b|pag|ver)(?:[a-z]{1,3}|\d[\w/-]*)){1,3}(?= del ${DATE})`;
+const NUMBER = raw`(?:${NUMBER_WORD}\s+(?:del |di )?${REPORT}|${REPORT}[\s:-]*${NUMBER_WORD}?)[\s:.]*((?:[a-z]{1,5}[-/_.]?|(?!del|dal|of|di|in|il|rev|pag|n)[a-z]{1,3} )?\d[\w/.-]*(?:${GROUPS}| ?\/ ?\d+| - \d{3,}(?![\w/.]))?)`;
 const ISSUED = raw`(?:data (?:di |del )?(?:emissione|rapporto|rapp\.|r\.?d\.?p\.?|referto|refertazione|certificato|stampa)(?: (?:del )?(?:rapporto|rdp))?(?:(?: di)? prova)?|emess[oa] (?:il|in data)|date (?:of )?(?:issued?|report(?:ed)?)|(?:issue|report|reporting) date|(?:report )?issued(?: on)?|\bl[iì](?=[\s,]))[\s:,]*${DATE}`;
 const AFTER_NUMBER = raw`^[\s,-]*(?:rev\.? ?\d+[\s,-]*)?(?:del|of|dated|in data|data|date)[\s:]*${DATE}`;
 // "Brescia, 23/11/2026".
 const DATELINE = raw`^(?!.*(?:campion|preliev|ricev|accett|inizio|fine|arriv))[a-z' ]{3,30}(?: \([a-z]{2}\))?, (?:il )?${DATE}$`;
 const BARE_DATE = raw`(?:^|\t)dat[ae][\s:]+${DATE}(?:\t|$)`;
 const LABEL = /\b(?:n|nr|no|num|numero|number|dat[ae])\b/;
+const DATE_LABEL = /\bdat[ae] (?:\w+ ){0,2}$/;
+const MONTH_FIRST = /(?<![\d/])(?:0?[1-9]|1[0-2])\/(?:1[3-9]|2\d|3[01])\/20\d\d/;
 const TITLE_LINES = 40;
 const ANOTHER_REPORT = /annulla|sostitui|supersed|replac|supplemento al|accredit|istisan/;
 
-function dayFrom(text) {
-    const parts = text.split(/[-/. ]+/);
+function dayFrom(text, isMonthFirst) {
+    const parts = text.split(/[-/., ]+/);
+    if (/^[a-z]/.test(text) || (isMonthFirst && /^\d+\/\d/.test(text))) parts.unshift(...parts.splice(1, 1));
     const [date, month, year] = parts[0].length === 4 && /^\d+$/.test(parts[0]) ? parts.reverse() : parts;
     const number = Number(month) || MONTHS.findIndex((names) => names.includes(month.slice(0, 3))) + 1;
     const day = [
@@ -51,7 +56,11 @@ function numberOn({ text, folded }) {
     if (!match || ANOTHER_REPORT.test(folded.slice(0, match.index))) return null;
     if (patterns.date.test(match[1].replace(/^\d\d-\d+-\d+$/, ''))) return null;
     const end = match.index + match[0].length;
-    return { number: text.slice(end - match[1].length, end).replace(/[-./]+$/, ''), rest: folded.slice(end) };
+    const start = end - match[1].length;
+    const isDate = DATE_LABEL.test(folded.slice(0, match.index)) && patterns.startsWithDate.test(folded.slice(start));
+    // "Rapporto 1:10" is a ratio.
+    if (isDate || /^:\d/.test(folded.slice(end))) return null;
+    return { number: text.slice(start, end).replace(/[-./]+$/, ''), rest: folded.slice(end) };
 }
 
 /** Labels over their values, as lines of one label and one value each. */
@@ -80,6 +89,7 @@ export function identityOf(lines) {
     patterns ??= {
         number: new RegExp(NUMBER),
         date: new RegExp(`^${DATE}$`),
+        startsWithDate: new RegExp(`^${DATE}`),
         issued: new RegExp(ISSUED),
         afterNumber: new RegExp(AFTER_NUMBER),
         bareDate: new RegExp(BARE_DATE),
@@ -109,6 +119,7 @@ export function identityOf(lines) {
     // "Data" alone is the report's date only where there is one such date.
     const bare = labelled.flatMap(({ folded }) => patterns.bareDate.exec(folded)?.[1] ?? []);
     const dates = [...labelled.map(dateOn), ...datelines].map((match) => match?.[1]);
-    const days = [...dates, new Set(bare).size === 1 && bare[0]].map((date) => date && dayFrom(date));
+    const isMonthFirst = lines.some(({ folded }) => MONTH_FIRST.test(folded));
+    const days = [...dates, new Set(bare).size === 1 && bare[0]].map((date) => date && dayFrom(date, isMonthFirst));
     return { reportNumber, reportDate: days.find(Boolean) ?? null };
 }

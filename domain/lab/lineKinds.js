@@ -3,7 +3,7 @@ import { hasType } from './tokens.js';
 
 const MAX_NAME_WORDS = 11;
 export const NOT_A_RESULT =
-    /^(?:pag|page|foglio|mod\b|rev\b|tel|fax|via\b|p\.? ?iva|cod(?:ice|\.)|c\.?e\.?r|e\.?e\.?r|ewc|rapporto|report|certificat|data|date|campion|sample|verbale|committente|client|produttore|ordine|order|lotto|quantita\b|lab\b|laborator|accettazione|job|project|depth|profondita|n[°.r]|segue|allegato|tab|not[ae]\b|k$|iscri|cap\b|ora\b|temperatura (?:al|di|del|in)\S* ?(?:ricev|arriv|trasp|accett|camp|conserv))/;
+    /^(?:pag|page|foglio|mod\b|rev\b|tel|fax|via\b|p\.? ?iva|cod(?:ice|\.)|c\.?e\.?r|e\.?e\.?r|ewc|rapporto|report|certificat|data|date|campion|sample|verbale|committente|client|produttore|ordine|order|lotto|quantita\b|lab\b|laborator|accettazione|job|project|(?:top |bottom )?depth|profondita|n[°.r]|segue|allegato|tab|not[ae]\b|k$|iscri|cap\b|ora\b|temperatura (?:al|di|del|in)\S* ?(?:ricev|arriv|trasp|accett|camp|conserv))/;
 export const SENTENCE =
     /\b(?:sono|risulta(?:no)?|supera(?:no)?|viene|stat[aei]|is|are|was|were|exceeds?|espress[ei]|pari|corrisponde)\b|^(?:il|la|lo|le|i|gli|the|per|si)\s|^l['’]|\sè(?:\s|$)|(?:confidenza|copertura|probabilità|confidence)/;
 export const LEACHING_TITLE =

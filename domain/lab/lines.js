@@ -10,7 +10,8 @@ const tidy = (text) =>
         .normalize('NFC')
         .replace(/[\u200b-\u200d\ufeff]/g, '')
         .replace(/[\u00ad‐-―−]/g, '-')
-        .replace(/＜/g, '<')
+        .replace(/[＜˂‹﹤\uf03c]/g, '<')
+        .replace(/[⩽≦]/g, '≤')
         .replace(
             /([x×·*] ?10)(⁻?[⁰¹²³⁴-⁹]+)/g,
             (_, base, power) => `${base}^${power.normalize('NFKC').replace('−', '-')}`,
@@ -27,7 +28,7 @@ export function lineOf(layout, pieces) {
 
 /** Takes off what keeps a cell as text in Excel, and parts a database's heading such as "NomeParametro". */
 function cellText(text) {
-    if (/^(?:[A-Z][a-z]{2,}|RdP){2,}$/.test(text)) return text.replace(/\B(?:RdP|[A-Z])/g, ' $&');
+    if (/^[a-z]+$/i.test(text)) return text.replace(/([A-Za-z][a-z]{2}|RdP|CAS)(?=[A-Z][A-Za-z])/g, '$1 ');
     return /^[a-z]+(?:_[a-z]+)+$/i.test(text) ? text.replace(/_/g, ' ') : text.replace(/^(?:'|=")(.*?)"?$/, '$1');
 }
 
@@ -40,10 +41,17 @@ const gridLine = (row) =>
         row.map((text, column) => ({ text: cellText(text), left: column, right: column + 1 })),
     );
 
+/** Copying can lose the space between two cells: "100Antimonio", "mg/kgPiombo", "Piombomg/kg", "Piombo34,2". */
+const unglued = (text) =>
+    text.replace(
+        /(?<=\d|\/[kK]g|g\/[lL])(?=[A-Z][a-z]{3}|PCB|IPA)|(?<=[a-z]{4}|\))(?=[mµ]g\/[kK]g)|(?<=[A-Za-z][a-z]{3})(?=\d+,\d+(?:\s|$))/g,
+        ' ',
+    );
+
 const spacedLine = (text) =>
     lineOf(
         'text',
-        [...text.matchAll(/\S+(?:\s\S+)*/g)].map(({ 0: cell, index }) => ({
+        [...unglued(text).matchAll(/\S+(?:\s\S+)*/g)].map(({ 0: cell, index }) => ({
             text: cell,
             left: index,
             right: index + cell.length,
@@ -70,7 +78,12 @@ function upright(rows) {
 
 /** The lines of pasted text or of a CSV file. */
 export function textLines(input) {
-    const text = unquoted(input.replace(/\r\n?|[\f\u2028]/g, '\n').replace(/^\ufeff?sep=.\n/i, ''));
+    const text = unquoted(
+        input
+            .replace(/&lt;/g, '<')
+            .replace(/\r\n?|[\f\u2028]/g, '\n')
+            .replace(/^\ufeff?sep=.\n/i, ''),
+    );
     const rows = text.split('\n');
     const delimiter = delimiterOf(rows);
     if (!delimiter) return rows.map((row) => (row.includes('\t') ? gridLine(row.split('\t')) : spacedLine(row)));

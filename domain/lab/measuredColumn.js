@@ -12,7 +12,7 @@ const sizeOf = ({ folded }) => Number(folded.replace(',', '.'));
 /** 0,5, 25, 120 and 2.500, as against 0,43, 17 and 88,4. */
 const isRound = (token) => !isSigned(token) && /^0*(?:\d5?0*|\d\d0+)$/.test(token.folded.replace(/[.,]00?$|\D/g, ''));
 
-const isUneven = (token) => !isSigned(token) && !isRound(token);
+export const isUneven = (token) => !isSigned(token) && !isRound(token);
 
 /** Figures that stand over one another. */
 function byPosition(rows) {

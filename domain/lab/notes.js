@@ -6,7 +6,7 @@ export const ELUATE = /elua|eluiz|cessione|leach|lisciv/;
 export const GROUP =
     /metal|idrocarbur|hydrocarbon|\bipa\b|\bpahs?\b|solvent|aromatic|clorurat|fenol|phenol|anion|organic|pesticid|fitofarm|diossin|\bpcb|btex|\bs?vocs?\b|\bpops?\b|altr[ie] |amianto|asbestos|parametri|elementi/;
 export const STATES =
-    /espress|riferit|riportat|calcolat|determinat|express|report|correct|quoted|si riferiscono|si intendono|basis/;
+    /espress|riferit|riportat|calcolat|determinat|express|report|correct|corrett[ei] per|normalizzat|quoted|si riferiscono|si intendono|basis/;
 export const FOOTNOTE = /^(?:\(?[*#§†°^]+\)?|\(\w{1,2}\))/;
 const FIGURES = /risultat|valor[ei]|concentrazion|dati|analisi|result|value|concentration|data|metal/;
 
@@ -33,7 +33,7 @@ const MARKED =
     /(?:contrassegnat|indicat|marcat|segnat|marked)\w* (?:con|da|dal|with|by)(?: il| un)?(?: simbolo)? ["“']?\(?([*#§†°^]+|\w(?=\)))/;
 // A road, the name of a waste, another result and the legal limits hold the same words.
 const NO_BASIS =
-    /\bs\.? ?s\.? ?(?:n[.°]* ?)?\d+(?![\d.,]* ?%)|(?:rifiuto|frazione|fango|residuo urbano) (?:secc|umid|essic+at)[oa]|residuo secco(?: a)? ?\d|(?:limit[ei]|\bcsc\b)(?:[^.]|\.(?! [a-z]{1,3} [a-z]{4}))*/g;
+    /\bs\.? ?s\.? ?(?:n[.°]* ?)?\d+(?![\d.,]* ?%)|(?:rifiuto|frazione|fango|residuo urbano) (?:secc|umid|essic+at)[oa]|(?<!\b(?:al|sul|su) )residuo secco(?: a)? ?\d|(?:limit[ei]|\bcsc\b)(?:[^.]|\.(?! [a-z]{1,3} [a-z]{4}))*/g;
 
 let onBasis;
 
@@ -45,8 +45,15 @@ const subjectOf = (sentence) => sentence.slice(0, Math.max(0, sentence.search(ST
 // "(SS)" is also a province and "MS" an instrument, so letters like these count only beside a unit or a title of results.
 const LETTERS = /(?<!(?:kg|%|\bsu|\bsul|\bsulla) ?)\b(?:ss|ms|dm|ar|ww|dw|p\.s|s\.t)\b/g;
 
+// Other ways to say "on dry matter".
+const AS_DRY =
+    /(?<=(?:riferit|espress|normalizzat|calcolat|riportat)[oaie] )(?:al|sul) (?:campione (?:secco|essic+ato a 105)|residuo a 105)|(?<=corrett[ei] )(?<!\bnon .*)per (?:l'|il (?:contenuto|tenore) di )umidita|(?<=corrected )(?<!\b(?:not|un).*)for (?:the )?(?:moisture|water)(?: content)?/g;
+
 function withoutOthers(folded) {
-    const text = folded.replace(NO_BASIS, '').replace(/(kg|%)(?=[a-z])/g, '$1 ');
+    const text = folded
+        .replace(AS_DRY, 'sul secco')
+        .replace(NO_BASIS, '')
+        .replace(/(kg|%)(?=[a-z])/g, '$1 ');
     return (GROUP.test(text) || FIGURES.test(text)) && !/\b(?:icp|gc|lc)\b|laborator/.test(text)
         ? text
         : text.replace(LETTERS, '');

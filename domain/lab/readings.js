@@ -1,6 +1,7 @@
 // Turns rows into readings: a value, a unit and a basis, with a doubt for whatever the report does not decide.
 import { foldText } from '../text.js';
 import { isEluate } from './eluate.js';
+import { flaggedBases } from './flags.js';
 import { phrasesIn } from './headings.js';
 import { ELUATE } from './notes.js';
 import { parameterById } from './parameters.js';
@@ -78,11 +79,21 @@ function unitOf(row, doubts) {
     return { unit: stated?.unit ?? row.stated.unit ?? null, basis: null, isInherited: true };
 }
 
+/** An abbreviation after the unit, or a word about drying, that names no basis known here. */
+const hasUnknownBasis = ({ tokens, parameter }) =>
+    parameter?.kind !== 'condition' &&
+    tokens.some(({ type, text, folded, cell }, at) => {
+        const followsUnit = tokens[at - 1]?.cell === cell && /kg$/.test(tokens[at - 1].folded);
+        const isAbbreviation = /^\(?(?:[a-z]{1,4}\.)+[a-z]{0,4}\)?$/i.test(text);
+        return type === 'word' && (/secc|\bdry/.test(folded) || (followsUnit && isAbbreviation));
+    });
+
 function basisOf(row, own, doubts) {
     const name = row.parameter?.kind === 'condition' || /^resid/i.test(row.name) ? '' : row.name;
     const onRow = new Set(
         [
             own.basis ?? [],
+            flaggedBases(row),
             ...[name, ...ofType(row.tokens, 'basis').map(({ text }) => text)].map((text) => basesIn(foldText(text))),
         ].flat(),
     );
@@ -90,6 +101,7 @@ function basisOf(row, own, doubts) {
     const bases = onRow.size > 0 ? [...onRow] : basesIn(headings.join(' ').replace(/kg(?=[a-z])/, 'kg '));
     if (bases.length > 1 || (bases.length === 0 && row.stated.isBasisUnclear && row.parameter?.kind !== 'condition'))
         doubts.add('basis');
+    if (bases.length === 0 && !row.stated.basis && hasUnknownBasis(row)) doubts.add('basis');
     return bases[0] ?? row.stated.basis ?? 'asReceived';
 }
 
@@ -231,6 +243,11 @@ export function readingsOf(rows) {
             doubts.add('name');
         // "Risultato" or "Limite" names no substance: the row's own name is elsewhere.
         if (!parameter && phrasesIn(foldText(row.name)).every(({ role }) => role !== 'other')) doubts.add('name');
+        // A figure that runs into a name may be the result.
+        if (!parameter && /^[<\d]\d[\d,.-]*[a-z]/i.test(row.name)) doubts.add('name');
+        // These may be the moisture left after drying in air, and the pH at the end of a leaching test.
+        if (parameter?.id === 'moisture' && /residua|igroscop/i.test(row.name)) doubts.add('name');
+        if (parameter?.id === 'ph' && !isLeached && /\bfin(?:e|ale?)\b/i.test(row.name)) doubts.add('basis');
         if (parameter?.id === 'moisture' && measure.basis === 'dry') doubts.add('basis');
 
         const choiceOf = (token) => {

@@ -2,12 +2,13 @@
 import { arrangements, resultIn } from './columnOrder.js';
 import { flagsOf } from './flags.js';
 import { NUMERIC_ROLES } from './headings.js';
-import { judgeColumns } from './measuredColumn.js';
+import { isUneven, judgeColumns } from './measuredColumn.js';
 import { isSigned, ofType, overlap } from './tokens.js';
 
 const MIN_VOTES = 3;
 
 const valuesOf = (row) => ofType(row.tokens, 'value');
+const isNotFound = ({ folded }) => /^(?:<|inf)\D+$|^(?:non |not )(?:rilev|quant|detect)|^n\.? ?[rd]\.?$/.test(folded);
 const isOnPage = ({ line }) => line.layout === 'page';
 const unique = (list) => [...new Set(list)];
 const withSpread = (row) => {
@@ -68,16 +69,25 @@ function inGrid(rows, { columns }) {
         const results =
             isTwice && printed[at].length > 1 ? [printed[at].find(isSigned) ?? printed[at][0]] : printed[at];
         const flags = flagsOf(row, columns);
+        // A substance that was not found can have its limit and no result.
+        const limits = limitsUnder(row, columns);
+        if (flags.includes('below') && results.length === 0 && limits.length === 1) results.push(limits[0].item);
         if (flags.includes('below'))
             results.filter((own) => !isSigned(own)).forEach((own) => (own.folded = `<${own.folded}`));
+        // A remark such as "non rilevato" can say that the figure beside it is only the limit.
+        const isDenied =
+            results.length === 1 &&
+            !isSigned(results[0]) &&
+            valuesOf(row).some((own) => isNotFound(own) && ['text', 'other'].includes(columnOver(own, columns)?.role));
         const hasWords =
+            isDenied ||
             flags.includes('unknown') ||
             row.tokens.some(({ type, cell }) => ['word', 'dash'].includes(type) && cell === results[0]?.cell);
         row.isOdd = hasWords || row.line.cells[row.line.cells.length - 1].right > row.header.width;
         if (results.length === 0) row.isUnread = true;
         else if (isSeveral) doubt(row, results, 'sample');
         else if (results.length > 1 || row.isOdd) doubt(row, valuesOf(row));
-        else decide(row, results[0], limitsUnder(row, columns));
+        else decide(row, results[0], limits);
     }
 }
 
@@ -128,6 +138,16 @@ function samplesOf(row, columns) {
     return row.candidates.length > 1 ? row.candidates : valuesOf(row);
 }
 
+/** "Sostanza secca  92,6 %" under a wider table belongs to a list of its own, and follows none of its columns. */
+const isLabelledCondition = (row, { columns }) =>
+    row.parameter?.kind === 'condition' &&
+    isOnPage(row) &&
+    row.line.cells.length === 2 &&
+    columns.length > 3 &&
+    valuesOf(row).length === 1 &&
+    isUneven(valuesOf(row)[0]) &&
+    row.tokens.every(({ cell }) => cell === 1);
+
 function inOrder(rows, header) {
     const doubled = rows.filter((row) => valuesOf(row).filter((token) => /^[<≤]/.test(token.folded)).length > 1);
     const hasPlainOnly = rows.some(
@@ -168,7 +188,8 @@ function inOrder(rows, header) {
         const ownBand = row.isUnplaced || (row.line.cells.length < 2 && header.layout !== 'page') ? null : band;
         const inBand = ownBand ? values.filter(ownBand.holds) : [];
         let [result] = row.candidates;
-        if (
+        if (isLabelledCondition(row, header)) [result] = values;
+        else if (
             inBand.length === 1 &&
             (row.candidates.includes(inBand[0]) || (row.candidates.length === 0 && (!isMisfit || values.length === 1)))
         )

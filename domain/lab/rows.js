@@ -44,7 +44,20 @@ function splitAtNames(line) {
         const follows = since.some(
             (token, at) => token.type === 'value' && hasType(since.slice(0, at), 'word', 'basis'),
         );
-        if (isKnown && follows && !isUnderNameHeading(name, line) && hasType(line.tokens.slice(name.end), 'value'))
+        // An export's row can start with the sample's description and the test's number.
+        const isAfterLabels =
+            line.layout === 'grid' &&
+            !line.header?.isDouble &&
+            line.header?.columns.some((column) => column.role === 'name' && overlap(column, name) > 0) &&
+            !hasType(since, 'unit') &&
+            line.names.find((own) => own.parameter) === name;
+        if (
+            isKnown &&
+            follows &&
+            !isAfterLabels &&
+            !isUnderNameHeading(name, line) &&
+            hasType(line.tokens.slice(name.end), 'value')
+        )
             starts.push(name.start);
     }
     if (starts.length === 1) return [line];

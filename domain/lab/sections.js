@@ -19,6 +19,7 @@ export const QUALITY_CONTROL =
     /controll[oi] (?:di |della )?qualita|quality (?:control|assurance)|\bq[ac]\b|\bcq\b|\bbianc(?:o|hi)\b(?! *[,.])|\bblanks?\b|duplicat|surrogat|material[ei] di riferimento|reference material|\b(?:crm|lcs)\b|\bspike/;
 const OPINION =
     /^(?:giudizio|parere|pareri|conclusion|opinion|classificazione (?:del|ai|di)|valutazione|verifica del|superament|riepilogo de[il] (?:superament|class)|calcolo del|limiti di (?:legge|riferimento)|valori limite)/;
+const LEACHING_RATIO = /\bl\/s ?[=:]? ?(?:2|8|10)\b|10:1 wac|wac 10:1|\btclp\b|^(?:test|prova) di rilascio/;
 const ELSEWHERE = /(?:vedi|\bin) allegato\W*$|non (?:richiest|eseguit|effettuat)/;
 // A line that only says that a leaching test was, or was not, done.
 const MENTION = /eseguit|effettuat|\bved|allegat|richiest|in corso|conform|\b(?:si|no|non|not|see|done)\b/;
@@ -45,7 +46,8 @@ function sectionOpenedBy(line) {
     )
         return null;
     if (line.isHeader) return ['name', 'result'].some((role) => isOnEluate(line.header, role)) ? 'eluate' : null;
-    if (ELUATE.test(start)) return ELSEWHERE.test(line.folded) ? null : 'eluate';
+    if (ELUATE.test(start) || (LEACHING_RATIO.test(start) && !isSentence(line)))
+        return ELSEWHERE.test(line.folded) ? null : 'eluate';
     if (isSentence(line)) return null;
     if (QUALITY_CONTROL.test(start)) return 'qualityControl';
     if (OPINION.test(start) && line.cells.length === 1) return 'opinion';

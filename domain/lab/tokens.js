@@ -1,5 +1,5 @@
 import { foldText } from '../text.js';
-import { BASIS, OTHER_UNIT, UNIT } from './unit.js';
+import { BASIS, OTHER_UNIT, UNIT, UNIT_BASIS } from './unit.js';
 import { FOUND, LIMIT_NAME, NOT_FOUND, NUMBER, PLUS_MINUS, SIGN, UNDETERMINED } from './value.js';
 
 const { raw } = String;
@@ -29,7 +29,7 @@ const KINDS = {
     inName: raw`\(c ?[<>≤≥]=?(?: ?\d+\)|(?=\t|$))|pcb ?(?:#|n[.°r]*) ?\d+|\d(?:,\d)+(?: - ?|- )(?:di|tri|tetra|penta|esa|hexa|epta|hepta|buta)[a-z]{3,}|\d{2,3}(?: ?[-/±] ?\d+)? ?° ?c?${END}|(?:\d+ ?[<≤] ?)?c ?(?:[<>≤≥]=?|inferiore a|superiore a) ?(?:5|6|8|10|12|40)(?![\d.,])|c ?\d+ ?(?:-|÷|a) ?c ?\d+|[<>]? ?\d+ ?[mc]m${END}`,
     // A figure that says what it is: "LQ: 0,5", "(limite 100)".
     quoted: raw`(?:(?:[([]|(?<=; ))${SIDE_FIGURE} ?[:=]?|${SIDE_FIGURE} ?[:=]) ?(?:${PLUS_MINUS} ?)?${NUMBER}(?: ?${UNIT}(?: ?${BASIS})?)?(?:[)\];]|(?=\s|$|[,.]\s))`,
-    unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${BASIS}|(?![a-z0-9/]))[)\]]?`,
+    unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${UNIT_BASIS}|(?![a-z0-9/]))[)\]]?`,
     mark: raw`${LABEL}|\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
     spread: raw`\(?${PLUS_MINUS}\s?${NUMBER}(?: ?%(?! ?[pm]\/)(?=\)|\s+${ANY_UNIT})|%)?\)?`,
     range: raw`${NUMBER}(?: ?÷ ?|-)${NUMBER}(?=\s|$)`,

@@ -136,3 +136,20 @@ test('with two samples, every row offers one figure for each', () => {
         [0.1, 12],
     ]);
 });
+
+test('a list of conditions under a table need not follow its columns', () => {
+    const page = [
+        ['Parametro', 'U.M.', 'Risultato', 'Limite'],
+        ['Piombo', 'mg/kg', '34,2', '100'],
+        ['Sostanza secca', '', '', '92,6 %'],
+    ].flatMap((cells, row) =>
+        cells.map((text, at) => ({
+            text,
+            x: at * 150,
+            y: 50 + row * 20,
+            width: text.length * CHARACTER,
+            height: FONT,
+        })),
+    );
+    expect(shortReadings(readReportPages([page.filter(({ text }) => text)]))).toBe('Pb 34.2 mg/kg, dry-matter 92.6 %');
+});

@@ -1,4 +1,5 @@
 // The words that head a table's columns, and what each column then holds.
+import { scanner } from './scanner.js';
 import { BASIS, UNIT } from './unit.js';
 import { LIMIT_NAME } from './value.js';
 
@@ -20,19 +21,12 @@ const ROLES = {
     measure: raw`(?:${UNIT})(?:\)?,? ?${BASIS})?|${BASIS}|eluat[oi](?: (?:${UNIT}))?`,
     filler: raw`di|del|della|e|ed|in|of|and|the|su|sul|per|analitic[oaih]e?|analytical|estesa|num(?:eric[oi])?|finale?|dat[oi]|espresso|riferito|riferimento|rif\.|normativ[oi]|legge|ricercat[oi]|determinat[oi]|eseguit[aei]|effettuat[aei]|misurata|status|standard|expanded|name|nome|discarica|rifiuti|waste|landfill|reg\.|[cu]e|clp|d\.? ?lgs\.?|d\.?m\.?|all\.?|\d+\/[\d/]+`,
 };
-const NAMES = Object.keys(ROLES);
-
-let pattern;
+const piecesOf = scanner({
+    ...Object.fromEntries(Object.entries(ROLES).map(([role, source]) => [role, `(?:${source})(?![a-z0-9])`])),
+    other: '[a-z0-9][a-z0-9.°]*',
+});
 
 /** The phrases of a folded text, as `{ role, text, start, end }`. A word that heads no known column is `other`. */
-export function phrasesIn(folded) {
-    pattern ??= new RegExp(`${NAMES.map((role) => `(${ROLES[role]})(?![a-z0-9])`).join('|')}|[a-z0-9][a-z0-9.°]*`, 'g');
-    return [...folded.matchAll(pattern)].map((match) => ({
-        role: NAMES[match.indexOf(match[0], 1) - 1] ?? 'other',
-        text: match[0],
-        start: match.index,
-        end: match.index + match[0].length,
-    }));
-}
+export const phrasesIn = (folded) => piecesOf(folded).map(({ kind, ...piece }) => ({ role: kind, ...piece }));
 
 export const NUMERIC_ROLES = ['result', 'loq', 'limit', 'uncertainty', 'recovery', 'other'];

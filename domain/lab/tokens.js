@@ -1,4 +1,5 @@
 import { foldText } from '../text.js';
+import { scanner } from './scanner.js';
 import { BASIS, OTHER_UNIT, UNIT, UNIT_BASIS } from './unit.js';
 import { FOUND, LIMIT_NAME, NOT_FOUND, NUMBER, PLUS_MINUS, SIGN, UNDETERMINED } from './value.js';
 
@@ -41,9 +42,11 @@ const KINDS = {
     note: HAZARD_CLASS,
     word: raw`\([a-z][a-z .]+ (?:di|da|a|of) \d{1,3}(?=\t|$)|\(da \d+(?: a)?(?=\t|$)|\((?![^()]*g\/[lk][^()]* [<\d])(?:[^()\t]*[a-z]{2}[^()\t]*|\d(?:,\d)+)\)[^\s*]*|[^\s*:;=]+?(?=[<≤]\d+[.,]|\.{3}|[\s*:;=]|$)`,
 };
-const TYPES = Object.keys(KINDS);
+const piecesOf = scanner(KINDS, {
+    quoted: new RegExp(raw`${SIDE_FIGURE}[ :=]*(?:[±+]|[.,]?\d)`),
+    spread: /±|\+[ /]*-/,
+});
 
-let pattern;
 let technique;
 
 /** A cell that is one number may group its thousands with spaces, or be a range. */
@@ -59,7 +62,6 @@ const withWholeCells = (folded) =>
  * unit or method is a `word`.
  */
 export function tokensOf({ text, cells, layout }) {
-    pattern ??= new RegExp(TYPES.map((type) => `(${KINDS[type]})`).join('|'), 'g');
     technique ??= new RegExp(`^${TECHNIQUE}$`);
     const plain = foldText(text);
     const folded = cells.length > 1 ? withWholeCells(plain) : plain;
@@ -67,22 +69,20 @@ export function tokensOf({ text, cells, layout }) {
 
     const tokens = [];
     let [cell, cellStart] = [0, 0];
-    for (const match of folded.matchAll(pattern)) {
-        const end = match.index + match[0].length;
+    for (const { kind, text: piece, start, end } of piecesOf(folded)) {
         while (cell < cells.length - 1 && end > cellStart + cells[cell].text.length) {
             cellStart += cells[cell++].text.length + 1;
         }
         const { left, right, text: whole } = cells[cell];
         const at = (offset) => left + ((right - left) * Math.max(0, offset - cellStart)) / whole.length;
-        const kind = TYPES[match.indexOf(match[0], 1) - 1];
-        const isTechnique = kind === 'word' && technique.test(match[0]) && !/^(?:pcb|bde)/.test(match[0]);
+        const isTechnique = kind === 'word' && technique.test(piece) && !/^(?:pcb|bde)/.test(piece);
         tokens.push({
             type: isTechnique ? 'method' : kind === 'inName' ? 'word' : kind,
-            text: printed.slice(match.index, end).trim(),
-            folded: match[0].trim(),
-            isGlued: match.index > 0 && !/\s/.test(folded[match.index - 1] + match[0][0]),
+            text: printed.slice(start, end).trim(),
+            folded: piece.trim(),
+            isGlued: start > 0 && !/\s/.test(folded[start - 1]),
             cell,
-            left: layout === 'grid' ? left : at(match.index),
+            left: layout === 'grid' ? left : at(start),
             right: layout === 'grid' ? right : at(end),
         });
     }

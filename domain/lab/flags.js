@@ -46,3 +46,11 @@ export const flagsOf = ({ tokens }, columns) =>
     tokens
         .filter(({ type }) => type === 'word')
         .flatMap((token) => meaningOf(token, columns.find((column) => overlap(column, token) > 0)?.text ?? '') ?? []);
+
+/** The sign that a row of a sheet prints under a heading such as "Segno", on either side of the result. */
+export function flaggedSign({ line, header }) {
+    const isOfSigns = (cell) => (column) =>
+        overlap(column, cell) > 0 && column.role !== 'limit' && QUALIFIER.test(column.text);
+    const cells = line.layout === 'grid' && header?.layout === 'grid' ? line.cells : [];
+    return cells.find((cell) => /^[<>≤≥]=?$/.test(cell.text) && header.columns.some(isOfSigns(cell)))?.text;
+}

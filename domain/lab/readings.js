@@ -5,7 +5,9 @@ import { flaggedBases } from './flags.js';
 import { phrasesIn } from './headings.js';
 import { ELUATE } from './notes.js';
 import { parameterById } from './parameters.js';
+import { hasCheckCode } from './samples.js';
 import { QUALITY_CONTROL } from './sections.js';
+import { straySign } from './straySign.js';
 import { hasType, ofType, overlap } from './tokens.js';
 import { basesIn, readUnit, toMgPerKg, UNIT } from './unit.js';
 import { NUMBER, readValue } from './value.js';
@@ -122,18 +124,16 @@ function valueOf(row, { decimalMark, groupsThousands, spacesThousands }, doubts)
         if (value.error === 'ambiguous' || (isGrouped && !groupsThousands)) doubts.add('number');
         return value.error === 'ambiguous' ? readValue(text, ',') : value;
     };
-    const { error, value = null, sign = '<' } = read(row.result);
+    const { error, value = null, sign: printedSign = '<' } = read(row.result);
     if (error) doubts.add(error === 'undetermined' ? 'undetermined' : 'number');
     const at = row.tokens.indexOf(row.result);
     const pairs = [row.tokens.slice(at, at + 2), row.tokens.slice(Math.max(0, at - 1), at + 1)];
     if (row.tokens.some(isPieceOfNumber)) doubts.add('number');
     if (spacesThousands && pairs.some(isSpacedPair)) doubts.add('number');
 
-    const [looseSign] = ofType(row.tokens, 'sign');
-    if (looseSign && sign === '=') {
-        if (ofType(row.tokens, 'value').length > 1) doubts.add('column');
-        return { value, sign: readValue(`${looseSign.folded}1`).sign };
-    }
+    const stray = printedSign === '=' && straySign(row);
+    if (stray && !stray.isSure) doubts.add('sign');
+    const sign = stray?.isSure ? stray.sign : printedSign;
     if (sign === '>' && row.parameter?.kind !== 'general') doubts.add('unbounded');
     if (value !== null || sign !== '<') return { value, sign };
 
@@ -262,13 +262,16 @@ export function readingsOf(rows) {
             };
         };
         const printedTwice = doubts.has('number') && TWO_READINGS.test(row.result.folded);
-        const choices =
-            row.choices?.map(choiceOf) ??
-            (printedTwice ? [',', '.'].map((mark) => ({ ...readValue(row.result.folded, mark), unit, basis })) : []);
+        const figures = printedTwice
+            ? [',', '.'].map((mark) => ({ ...readValue(row.result.folded, mark), sign: figure.sign }))
+            : (doubts.has('sign') ? ['=', straySign(row).sign] : []).map((sign) => ({ ...figure, sign }));
+        const choices = row.choices?.map(choiceOf) ?? figures.map((own) => ({ ...own, unit, basis }));
         const agreed = doubts.has('sample') && agreedChoice(choices);
         if (agreed) doubts.delete('sample');
         const isAside =
-            ['qualityControl', 'opinion'].includes(row.section.kind) || QUALITY_CONTROL.test(foldText(row.line.text));
+            ['qualityControl', 'opinion'].includes(row.section.kind) ||
+            QUALITY_CONTROL.test(foldText(row.line.text)) ||
+            hasCheckCode(row);
         return {
             name: row.name,
             parameterId: parameter?.id ?? null,

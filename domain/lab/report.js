@@ -13,6 +13,7 @@ import { parameterById } from './parameters.js';
 import { readingsOf } from './readings.js';
 import { findResults } from './resultColumn.js';
 import { findRows } from './rows.js';
+import { rowsOfOtherSamples } from './samples.js';
 import { findSections } from './sections.js';
 import { hasType, tokensOf } from './tokens.js';
 import { toMgPerKg } from './unit.js';
@@ -81,11 +82,14 @@ function readLines(given, unreadPages = []) {
     for (const section of new Set(rows.map((row) => row.section)))
         section.rows = section.rows.filter((row) => !row.isUnread);
     const identity = identityOf(lines);
-    rows.forEach((row) => row.line.isOfOtherReport && row.doubts.add('otherReport'));
     const all = readingsOf(rows).map((reading, at) => ({
         ...reading,
         source: shown(inOrder(rows[at].lines)),
     }));
+    // An eluate can have a code of its own.
+    const onWaste = rows.filter((_, at) => !all[at].isAside && all[at].basis !== 'eluate');
+    const others = rowsOfOtherSamples(onWaste, lines);
+    rows.forEach((row, at) => (row.line.isOfOtherReport || others.has(row)) && all[at].doubts.push('otherReport'));
     const readings = all.filter(({ isAside }) => !isAside);
     addCrossChecks(readings);
     const unread = [

@@ -41,6 +41,14 @@ function withoutHeader(row) {
     else doubt(row, values);
 }
 
+/** Lone figures in different columns of a sheet, beside empty cells, are of different samples. */
+function isStaggered(rows) {
+    const lone = rows.filter(
+        (row) => row.line.layout === 'grid' && row.line.cells.length < row.line.width && valuesOf(row).length === 1,
+    );
+    return unique(lone.filter((row) => !row.line.isPart).map((row) => valuesOf(row)[0].left - row.left)).length > 1;
+}
+
 const columnOver = (token, columns) => columns.find((column) => overlap(column, token) > 0);
 
 const limitsUnder = (row, columns) =>
@@ -238,7 +246,7 @@ export function findResults(rows) {
     for (const table of tables.values()) {
         const { header } = table[0];
         if (!header) {
-            table.forEach(withoutHeader);
+            table.forEach(isStaggered(table) ? (row) => doubt(row, valuesOf(row), 'sample') : withoutHeader);
             checkAgainstFigures(table, table.every(isOnPage));
             continue;
         }

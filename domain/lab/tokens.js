@@ -20,7 +20,7 @@ const TECHNIQUE = raw`(?:(?:icp|gc|hplc|hrgc)(?:[-/ ](?:oes|aes|ms|fid|ecd|hrms|
 const HAZARD_CLASS = raw`(?:(?:acute|asp\.?|aquatic|skin|eye|resp\.?|flam\.?|stot|ox\.?) )?(?:tox|carc|muta|repr|chronic|acute|sens|irrit|corr|dam|liq|sol|gas|cat|re)\.? ?\d[abc]?${END}[;,]?|stot se \d|(?:eu)?h ?[2-4]\d\d[a-z]{0,2}${END}[;,+/-]?|hp ?\d{1,2}${END}[;,]?`;
 
 const ANY_UNIT = raw`(?:${OTHER_UNIT}|${UNIT})`;
-const AFTER_NUMBER = raw`(?=$|[\s*#§†¹²³(;±]|[,.](?:\s|$)|\+|${ANY_UNIT})`;
+const AFTER_NUMBER = raw`(?=$|[\s*#§†¹²³(;±]|[,.<>≤≥](?:\s|$)|\+|${ANY_UNIT})`;
 const SIDE_FIGURE = raw`(?:(?:valore )?lim(?:ite|it|\.)(?: di legge| max\.?)?|csc|soglia|incertezza|uncertainty|recupero|recovery|${LIMIT_NAME})`;
 const LABEL = raw`(?:^(?:parametro|analita|prova|determinazione|parameter|analyte)|risultato|valore|esito|result|value|u\.m\.|unita di misura) ?:`;
 const KINDS = {
@@ -81,6 +81,7 @@ export function tokensOf({ text, cells, layout }) {
             text: printed.slice(start, end).trim(),
             folded: piece.trim(),
             isGlued: start > 0 && !/\s/.test(folded[start - 1]),
+            startsCell: start === 0 || folded[start - 1] === '\t',
             cell,
             left: layout === 'grid' ? left : at(start),
             right: layout === 'grid' ? right : at(end),

@@ -51,8 +51,9 @@ function evidenceOn(section, allRows) {
 
 /** `true`, `false`, or `undefined` when the report does not decide. */
 function standsOnEluate(row, { rows, hasEluateHeading, hasMass }) {
-    const { section, line } = row;
+    const { section, line, header } = row;
     if (ELUATE.test(`${foldText(line.isPart ? row.name : line.text)} ${row.name}`)) return true;
+    if (header?.isOfEluate !== undefined) return header.isOfEluate;
     if (section.kind !== 'eluate') {
         if (/12457/.test(line.text)) return !isDissolved(row) || hasMass;
         // With no title to tell, a pH that stands between results in mg/l may be the eluate's.

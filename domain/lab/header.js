@@ -108,7 +108,10 @@ function isHeaderLine(line) {
         line.cells.length < 3 &&
         /[a-z]{5}\.$/.test(line.folded) &&
         !/(?:quant|incert|rilev|accred)\.$/.test(line.folded);
-    if (line.name?.parameter || isProse || /[a-z]: *\S/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
+    // "Cod." is also the name of a parameter.
+    const isOfParameter =
+        line.name?.parameter && (!/^cod\b/.test(line.folded) || hasType(line.tokens, 'value', 'unit'));
+    if (isOfParameter || isProse || /[a-z]: *\S/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
     // The end of a wrapped name: "composti (come Pb)".
     if (/^[^(]*[a-z]\)|\(come\b/.test(line.folded) && /compost/.test(line.folded)) return false;
     const phrases = phrasesIn(line.folded);
@@ -156,9 +159,8 @@ function isPartOfHeadings(line) {
 function stacked(rows) {
     const columns = [];
     for (const headings of [...rows].sort((a, b) => b.length - a.length)) {
-        const placed = [...columns];
         for (const heading of headings) {
-            const under = placed.filter((column) => overlap(column, heading) > 0);
+            const under = columns.filter((column) => overlap(column, heading) > 0);
             if (under.length === 0) columns.push({ ...heading, parts: [heading] });
             else under.forEach((column) => column.parts.push(heading));
         }
@@ -207,6 +209,8 @@ function withResult(columns) {
         // After the result, a classification adds the compound that it assumes, and the amount of that.
         if (first >= 0 && first < firstResult && firstResult < index && OF_COMPOUND.test(column.text))
             return { ...column, role: column.role === 'name' ? 'compound' : 'other' };
+        // "Test di cessione (mg/l)" heads figures, not names.
+        if (column.role === 'name' && index > first && /g\/l\b/.test(column.text)) return { ...column, role: 'result' };
         if (column.role === standIn && index > first && /\w/.test(column.text)) return { ...column, role: 'result' };
         if (column.role === 'sample') return { ...column, role: index > first ? 'other' : 'text' };
         if (column.role === 'found') return { ...column, role: 'other' };
@@ -292,4 +296,15 @@ export function findHeaders(lines) {
             Object.assign(line, { header, isHeader: Boolean(found) });
         at = Math.max(end, at + 1);
     }
+}
+
+/** Lines or rows, parted by the headings that they stand under. A header repeated on each page heads one table. */
+export function tablesOf(items, keyOf = ({ text }) => text) {
+    const tables = new Map();
+    for (const item of items) {
+        const key = item.header?.columns.map((column) => keyOf(column, item.header)).join();
+        if (!tables.has(key)) tables.set(key, []);
+        tables.get(key).push(item);
+    }
+    return [...tables.values()];
 }

@@ -18,6 +18,7 @@ import { basesIn } from './unit.js';
 // The start of a chemical's name, whose end may be another chemical: "metil" over "naftalene".
 const PREFIX = /(?:il|yl|benzo|[cf]l[ou]+ro|bromo|nitro)(?: ?[([][a-z\d,-]+[)\]])?$/;
 
+const STATES_PH = /\bph[ :=]+(?:di |pari a )?\d/;
 const SIDE_ROLES = ['method', 'uncertainty', 'text'];
 
 const isPrecise = (value) => isSigned(value) || /[.,]/.test(value.folded);
@@ -37,6 +38,7 @@ const isNearRow = (lines, at, step) =>
 /** Whether a line that made no row may still hold a result, so that the user must be shown it. */
 export function isUnread(line, lines, at) {
     if (line.isTaken || line.isHeader) return false;
+    if (STATES_PH.test(line.folded) && !ELUATE.test(line.folded)) return true;
     const values = ofType(line.rest, 'value');
     if (!line.name)
         return (
@@ -66,6 +68,10 @@ export function isUnread(line, lines, at) {
                 !SENTENCE.test(line.folded))
         );
     }
+    // A group's name alone can be a title, but a single determination's cannot.
+    const isSingle = parameter?.kind === 'general' || (parameter?.kind === 'hydrocarbon' && /\d/.test(line.name.text));
+    if (isSingle && line.header && isNearRow(lines, at, -1) && !line.folded.includes('='))
+        return neighbour(lines, at, 1)?.row?.parameter !== parameter;
     const hasOwnUnit = ofType(line.rest, 'unit').some(({ folded }) => !/^[([]/.test(folded));
     const isAmongNames =
         [lines[at - 1], lines[at + 1]].filter((near) => isBareName(near) && near.name.parameter).length >

@@ -1,13 +1,9 @@
 // A unit in a cell merged over several rows is printed once, beside any of them.
+import { tablesOf } from './header.js';
 import { hasType, ofType, overlap } from './tokens.js';
 import { readUnit } from './unit.js';
 
-/** States the unit for rows without one, where a table's column of units is mostly empty and names only that one. */
-export function stateMergedUnits(lines) {
-    const placed = lines.filter(
-        ({ header, layout, isHeader, row }) =>
-            header?.isPlaced && layout !== 'text' && !isHeader && row?.parameter?.kind !== 'condition',
-    );
+function stateUnitOf(placed) {
     const printed = placed.flatMap(({ tokens, header }) => {
         const column = header.columns.find(({ role }) => role === 'unit');
         const isUnit = ({ type, folded }) => type === 'unit' || (type === 'word' && folded.includes('/'));
@@ -26,4 +22,13 @@ export function stateMergedUnits(lines) {
         stated.unit = measure.unit;
         if (measure.basis) Object.assign(stated, { basis: measure.basis, isBasisUnclear: false });
     }
+}
+
+/** States the unit for rows without one, where a table's column of units is mostly empty and names only that one. */
+export function stateMergedUnits(lines) {
+    const placed = lines.filter(
+        ({ header, layout, isHeader, row }) =>
+            header?.isPlaced && layout !== 'text' && !isHeader && row?.parameter?.kind !== 'condition',
+    );
+    tablesOf(placed).forEach(stateUnitOf);
 }

@@ -7,6 +7,7 @@ const ON_ELUATE =
     /[\s,(-]*(?:(?:nell|sull|dell)['’] ?|(?:in|su|on|da) )?(?:eluat[oei]|leachate|test di cessione)\)?\s*-?/i;
 // A column of letters for the accreditation or the site can follow the name.
 const ACCREDITATION = / (?:[ABUMN]|ISO|None|NONE)$/;
+const APPEARANCE = /^(?:fisico|aspetto|colore|odore)$/;
 const METHOD = / \((?:met(?:odo|\.)|UNI|EN|ISO|EPA|APAT|CNR|IRSA|ASTM)\b[^()]*\):?$/;
 
 export const lookUp = (name) =>
@@ -23,6 +24,8 @@ function endOfWords(tokens, from) {
     let end = from + 1;
     for (let at = end; at < tokens.length && tokens[at].cell === tokens[from].cell; at++) {
         const { type, folded, text } = tokens[at];
+        // The pH can run on from the sample's description: "Stato fisico: solido pH: 8".
+        if (text === 'pH' && tokens[from - 1]?.folded === ':' && APPEARANCE.test(tokens[from - 2]?.folded)) break;
         if (
             type === 'word' ||
             /^\([A-Z]\)$/.test(text) ||

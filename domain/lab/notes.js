@@ -29,6 +29,8 @@ const OTHER_SUBJECT =
     /\b(?:toc|cot|ceneri|residuo a|umidita|moisture|calorific\w|di (?:riferimento|legge)|soglia|tabell\w+|incertezz\w)\b/;
 const SOME_RESULTS =
     /\b(?:di|dei?|del\w*|degli|per|relativ\w+|for|of)\b(?![a-z ']*(?:prov|anali|campion|concentraz|rapport|param|report|sampl))/;
+const OF_THIS_TABLE =
+    / (?:(?:di|in) questa|della (?:presente|seguente)|(?:in|of) this) (?:sezione|tabella|section|table)/;
 const MARKED =
     /(?:contrassegnat|indicat|marcat|segnat|marked)\w* (?:con|da|dal|with|by)(?: il| un)?(?: simbolo)? ["“']?\(?([*#§†°^]+|\w(?=\)))/;
 // A road, the name of a waste, another result and the legal limits hold the same words.
@@ -153,6 +155,10 @@ export function readNotes(lines) {
             // An exception that no row is seen to carry may have been lost in copying.
             const isSeen = lines.some(({ row }) => row && hasMark(row, marked.mark));
             state(isSeen ? marked.others : marked.others && 'unclear');
+        } else if (OF_THIS_TABLE.test(folded) && next?.isHeader && !lines[at - 1]?.isTaken && !ELUATE.test(folded)) {
+            line.tableBasis = basisStatedIn(folded.replace(OF_THIS_TABLE, ''));
+            if (!line.tableBasis) return;
+            if (GROUP.test(folded)) line.tableBasis = 'unclear';
         } else {
             if (!STATES.test(folded) || !FIGURES.test(folded) || ELUATE.test(folded) || /^(?:i )?limit/.test(folded))
                 return;

@@ -9,11 +9,10 @@ import { hasCheckCode } from './samples.js';
 import { QUALITY_CONTROL } from './sections.js';
 import { straySign } from './straySign.js';
 import { hasType, ofType, overlap } from './tokens.js';
-import { basesIn, readUnit, toMgPerKg, UNIT } from './unit.js';
+import { basesIn, readUnit, UNIT } from './unit.js';
 import { NUMBER, readValue } from './value.js';
 
 const TWO_READINGS = /^\D*[1-9]\d{0,2}[.,]\d{3}$/;
-const ROUNDING = 0.05;
 const DITTO = /^(?:["“”〃]|''|idem)$/;
 
 /** The decimal mark that the results, their uncertainties and their limits agree on, or null. */
@@ -195,18 +194,6 @@ function numberStyleOf(rows) {
     };
 }
 
-/** The choice that stands for all, when the columns give one amount twice, as in mg/kg and in per cent. */
-function agreedChoice(choices) {
-    const [first] = choices.filter(({ unit }) => unit !== '%');
-    const amountOf = ({ value, unit }) => toMgPerKg(value ?? NaN, unit);
-    const agrees = (other) =>
-        other.doubts.length === 0 &&
-        other.sign === first.sign &&
-        other.basis === first.basis &&
-        (other === first || (other.unit === '%' && Math.abs(amountOf(other) / amountOf(first) - 1) < ROUNDING));
-    return choices.length === 2 && first && choices.every(agrees) ? first : null;
-}
-
 /** A reading for each row: `{ name, parameterId, value, sign, unit, basis, doubts, choices, isAside }`. */
 export function readingsOf(rows) {
     const style = numberStyleOf(rows);
@@ -266,8 +253,6 @@ export function readingsOf(rows) {
             ? [',', '.'].map((mark) => ({ ...readValue(row.result.folded, mark), sign: figure.sign }))
             : (doubts.has('sign') ? ['=', straySign(row).sign] : []).map((sign) => ({ ...figure, sign }));
         const choices = row.choices?.map(choiceOf) ?? figures.map((own) => ({ ...own, unit, basis }));
-        const agreed = doubts.has('sample') && agreedChoice(choices);
-        if (agreed) doubts.delete('sample');
         const isAside =
             ['qualityControl', 'opinion'].includes(row.section.kind) ||
             QUALITY_CONTROL.test(foldText(row.line.text)) ||
@@ -278,7 +263,6 @@ export function readingsOf(rows) {
             ...figure,
             unit,
             basis,
-            ...agreed,
             doubts: [...doubts],
             choices,
             isAside,

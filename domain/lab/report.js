@@ -1,5 +1,7 @@
 import { foldText } from '../text.js';
 import { isCondition, isPossibleCondition } from './conditions.js';
+import { withStripsTurned } from './conditionStrip.js';
+import { splitEluateColumns } from './eluateColumns.js';
 import { findHeaders } from './header.js';
 import { identityOf } from './identity.js';
 import { MAX_CHARACTERS } from './limits.js';
@@ -16,6 +18,7 @@ import { findRows } from './rows.js';
 import { rowsOfOtherSamples } from './samples.js';
 import { findSections } from './sections.js';
 import { hasType, tokensOf } from './tokens.js';
+import { settleTwinColumns } from './twinColumns.js';
 import { toMgPerKg } from './unit.js';
 import { markWrappedMethods } from './wrappedMethods.js';
 
@@ -65,14 +68,14 @@ function readLines(given, unreadPages = []) {
     const filled = given.filter(({ text }) => text !== '');
     if (filled.length === 0) return { error: 'empty' };
     const overlong = filled.filter(({ text }) => text.length > MAX_LINE_LENGTH);
-    const cut = filled
+    const cut = withStripsTurned(filled)
         .filter(({ text }) => text.length <= MAX_LINE_LENGTH)
         .map((line) => ({ ...line, tokens: tokensOf(line) }));
     markWrappedMethods(cut);
     const analysedLines = cut.map(withNames);
     readNotDetected(analysedLines);
     findHeaders(analysedLines);
-    const lines = analysedLines.length > 0 ? findRows(analysedLines) : [];
+    const lines = analysedLines.length > 0 ? findRows(splitEluateColumns(analysedLines)) : [];
     findSections(lines);
     stateMergedUnits(lines);
     const allRows = lines.flatMap(({ row }) => row ?? []);
@@ -91,6 +94,7 @@ function readLines(given, unreadPages = []) {
     const others = rowsOfOtherSamples(onWaste, lines);
     rows.forEach((row, at) => (row.line.isOfOtherReport || others.has(row)) && all[at].doubts.push('otherReport'));
     const readings = all.filter(({ isAside }) => !isAside);
+    settleTwinColumns(readings);
     addCrossChecks(readings);
     const unread = [
         ...lines
@@ -105,8 +109,12 @@ function readLines(given, unreadPages = []) {
         ...all.filter(({ isAside }) => isAside).map((reading) => ({ ...reading, reason: 'aside' })),
         ...unreadPages.map((page) => ({ reason: 'scannedPage', page, source: '' })),
     ];
-    const bareNames = lines.filter((line) => line.isUnread && line.name?.parameter && line.rest.length === 0);
-    if (bareNames.length > 3 && bareNames.length > 2 * readings.length) return { error: 'byColumn' };
+    const bareNames = lines.filter(
+        (line) =>
+            line.isUnread && line.name?.parameter && line.cells.length === 1 && !hasType(line.rest, 'value', 'word'),
+    );
+    const settled = readings.filter(({ doubts }) => !doubts.includes('column'));
+    if (bareNames.length > 3 && bareNames.length > 2 * settled.length) return { error: 'byColumn' };
     if (readings.length === 0 && unread.length === 0) return { error: 'noResults' };
     return { ...identity, readings, unread };
 }

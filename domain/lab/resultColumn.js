@@ -1,6 +1,7 @@
 // Decides which figure of each row is the result. Where the evidence leaves a choice, the row gets a doubt.
 import { arrangements, resultIn } from './columnOrder.js';
 import { flagsOf } from './flags.js';
+import { tablesOf } from './header.js';
 import { NUMERIC_ROLES } from './headings.js';
 import { isUneven, judgeColumns } from './measuredColumn.js';
 import { isSigned, ofType, overlap } from './tokens.js';
@@ -141,8 +142,9 @@ function limitsOf(row, result, band, { columns }) {
 /** One figure for each column of results where the page shows it, so that one answer fits every row. */
 function samplesOf(row, columns) {
     const under = columns.map((column) => valuesOf(row).filter((token) => overlap(token, column) > 0));
-    const isPlaced = row.line.layout === 'page' && columns.length > 1 && under.every(({ length }) => length === 1);
-    if (isPlaced) return under.flat();
+    const isLoneCondition = row.parameter?.kind === 'condition' && under.flat().length === 1;
+    const isFull = isLoneCondition || under.every(({ length }) => length === 1);
+    if (isOnPage(row) && columns.length > 1 && isFull) return under.flat();
     return row.candidates.length > 1 ? row.candidates : valuesOf(row);
 }
 
@@ -234,16 +236,8 @@ function checkAgainstFigures(rows, isPlaced) {
 
 /** Gives each row its `result` token, and `choices` with a doubt when it could be another. */
 export function findResults(rows) {
-    // A header repeated on each page heads one table.
-    const tables = new Map();
-    for (const row of rows) {
-        const key = row.header?.columns
-            .map(({ role, left }) => (row.header.isPlaced ? `${role}${Math.round(left)}` : role))
-            .join();
-        if (!tables.has(key)) tables.set(key, []);
-        tables.get(key).push(row);
-    }
-    for (const table of tables.values()) {
+    const placeOf = ({ role, left }, { isPlaced }) => (isPlaced ? `${role}${Math.round(left)}` : role);
+    for (const table of tablesOf(rows, placeOf)) {
         const { header } = table[0];
         if (!header) {
             table.forEach(isStaggered(table) ? (row) => doubt(row, valuesOf(row), 'sample') : withoutHeader);

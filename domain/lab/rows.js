@@ -14,11 +14,11 @@ function withName(line) {
     const rest = name ? [...before, ...line.tokens.slice(name.end)] : line.tokens;
     const isNumbered =
         before[0]?.type === 'value' && /^\d+(?:\.\d+)?$/.test(before[0].folded) && !hasType(before, 'unit');
+    const leading = line.header?.columns.findIndex(({ role }) => role === 'name') ?? 0;
     const dropsNumber =
         isNumbered &&
         line.layout !== 'grid' &&
-        (hasType(rest.slice(1), 'value') || (hasType(rest, 'unit') === false && !name.parameter));
-    const leading = line.header?.columns.findIndex(({ role }) => role === 'name') ?? 0;
+        (leading > 0 || hasType(rest.slice(1), 'value') || (hasType(rest, 'unit') === false && !name.parameter));
     const resultLeads = line.header?.columns.slice(0, Math.max(leading, 0)).some(({ role }) => role === 'result');
     return Object.assign(line, { name, rest: dropsNumber && !resultLeads ? rest.slice(1) : rest });
 }

@@ -1,5 +1,6 @@
 // Tells the rows of a file's main sample from those of other samples and of quality checks.
 import { foldText } from '../text.js';
+import { tablesOf } from './header.js';
 import { phrasesIn } from './headings.js';
 import { overlap } from './tokens.js';
 
@@ -74,13 +75,7 @@ export const hasCheckCode = ({ line }) => line.cells.some(({ text }) => CHECK.te
 
 /** Those of `rows` that a column or a title gives to another sample than the main one. */
 export function rowsOfOtherSamples(rows, lines) {
-    const tables = new Map();
-    for (const row of rows.filter(({ header }) => header)) {
-        const key = row.header.columns.map(({ text }) => text).join();
-        if (!tables.has(key)) tables.set(key, []);
-        tables.get(key).push(row);
-    }
-    const byColumn = [...tables.values()].flatMap((table) =>
+    const byColumn = tablesOf(rows.filter(({ header }) => header)).flatMap((table) =>
         labelColumns(table).flatMap((labels) => {
             const main = mainLabel(labels);
             return table.filter((_, at) => labels[at] !== main);

@@ -72,12 +72,12 @@ export function findSections(lines) {
     const notes = readNotes(lines);
     const pageTitles = new Set();
     let section = { kind: 'waste', rows: [] };
-    let [general, group, rowCount] = [{}, {}, 0];
+    let [general, table, group, rowCount] = [{}, {}, {}, 0];
 
     for (const line of lines) {
         if (line.row) {
             const marked = notes.marks.find(({ mark }) => hasMark(line.row, mark));
-            const basis = marked?.basis ?? group.basis ?? general.basis ?? notes.basis;
+            const basis = marked?.basis ?? group.basis ?? table.basis ?? general.basis ?? notes.basis;
             line.row.stated = {
                 unit: group.unit ?? general.unit ?? (section.kind === 'eluate' ? null : notes.unit),
                 basis: basis === 'unclear' ? null : basis,
@@ -91,6 +91,9 @@ export function findSections(lines) {
             continue;
         }
         if (line.isTaken || line.isUnread) continue;
+        // A note on "this table" is sure only as far as the next words between its rows.
+        if (line.tableBasis) table = { basis: line.tableBasis, start: rowCount };
+        else if (rowCount > table.start && (line.name || line.isHeader)) table.basis = 'unclear';
         if (rowCount === 0) pageTitles.add(line.folded);
         else if (pageTitles.has(line.folded) && !line.isHeader) {
             if (section.rows.length === 0) section.isUnsure = true;

@@ -23,7 +23,7 @@ export const BASIS = String.raw`\(?(?:(?:su|sul|sulla|di|on|of) )?(?:${DRY}|${WE
 const DRY_AFTER_UNIT = String.raw`\(?(?:t\.?s\.?|(?:su )?r\.?s\.?|st|sec\.?|d\.?b\.?|rif(?:\.|erit[oi]) (?:al|alla|a) (?:${DRY}))(?![a-z0-9])\)?`;
 export const UNIT_BASIS = `(?:${BASIS}|${DRY_AFTER_UNIT})`;
 export const UNIT = String.raw`(?:(?:[mµμunp]|mc)?g${TEQ}(?: ?[a-z]{1,3}\d? ?(?=\/))?(?: ?\/ ?(?:kg|100 ?g|g|l|t|dm3)|[ ·*]?(?:kg|l) ?(?:-1|⁻¹))${TEQ}|pp[mb]|(?:wt ?)?%(?: ?\(?(?:p\/p|m\/m|w\/w|in peso|peso|massa|wt)\)?)?|‰)`;
-export const OTHER_UNIT = String.raw`(?:unita(?: di)? ph|u\.? ?ph|ph[ _]units?|[µμum]s ?\/ ?c?m|° ?c|ml\/l|k?g\/(?:cm|m|ml)[3³]?|mg\/n?m[3³c]|[km]j\/kg|kcal\/kg|m?(?:mol|eq)(?: ?h\+)?\/(?:kg|l)|ntu|cst|mm[2²]\/s|ff\/l|ufc\/\w+|mv|% ?v\/v)`;
+export const OTHER_UNIT = String.raw`(?:unita(?: di)? ph|u\.? ?ph|ph[ _]units?|[µμum]s ?\/ ?c?m|° ?c|ml\/l|kg\/(?:l|dm[3³])|k?g\/(?:cm|m|ml)[3³]?|mg\/n?m[3³c]|[km]j\/kg|kcal\/kg|m?(?:mol|eq)(?: ?h\+)?\/(?:kg|l)|ntu|cst|mm[2²]\/s|ff\/l|ufc\/\w+|mv|% ?v\/v)`;
 
 let patterns;
 

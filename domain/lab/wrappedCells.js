@@ -5,6 +5,7 @@ import { lookUp } from './names.js';
 import { overlap, startsWithMethod } from './tokens.js';
 
 const FIGURE = /^(?:[<≤] ?\w|\d+(?:[.,]\d+)+(?:$|[ ±E])|\d{1,3}(?:$| ?±| [mµμn]g\/))/;
+const LABEL = /^[a-z .']{4,}:|^(?:rapporto|certificato) di \w+ n/i;
 const MAX_LEADING = 1.5;
 const CLOSER = 0.9;
 
@@ -65,8 +66,7 @@ function asOneLine(lines) {
         else over[0].push(cell);
     }
     const isRow = columns.length > 2 || (columns.length === 2 && hasFigure);
-    if (!isRow || columns.some(hasTitle) || lines.some(({ cells }) => /^[a-z .']{4,}:/i.test(cells[0].text)))
-        return lines;
+    if (!isRow || columns.some(hasTitle) || lines.some(({ cells }) => LABEL.test(cells[0].text))) return lines;
     return [{ cells: columns.sort(([a], [b]) => a.left - b.left).flatMap(cellsOf) }];
 }
 

@@ -1,6 +1,7 @@
 // Adds to a row the parts of its name and unit that stand on the lines around it.
 import { hasFigure, isBareName, isContinuation, isLoose, isProse, isUnfinished, LEACHING_TITLE } from './lineKinds.js';
 import { lookUp } from './names.js';
+import { isSentence } from './notes.js';
 import { hasType, ofType, overlap } from './tokens.js';
 
 const MAX_WRAPPED_LINES = 2;
@@ -54,7 +55,15 @@ export function addWrappedName(row, lines, first, last) {
             joined &&
             (joined !== row.parameter || joined.cas) &&
             (!below.name.parameter || !row.parameter || isContinuation(below.name.text));
-        if (isProse(below) && !joined?.cas) break;
+        if (
+            (isProse(below) && !joined?.cas) ||
+            (isSentence(below) && !isUnfinished(row.name) && joined === row.parameter)
+        )
+            break;
+        // A line that adds nothing to this name may start that of the figures under it.
+        const next = lines[below.at + 1];
+        const isWhole = joined === row.parameter && !isUnfinished(row.name) && !isContinuation(below.name.text);
+        if (isWhole && isLoose(next) && hasFigure(next)) break;
         const runsOn =
             isContinuation(below.name.text) &&
             !/^\(?(?:segue|continu|not[ae]\b)/i.test(below.text) &&

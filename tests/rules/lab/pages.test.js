@@ -153,3 +153,41 @@ test('a list of conditions under a table need not follow its columns', () => {
     );
     expect(shortReadings(readReportPages([page.filter(({ text }) => text)]))).toBe('Pb 34.2 mg/kg, dry-matter 92.6 %');
 });
+
+/** A page from rows of `[y, cells parted by ";", font height]`. */
+const sheetOf = (rows) =>
+    rows.flatMap(([y, cells, height = FONT]) =>
+        cells
+            .split(';')
+            .map((text, column) => ({ text, x: column * 150, y, width: text.length * CHARACTER, height }))
+            .filter(({ text }) => text),
+    );
+
+test('headings with a translation in smaller type head one column each', () => {
+    const page = sheetOf([
+        [50, 'Prova;Risultato;Unità'],
+        [60, 'Test;Result;Unit', 8],
+        [80, 'Piombo;12,5;mg/kg'],
+        [100, 'Zinco;13,5;mg/kg'],
+        [120, 'Rame;14,5;mg/kg'],
+    ]);
+    expect(shortReadings(readReportPages([page]))).toBe('Pb 12.5 mg/kg, Zn 13.5 mg/kg, Cu 14.5 mg/kg');
+});
+
+test("a waste beside its eluate is read as both, and a label close under the report's number stays apart", () => {
+    const page = sheetOf([
+        [10, 'Rapporto di prova n.;5521;Data emissione;03/02/2026'],
+        [21, 'Cliente;Edil Nord;Data prelievo;20/01/2026'],
+        [50, ';Sul rifiuto;;Eluato'],
+        [70, 'Parametro;U.M.;Risultato;U.M.;Risultato'],
+        [90, 'Piombo;mg/kg;12,5;mg/l;0,02'],
+        [110, 'Tallio;mg/kg;<1'],
+        [130, 'Rame;mg/kg;14,5;mg/l;0,3'],
+        [150, 'Solfati;;;mg/l;40,5'],
+    ]);
+    const report = readReportPages([page]);
+    expect(report).toMatchObject({ reportNumber: '5521', reportDate: '2026-02-03' });
+    expect(shortReadings(report)).toBe(
+        'Pb 12.5 mg/kg, Pb 0.02 mg/l eluate, Tl <1 mg/kg, Cu 14.5 mg/kg, Cu 0.3 mg/l eluate, sulphate 40.5 mg/l eluate',
+    );
+});

@@ -37,7 +37,9 @@ function isPlausible(placed) {
     return placed.every(({ item, column }) => {
         if (item.type !== 'value' || /^n/.test(item.folded)) return true;
         if (column.role === 'uncertainty')
-            return !isSigned(result) && (column.text.includes('%') || !(sizeOf(item) > sizeOf(result)));
+            return (
+                !isSigned(result) && (column.text.includes('%') || item.isPercent || !(sizeOf(item) > sizeOf(result)))
+            );
         return column.role !== 'loq' || isSigned(result) || !(sizeOf(item) > sizeOf(result));
     });
 }
@@ -107,6 +109,8 @@ export function arrangements(row, { columns: fixed, floating }, signedLimits) {
     const items = itemsOf(row, fixed);
     if (at < 0 || items.length > MAX_FIGURES) return [];
 
+    const nameAt = columns.findIndex(({ role }) => role === 'name');
+    const followsName = (item) => nameAt > 0 && row.line.tokens.indexOf(item) >= row.line.name?.end;
     const found = [];
     let steps = 0;
     function place(index, from, placed, result) {
@@ -119,7 +123,8 @@ export function arrangements(row, { columns: fixed, floating }, signedLimits) {
         const isOwnSpread = item.type === 'spread' && items[index - 1] === result;
         if (isOwnSpread || (item.type === 'dash' && result)) place(index + 1, from, placed, result);
         if (isOwnSpread) return;
-        for (let next = from; next < columns.length; next++) {
+        const first = followsName(item) ? Math.max(from, nameAt) : from;
+        for (let next = first; next < columns.length; next++) {
             const column = columns[next];
             const isResult = column.role === 'result';
             if (

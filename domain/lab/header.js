@@ -1,4 +1,5 @@
 import { foldText } from '../text.js';
+import { bodyFrom, isResultLine, withCompound, withRolesFromBody } from './columnContents.js';
 import { NUMERIC_ROLES, phrasesIn } from './headings.js';
 import { hasType, overlap } from './tokens.js';
 import { basesIn } from './unit.js';
@@ -10,7 +11,7 @@ const TITLE = /^(?:risultati|results|analytical results|test results|esiti|anali
 const OVER_SEVERAL = /^(?:risultati|results)\b/;
 const UNDER_RESULTS = ['unit', 'uncertainty', 'loq', 'recovery'];
 const ENGLISH = /^(?:results?|values?|uncertainty|units?|methods?|limits?|parameters?)$/;
-const OF_COMPOUND = /compost[oi]|compound|sostanza (?:di rif|pertinente|associata)|specie/;
+const CONNECTIVE = /\b(?:di|del|della|dello|dell['’]|come|of) ?$/;
 const WEAK = ['other', 'filler', 'measure'];
 // When one heading holds several of these words, the first in this order tells its column: "Unità di misura del limite".
 const STRONGEST = [
@@ -67,23 +68,16 @@ function headingsOn(line) {
             const isTranslation =
                 role === last?.role &&
                 (/\/ ?$/.test(folded.slice(0, start)) || (ENGLISH.test(word) && !ENGLISH.test(last.text)));
-            // "Esito analisi" and "Risultato della prova" name no parameter.
-            const isOfLast =
-                role === 'name' &&
-                !WEAK.includes(last?.role) &&
-                ((/[a-z]/.test(text[start] ?? '') && /^[A-Z]/.test(text[last?.start] ?? '')) ||
-                    (headings.some((heading) => heading.role === role) &&
-                        /(?:\bdi|della?) $/.test(folded.slice(0, start))) ||
-                    (['result', 'outcome'].includes(last?.role) &&
-                        /^(?:prova|analisi)$/.test(word) &&
-                        line.cells.length > 2));
+            // Only a heading's first word has a capital, and "di" ends none: "Limite di concentrazione".
+            const isLowercase = /^[a-z]{3}/.test(text.slice(start)) && /^[A-Z]/.test(text.slice(last?.start));
+            const runsOn = last && role !== 'measure' && (isLowercase || CONNECTIVE.test(folded.slice(0, start)));
             const qualifies =
-                isOfLast ||
-                (role === 'found' && (last?.role === 'result' || (/[a-z]/.test(text[start]) && /[A-Z]/.test(text)))) ||
+                runsOn ||
+                (['result', 'outcome'].includes(last?.role) &&
+                    /^(?:prova|analisi)$/.test(word) &&
+                    line.cells.length > 2) ||
+                (role === 'found' && last?.role === 'result') ||
                 isTranslation ||
-                (role === 'other' &&
-                    last?.role === 'result' &&
-                    /^[A-Z]\S* [a-z]/.test(text.slice(last.start, start + 1))) ||
                 role === 'filler' ||
                 isInBrackets ||
                 (role === 'result' &&
@@ -91,11 +85,13 @@ function headingsOn(line) {
                     /^(?:misura|conc|valor)/.test(word) &&
                     !last.text.includes(word)) ||
                 (role === 'measure' && !['name', 'method', 'measure'].includes(last?.role)) ||
-                (role === 'sample' && last?.role === 'result' && !last.text.includes('camp')) ||
+                (role === 'sample' && last?.role === 'result' && !last.text.includes('camp') && !/\d/.test(word)) ||
                 (role === 'name' && ['name', 'method'].includes(last?.role) && headings.length === 1) ||
-                (role === 'other' && (last?.role === 'other' || line.cells.length > 2));
+                (role === 'other' &&
+                    ((last?.role === 'other' && !/^[A-Z][a-z]/.test(text.slice(start))) || line.cells.length > 2));
             if (last && qualifies) Object.assign(last, { text: folded.slice(last.start, end), right: at(end) });
             else headings.push({ role, start, text: folded.slice(start, end), left: at(start), right: at(end) });
+            if (runsOn && !isInBrackets && !isTranslation && !WEAK.includes(role)) last.role = roleOf([last, { role }]);
         }
         return headings;
     });
@@ -120,6 +116,14 @@ function isHeaderLine(line) {
     if (hasType(line.tokens, 'cas', 'spread') || (line.tokens.some(isMeasured) && !isCertain)) return false;
     const known = phrases.filter(({ role }) => role !== 'other');
     const roles = new Set(known.map(({ role }) => role).filter((role) => !WEAK.includes(role)));
+    const hasBareNumber = phrases.some(({ role, text }) => role === 'other' && /^\d+$/.test(text));
+    if (
+        hasBareNumber &&
+        hasType(line.tokens, 'value') &&
+        roles.has('name') &&
+        !['unit', 'result', 'limit', 'sample'].some((role) => roles.has(role))
+    )
+        return false;
     if (line.cells.length > 2 && roles.size >= 3) return true;
     // "Parametri sul tal quale" is a section's title.
     const isOnBasis = basesIn(line.folded).length > 0 && !hasType(line.tokens, 'unit');
@@ -143,6 +147,22 @@ function isHeaderLine(line) {
     return (
         known.length >= phrases.length * (roles.size >= 3 ? 0.4 : 0.55) || (line.cells.length > 1 && roles.size >= 2)
     );
+}
+
+/** Whatever its words, a line with no figure that has a cell for each cell of the results under it heads them. */
+function standsOverTable(line, at, lines) {
+    if (line.cells.length < 3 || line.name || line.tokens.some(isMeasured) || line.folded.includes(':')) return false;
+    if (
+        hasType(line.tokens, 'method', 'date', 'cas', 'spread') ||
+        hasType(
+            line.tokens.filter(({ startsCell }) => startsCell),
+            'value',
+        )
+    )
+        return false;
+    const body = bodyFrom(lines, at + 1, () => false);
+    const followsResults = lines.slice(Math.max(0, at - 2), at).some(isResultLine);
+    return !followsResults && body.length > 1 && body.every(({ cells }) => cells.length <= line.cells.length);
 }
 
 /** The upper or lower half of wrapped headings, which can hold too few of their words to be known alone. */
@@ -204,14 +224,15 @@ function withResult(columns) {
         : ['found', 'sample', 'measure', 'outcome', 'other'].find((role) =>
               columns.slice(first + 1).some((column) => column.role === role),
           );
-    const firstResult = columns.findIndex(({ role }) => role === 'result');
     return columns.map((column, index) => {
-        // After the result, a classification adds the compound that it assumes, and the amount of that.
-        if (first >= 0 && first < firstResult && firstResult < index && OF_COMPOUND.test(column.text))
-            return { ...column, role: column.role === 'name' ? 'compound' : 'other' };
+        if (column.isSide) return column;
         // "Test di cessione (mg/l)" heads figures, not names.
         if (column.role === 'name' && index > first && /g\/l\b/.test(column.text)) return { ...column, role: 'result' };
-        if (column.role === standIn && index > first && /\w/.test(column.text)) return { ...column, role: 'result' };
+        if (column.role === standIn && index > first && /\w/.test(column.text))
+            return { ...column, role: 'result', isGuess: standIn === 'other' };
+        if (column.role === 'result') return { ...column, isGuess: isVague(column) };
+        if (column.role === 'sample' && index > first && /\d| [a-z]$/.test(column.text))
+            return { ...column, role: 'result' };
         if (column.role === 'sample') return { ...column, role: index > first ? 'other' : 'text' };
         if (column.role === 'found') return { ...column, role: 'other' };
         return ['measure', 'filler', 'outcome'].includes(column.role) ? { ...column, role: 'text' } : column;
@@ -249,20 +270,28 @@ const isTitleAmong = (line, near) =>
     line.cells.length === 1 &&
     line.text.split(' ').length > MAX_HEADING_WORDS &&
     near.some(
-        (other) => other.cells.length > 2 && other.cells.filter((cell) => overlap(cell, line.cells[0]) > 0).length > 1,
+        (other) =>
+            other.cells.length > 2 &&
+            (other.layout === 'grid'
+                ? line.cells[0].left === 0
+                : other.cells.filter((cell) => overlap(cell, line.cells[0]) > 0).length > 1),
     );
 
-function headerOf(given) {
+function headerOf(given, body) {
     const lines = unwrapped(given);
     const rows = lines.map(headingsOn);
-    const roles = new Set(rows.flat().map(({ role }) => role));
+    const widest = lines.reduce((a, b) => (b.cells.length > a.cells.length ? b : a));
+    const isPlaced =
+        widest.layout !== 'text' || widest.cells.length > 2 || lines.filter(({ cells }) => cells.length > 1).length > 1;
+    const { columns: worded, floating } = isPlaced ? { columns: stacked(rows), floating: [] } : inReadingOrder(rows);
+    const isAligned =
+        widest.layout === 'page' || (widest.layout === 'grid' && body.every(({ width }) => width >= widest.width));
+    const columns = withRolesFromBody(worded, body, isAligned);
+    const roles = new Set([...rows.flat(), ...columns].map(({ role }) => role));
     const strong = [...roles].filter((role) => !['other', 'filler'].includes(role));
     if (strong.length < 2 || !(roles.has('name') || roles.has('unit') || (roles.has('result') && roles.has('limit'))))
         return null;
 
-    const widest = lines.reduce((a, b) => (b.cells.length > a.cells.length ? b : a));
-    const isPlaced = widest.layout !== 'text' || widest.cells.length > 2;
-    const { columns, floating } = isPlaced ? { columns: stacked(rows), floating: [] } : inReadingOrder(rows);
     // Two tables side by side repeat their headings.
     const again = columns.findIndex(
         ({ role, text }, index) =>
@@ -273,14 +302,14 @@ function headerOf(given) {
         width: widest.width,
         isPlaced,
         isDouble: again > 0,
-        columns: withResult(again > 0 ? columns.slice(0, again) : columns),
+        columns: withResult(withCompound(again > 0 ? columns.slice(0, again) : columns, body, isAligned)),
         floating,
     };
 }
 
 /** Marks the lines that head a table with `isHeader`, and gives every line the `header` that it stands under. */
 export function findHeaders(lines) {
-    const mayHead = lines.map(isHeaderLine);
+    const mayHead = lines.map((line, at) => isHeaderLine(line) || standsOverTable(line, at, lines));
     const headingsBeside = (at) => [at - 1, at + 1].filter((near) => mayHead[near]).map((near) => lines[near]);
     const isSure = lines.map((line, at) => mayHead[at] && !isTitleAmong(line, headingsBeside(at)));
     const isHeading = lines.map(
@@ -290,7 +319,13 @@ export function findHeaders(lines) {
     for (let at = 0; at < lines.length;) {
         let end = at;
         while (end < lines.length && end - at < MAX_HEADER_LINES && isHeading[end]) end++;
-        const found = end > at ? headerOf(lines.slice(at, end)) : null;
+        const found =
+            end > at
+                ? headerOf(
+                      lines.slice(at, end),
+                      bodyFrom(lines, end, (next) => isSure[next]),
+                  )
+                : null;
         header = found ?? header;
         for (const line of lines.slice(at, Math.max(end, at + 1)))
             Object.assign(line, { header, isHeader: Boolean(found) });

@@ -71,9 +71,17 @@ function delimiterOf(rows) {
 /** A sheet with a column for each parameter is turned, so that it has a row for each. */
 function upright(rows) {
     const isName = (cell) => /^\D{4}/.test(cell) && findParameter(cell.replace(/[([].*/, ''))?.kind === 'element';
-    const at = rows.slice(0, 30).findIndex((row) => row.length > 3 && row.filter(isName).length >= 3);
+    const isOfNames = (row) => row.length > 3 && row.filter(isName).length >= 3;
+    const at = rows.slice(0, 30).findIndex(isOfNames);
     if (at < 0) return rows;
-    return [...rows.slice(0, at), ...rows[at].map((_, column) => rows.slice(at).map((row) => row[column] ?? ''))];
+    const tables = [];
+    for (const row of rows.slice(at)) {
+        if (isOfNames(row)) tables.push([]);
+        tables[tables.length - 1].push(row);
+    }
+    const widest = (table) => table.reduce((a, b) => (b.length > a.length ? b : a));
+    const turned = (table) => widest(table).map((_, column) => table.map((row) => row[column] ?? ''));
+    return [...rows.slice(0, at), ...tables.flatMap(turned)];
 }
 
 /** The lines of pasted text or of a CSV file. */

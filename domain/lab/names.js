@@ -50,7 +50,7 @@ function nameFrom(tokens, from) {
     if (before && isNumber(before) && before.cell === tokens[from].cell) {
         const longer = named(from - 1, name.end);
         // A row's number stands in the same place: "6 Cromo" is not Cr VI.
-        const isLocant = /,/.test(before.folded);
+        const isLocant = /^[1-9],/.test(before.folded);
         if (longer.parameter ? isLocant || !name.parameter : isLocant && hasOtherValue && !name.parameter)
             name = longer;
     }
@@ -107,8 +107,17 @@ export function namesIn(tokens) {
     return names;
 }
 
+const trails = ({ start }, tokens) =>
+    hasType(tokens.slice(0, start), 'unit') || ofType(tokens.slice(0, start), 'value').length > 1;
+
+/** Whether a report prints its known names after a unit or several figures, so that unknown ones may stand there too. */
+export function doNamesTrail(lines) {
+    const named = lines.filter(({ names, tokens }) => names[0]?.parameter?.cas && hasType(tokens, 'value'));
+    return 3 * named.filter(({ names, tokens }) => trails(names[0], tokens)).length > named.length;
+}
+
 /** The run that names a line's parameter: by its column, by being known, or by standing before the figures. */
-export function mainName({ tokens, names, header, layout }) {
+export function mainName({ tokens, names, header, layout }, mayTrail) {
     const columns = header?.isPlaced && layout !== 'text' && !header.isDouble ? header.columns : [];
     // A short name can miss its centred heading, and must not give way to a name that follows its figures.
     const followsResult = ({ start }) =>
@@ -116,8 +125,7 @@ export function mainName({ tokens, names, header, layout }) {
     const headed = names.filter(
         (name) => columns.some((column) => column.role === 'name' && overlap(column, name) > 0) && !followsResult(name),
     );
-    const isLeading = ({ start }) =>
-        !hasType(tokens.slice(0, start), 'unit') && ofType(tokens.slice(0, start), 'value').length < 2;
+    const isLeading = (name) => mayTrail || !trails(name, tokens);
     const isElsewhere = (name) =>
         columns.some((column) => column.role !== 'name' && overlap(column, name) > 0) &&
         columns.some(({ role }) => role === 'name');

@@ -8,7 +8,8 @@ export const GROUP =
 export const STATES =
     /espress|riferit|riportat|calcolat|determinat|express|report|correct|corrett[ei] per|normalizzat|quoted|si riferiscono|si intendono|basis/;
 export const FOOTNOTE = /^(?:\(?[*#§†°^]+\)?|\(\w{1,2}\))/;
-const FIGURES = /risultat|valor[ei]|concentrazion|dati|analisi|result|value|concentration|data|metal/;
+const FIGURES =
+    /risultat|valor[ei]|concentrazion|dati|analisi|determinazion|tenor[ei]|result|value|concentration|data|metal/;
 
 const ABBREVIATION = String.raw`["“'(]?\b(?:s\.? ?s|t\.? ?q|s\.u|d\.?w|dm)\b\.?["”')]?`;
 // These explain an abbreviation, and say nothing of the rows that lack it.
@@ -26,11 +27,11 @@ const CONDITION =
 const DENIAL = /\b(?:non|not)\b(?![a-z ]*(?:recuper|recover|accredit))/;
 // "Il valore di TOC è espresso sul secco" says nothing of the other results.
 const OTHER_SUBJECT =
-    /\b(?:toc|cot|ceneri|residuo a|umidita|moisture|calorific\w|di (?:riferimento|legge)|soglia|tabell\w+|incertezz\w)\b/;
+    /\b(?:toc|cot|ceneri|residuo a|umidita|moisture|calorific\w|di (?:riferimento|legge)|soglia|tabellar\w|tabella \d|incertezz\w)\b/;
 const SOME_RESULTS =
     /\b(?:di|dei?|del\w*|degli|per|relativ\w+|for|of)\b(?![a-z ']*(?:prov|anali|campion|concentraz|rapport|param|report|sampl))/;
 const OF_THIS_TABLE =
-    / (?:(?:di|in) questa|della (?:presente|seguente)|(?:in|of) this) (?:sezione|tabella|section|table)/;
+    / (?:riportat[ie] )?(?:(?:(?:di|in) questa|[dn]ella (?:presente|seguente)|(?:in|of) (?:this|the following)) (?:sezione|tabella|section|table)|(?:[dn]ella|in the|of the) (?:sezione|tabella|table) (?:seguente|sottostante|che segue|below))/;
 const MARKED =
     /(?:contrassegnat|indicat|marcat|segnat|marked)\w* (?:con|da|dal|with|by)(?: il| un)?(?: simbolo)? ["“']?\(?([*#§†°^]+|\w(?=\)))/;
 // A road, the name of a waste, another result and the legal limits hold the same words.
@@ -143,7 +144,8 @@ export function readNotDetected(lines) {
 export function readNotes(lines) {
     const notes = { marks: [] };
     const state = (basis) => basis && (notes.basis = (notes.basis ?? basis) === basis ? basis : 'unclear');
-    const isFree = (line) => line && !line.isTaken && !line.isHeader && !line.isUnread && !line.isNote;
+    const isFree = (line) =>
+        line && !line.isTaken && !line.isHeader && (!line.isUnread || isSentence(line)) && !line.isNote;
     lines.forEach((line, at) => {
         if (!isFree(line)) return;
         const next = lines[at + 1];

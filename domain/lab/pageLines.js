@@ -6,7 +6,7 @@ const SAME_LINE = 0.42;
 const WORD_GAP = 0.13;
 const CELL_GAP = 0.62;
 
-const SCRIPT = /^(?:[-−–+]|[-−–+]?\w{1,2}\)?|\d,\d)$/;
+const SCRIPT = /^(?:[-−–+]|[-−–+([]?\w{1,2}[)\]]?|\d,\d)$/;
 const NEAR_PIECES = 60;
 
 /** Small text that touches larger text belongs to its line, however far a superscript or a subscript is shifted. */
@@ -48,7 +48,7 @@ function textOf(item, textBefore) {
     const isOfUnit = /(?:kg|\bl|\/[cdm]?m|\bmm)[-−–]?$/i.test(textBefore) && /^[-−–]?[123]$/.test(item.text);
     return isOfUnit && (/[-−–]1$/.test(textBefore + item.text) || /m$/.test(textBefore))
         ? item.text
-        : ` (${item.text.replace(/\)|,.*/, '')}) `;
+        : ` (${item.text.replace(/[()[\]]|,.*/g, '')}) `;
 }
 
 function cellsOf(row) {

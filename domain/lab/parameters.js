@@ -7,7 +7,7 @@ const MAX_NAME_LENGTH = 160;
 const FOOTNOTE = /\(\s*(?:[*#°§^†]+|\d)\s*\)\s*$|[*#§^†¹²³⁴]+\)?|^\s*[-•·]\s+|\(\s*\)|[\s:]+$/g;
 const SUM_OF = /^(?:sommatoria|somma|sum|total|totale|[σ∑])(?: (?:di|dei|degli|delle|of)\b)? ?(?=[^a-z]|\b)/;
 const WHOLE =
-    /,? (?:e (?:i )?(?:suoi |relativi )?(?:composti|sali|derivati)|and (?:its )?compounds|total[ei]?|tot\.?)(?= |,|$)/g;
+    /,? (?:e (?:i )?(?:suoi |relativi )?(?:composti|sali(?: ed? esteri)?|derivati)|and (?:its )?compounds|total[ei]?|tot\.?)(?= |,|$)/g;
 const ASIDE = / ?\(([^()]*)\)$|, ([^,()]+)$| - ([^()]+)$| ((?:espress[oaie] )?(?:come|as) \S+)$| ([a-z]{1,2})$/;
 const HARMLESS =
     /^(?:total[ei]?|tot\.?|somma\b.*|sommatoria|sum\b.*|(?:miscela di )?isomeri|all isomers|aqua regia.*|acid extract.*|(?:water )?solub.*|dissolved|disciolto|c\d{1,2}|cas .*|\d+-\d\d-\d|s[ei]m|mocf|ft-?ir|drx|xrd|icp.*|(?:analisi |ricerca |determinazione )?(?:qualitativ|quantitativ)[aeo](?: .*)?|presence of|(?:come |as )?cn-?)$/;

@@ -73,7 +73,7 @@ function unitOf(row, doubts) {
     // A unit that could not be read must not give way to the one in a heading.
     if (
         tokens.some(({ type, folded }) => type === 'word' && /[a-z]\/[a-z]/.test(folded)) ||
-        (all.length > 0 && !stated)
+        (!stated && all.some((own) => !follows(own)?.isPercent))
     )
         doubts.add('unit');
     if (!stated && row.stated.isUnitUnclear) doubts.add('unit');
@@ -231,7 +231,7 @@ export function readingsOf(rows) {
         // "Risultato" or "Limite" names no substance: the row's own name is elsewhere.
         if (!parameter && phrasesIn(foldText(row.name)).every(({ role }) => role !== 'other')) doubts.add('name');
         // A figure that runs into a name may be the result.
-        if (!parameter && /^[<\d]\d[\d,.-]*[a-z]/i.test(row.name)) doubts.add('name');
+        if (!parameter && /^[<\d]\d[\d,.-]*[a-z]|^\d+,\d+ /i.test(row.name)) doubts.add('name');
         // These may be the moisture left after drying in air, and the pH at the end of a leaching test.
         if (parameter?.id === 'moisture' && /residua|igroscop/i.test(row.name)) doubts.add('name');
         if (parameter?.id === 'ph' && !isLeached && /\bfin(?:e|ale?)\b/i.test(row.name)) doubts.add('basis');

@@ -1,6 +1,6 @@
 import { foldText } from '../text.js';
-import { isCondition, isPossibleCondition } from './conditions.js';
 import { withStripsTurned } from './conditionStrip.js';
+import { addCrossChecks } from './crossChecks.js';
 import { splitEluateColumns } from './eluateColumns.js';
 import { findHeaders } from './header.js';
 import { identityOf } from './identity.js';
@@ -11,7 +11,6 @@ import { stateMergedUnits } from './mergedUnits.js';
 import { namesIn } from './names.js';
 import { readNotDetected } from './notes.js';
 import { pageLines } from './pageLines.js';
-import { parameterById } from './parameters.js';
 import { readingsOf } from './readings.js';
 import { findResults } from './resultColumn.js';
 import { findRows } from './rows.js';
@@ -19,11 +18,9 @@ import { rowsOfOtherSamples } from './samples.js';
 import { findSections } from './sections.js';
 import { hasType, tokensOf } from './tokens.js';
 import { settleTwinColumns } from './twinColumns.js';
-import { toMgPerKg } from './unit.js';
 import { markWrappedMethods } from './wrappedMethods.js';
 
 const MAX_LINE_LENGTH = 1000;
-const WHOLE_SAMPLE = 1e6;
 
 const shown = (lines) => lines.map(({ text }) => text.replace(/\t/g, '  ')).join('\n');
 
@@ -43,25 +40,6 @@ function withNames(line, index) {
             name.parameter && (name.text.length > 2 || hasType(tokens, 'value')) && name === names[0] && name.start < 3,
     );
     return { ...line, index, folded: foldText(line.text), names, name: known };
-}
-
-/** Doubts that only the whole report shows: one parameter with two results, or a figure that cannot be. */
-function addCrossChecks(readings) {
-    const seen = new Map();
-    for (const reading of readings) {
-        const { parameterId, value, unit, basis, doubts } = reading;
-        const isPossible = isCondition(reading)
-            ? isPossibleCondition(reading)
-            : !(toMgPerKg(value ?? 0, unit) > WHOLE_SAMPLE);
-        if (!isPossible) doubts.push('impossible');
-        if (!parameterId || basis === 'eluate') continue;
-        // Several fractions or sums share one parameter.
-        const key = parameterById(parameterId).cas || isCondition(reading) ? parameterId : foldText(reading.name);
-        const first = seen.get(key) ?? reading;
-        seen.set(key, first);
-        if (first === reading) continue;
-        for (const own of [first, reading]) if (!own.doubts.includes('repeated')) own.doubts.push('repeated');
-    }
 }
 
 function readLines(given, unreadPages = []) {
@@ -95,7 +73,10 @@ function readLines(given, unreadPages = []) {
     rows.forEach((row, at) => (row.line.isOfOtherReport || others.has(row)) && all[at].doubts.push('otherReport'));
     const readings = all.filter(({ isAside }) => !isAside);
     settleTwinColumns(readings);
-    addCrossChecks(readings);
+    addCrossChecks(
+        readings,
+        rows.filter((_, at) => !all[at].isAside),
+    );
     const unread = [
         ...lines
             .filter((line) => line.isUnread || line.row?.isUnread)

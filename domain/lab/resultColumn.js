@@ -3,12 +3,13 @@ import { arrangements, resultIn } from './columnOrder.js';
 import { flagsOf } from './flags.js';
 import { tablesOf } from './header.js';
 import { NUMERIC_ROLES } from './headings.js';
-import { isUneven, judgeColumns } from './measuredColumn.js';
-import { isSigned, ofType, overlap } from './tokens.js';
+import { measuredFigures, rivalFigures } from './measuredColumn.js';
+import { isUneven } from './sideFigures.js';
+import { rowsWithSpareFigures } from './spareFigures.js';
+import { isSigned, overlap, valuesOf } from './tokens.js';
 
 const MIN_VOTES = 3;
 
-const valuesOf = (row) => ofType(row.tokens, 'value');
 const isNotFound = ({ folded }) => /^(?:<|inf)\D+$|^(?:non |not )(?:rilev|quant|detect)|^n\.? ?[rd]\.?$/.test(folded);
 const isOnPage = ({ line }) => line.layout === 'page';
 const unique = (list) => [...new Set(list)];
@@ -78,6 +79,7 @@ function inGrid(rows, { columns }) {
         const results =
             isTwice && printed[at].length > 1 ? [printed[at].find(isSigned) ?? printed[at][0]] : printed[at];
         const flags = flagsOf(row, columns);
+        for (const token of valuesOf(row)) token.columns = columns.filter((column) => overlap(column, token) > 0);
         // A substance that was not found can have its limit and no result.
         const limits = limitsUnder(row, columns);
         if (flags.includes('below') && results.length === 0 && limits.length === 1) results.push(limits[0].item);
@@ -158,6 +160,20 @@ const isLabelledCondition = (row, { columns }) =>
     isUneven(valuesOf(row)[0]) &&
     row.tokens.every(({ cell }) => cell === 1);
 
+/** The headings that a figure can stand under: by its place on a page, or else by its order. */
+function columnsFor(token, row, result, { columns, isPlaced }) {
+    const placed = isPlaced ? columns.filter((column) => overlap(column, token) > 0) : [];
+    const ways = row.ways.filter((way) => resultIn(way) === result);
+    if (ways.length === 0 || (isOnPage(row) && placed.length > 0)) return placed;
+    const ordered = ways.flat().flatMap(({ item, column }) => (item === token ? column : []));
+    const agreed = placed.filter((column) => ordered.includes(column));
+    if (agreed.length > 0) return agreed;
+    // By order, a "<" figure is only tried as a limit, and an uncertainty as a last resort beside a "<" result.
+    const unknown = isSigned(token) ? columns.filter(({ role }) => role === 'other' || role === 'text') : [];
+    const isPossible = ({ role, text }) => role !== 'uncertainty' || !isSigned(result) || text.includes('%');
+    return unique([...ordered.filter(isPossible), ...unknown]);
+}
+
 function inOrder(rows, header) {
     const doubled = rows.filter((row) => valuesOf(row).filter((token) => /^[<≤]/.test(token.folded)).length > 1);
     const hasPlainOnly = rows.some(
@@ -215,6 +231,7 @@ function inOrder(rows, header) {
         else if (isMisfit) result = withSpread(row).length === 1 && withSpread(row)[0] === values[0] ? values[0] : null;
         else if (row.candidates.length > 1) result = row.candidates.find((token) => token === values[usual]);
 
+        for (const token of values) token.columns = columnsFor(token, row, result, header);
         if (result) decide(row, result, limitsOf(row, result, ownBand, header));
         else doubt(row, values);
     }
@@ -222,52 +239,64 @@ function inOrder(rows, header) {
 
 /** The figures settle what the headings left open, and raise a doubt where they go against the headings. */
 function checkAgainstFigures(rows, isPlaced) {
-    const { measured, rival } = judgeColumns(rows, isPlaced);
-    const byOrder = isPlaced && !rows[0]?.header && judgeColumns(rows, false);
-    for (const row of rows) {
-        const figure = row.choices ? !row.isOdd && (measured(row) || (byOrder && byOrder.measured(row))) : rival(row);
+    const open = rows.filter((row) => row.choices && !row.isOdd);
+    for (const [row, figure] of rivalFigures(rows, isPlaced))
+        if (figure && figure !== row.result) doubt(row, [figure, row.result]);
+    if (open.length === 0) return;
+    // Spaces may or may not keep a text's columns, and without headings a page may hold several tables.
+    const isSpaced = rows.every(({ line }) => line.layout === 'text' && line.cells.length > 1);
+    const trials = isSpaced || (isPlaced && !rows[0].header) ? [true, false] : [isPlaced];
+    const figures = trials.map((own) => measuredFigures(rows, own)).find(({ size }) => size > 0);
+    for (const row of open.filter((own) => figures?.get(own))) {
         const limits = isPlaced && row.header ? limitsUnder(row, row.header.columns) : [];
-        if (figure && row.choices)
-            Object.assign(row, { result: figure, limits, choices: undefined, isByFigures: true });
-        else if (figure) doubt(row, [figure, row.result]);
-        if (row.choices) row.doubts.add(row.choiceDoubt);
+        Object.assign(row, { result: figures.get(row), limits, choices: undefined, isByFigures: true });
     }
+}
+
+function readTable(table) {
+    const { header } = table[0];
+    if (!header) {
+        table.forEach(isStaggered(table) ? (row) => doubt(row, valuesOf(row), 'sample') : withoutHeader);
+        checkAgainstFigures(
+            table,
+            table.every(isOnPage) ||
+                table.every(({ line }) => line.layout === 'grid' && line.width === table[0].line.width),
+        );
+        return;
+    }
+    const keepsEmptyCells =
+        table.some(({ line }) => line.layout === 'grid' && line.cells.length < line.width) ||
+        table.every(({ line }) => line.width >= header.width);
+    const isGridded = ({ line, isUnplaced }) =>
+        header.layout === 'grid' &&
+        line.layout === 'grid' &&
+        !isUnplaced &&
+        (keepsEmptyCells || line.width === header.width);
+    inGrid(table.filter(isGridded), header);
+    const rest = table.filter((row) => !isGridded(row));
+    if (header.columns.some(({ role }) => role === 'result'))
+        inOrder(rest, { ...header, isPlaced: header.isPlaced && header.layout !== 'grid' });
+    else
+        rest.forEach((row) =>
+            header.columns.some(({ role }) => role === 'limit' || role === 'loq') &&
+            !isSigned(valuesOf(row)[0]) &&
+            withSpread(row).length === 0
+                ? doubt(row, valuesOf(row))
+                : withoutHeader(row),
+        );
+    checkAgainstFigures(
+        table.filter((row) => isGridded(row) && !row.isUnread),
+        true,
+    );
+    checkAgainstFigures(rest, rest.every(isOnPage));
 }
 
 /** Gives each row its `result` token, and `choices` with a doubt when it could be another. */
 export function findResults(rows) {
     const placeOf = ({ role, left }, { isPlaced }) => (isPlaced ? `${role}${Math.round(left)}` : role);
     for (const table of tablesOf(rows, placeOf)) {
-        const { header } = table[0];
-        if (!header) {
-            table.forEach(isStaggered(table) ? (row) => doubt(row, valuesOf(row), 'sample') : withoutHeader);
-            checkAgainstFigures(table, table.every(isOnPage));
-            continue;
-        }
-        const keepsEmptyCells =
-            table.some(({ line }) => line.layout === 'grid' && line.cells.length < line.width) ||
-            table.every(({ line }) => line.width >= header.width);
-        const isGridded = ({ line, isUnplaced }) =>
-            header.layout === 'grid' &&
-            line.layout === 'grid' &&
-            !isUnplaced &&
-            (keepsEmptyCells || line.width === header.width);
-        inGrid(table.filter(isGridded), header);
-        const rest = table.filter((row) => !isGridded(row));
-        if (header.columns.some(({ role }) => role === 'result'))
-            inOrder(rest, { ...header, isPlaced: header.isPlaced && header.layout !== 'grid' });
-        else
-            rest.forEach((row) =>
-                header.columns.some(({ role }) => role === 'limit' || role === 'loq') &&
-                !isSigned(valuesOf(row)[0]) &&
-                withSpread(row).length === 0
-                    ? doubt(row, valuesOf(row))
-                    : withoutHeader(row),
-            );
-        checkAgainstFigures(
-            table.filter((row) => isGridded(row) && !row.isUnread),
-            true,
-        );
-        checkAgainstFigures(rest, rest.every(isOnPage));
+        readTable(table);
+        for (const { row, choices, reason } of rowsWithSpareFigures(table)) doubt(row, choices, reason);
     }
+    for (const row of rows) if (row.choices) row.doubts.add(row.choiceDoubt);
 }

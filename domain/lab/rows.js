@@ -1,26 +1,54 @@
 // Gathers lines into rows: one name with its figures, however they were wrapped.
-import { addCutDoubts, isUnread } from './leftovers.js';
+import { foldText } from '../text.js';
+import { phrasesIn } from './headings.js';
+import { addCutDoubts, markUnread } from './leftovers.js';
 import { GROUP_KINDS, hasFigure, isBareName, isLoose, isProse, neighbour } from './lineKinds.js';
-import { lookUp, mainName } from './names.js';
+import { doNamesTrail, lookUp, mainName } from './names.js';
+import { areOfOneSeries } from './sideFigures.js';
 import { hasType, ofType, overlap } from './tokens.js';
 import { addBasesUnderUnits, addWrappedName, addWrappedTokens, take } from './wrappedRows.js';
 
-function withName(line) {
-    const main = line.isHeader ? null : mainName(line);
+function withName(line, mayTrail) {
+    const main = line.isHeader ? null : mainName(line, mayTrail);
     // What is left of a wrapped method, such as "A2 +".
     const isRemnant = main && !main.parameter && !/[a-z]{4}|\)/i.test(main.text) && hasType(line.tokens, 'method');
     const name = isRemnant && !hasType(line.tokens, 'unit') ? null : main;
     const before = name ? line.tokens.slice(0, name.start) : [];
     const rest = name ? [...before, ...line.tokens.slice(name.end)] : line.tokens;
-    const isNumbered =
-        before[0]?.type === 'value' && /^\d+(?:\.\d+)?$/.test(before[0].folded) && !hasType(before, 'unit');
-    const leading = line.header?.columns.findIndex(({ role }) => role === 'name') ?? 0;
-    const dropsNumber =
-        isNumbered &&
-        line.layout !== 'grid' &&
-        (leading > 0 || hasType(rest.slice(1), 'value') || (hasType(rest, 'unit') === false && !name.parameter));
-    const resultLeads = line.header?.columns.slice(0, Math.max(leading, 0)).some(({ role }) => role === 'result');
-    return Object.assign(line, { name, rest: dropsNumber && !resultLeads ? rest.slice(1) : rest });
+    return Object.assign(line, { name, rest });
+}
+
+/** A figure before a name is the row's number or code only if a row nearby continues its series. */
+function dropRowNumbers(lines) {
+    const numbered = lines.filter(({ name, tokens, layout, header }) => {
+        const leading = header?.columns.slice(
+            0,
+            Math.max(
+                0,
+                header.columns.findIndex(({ role }) => role === 'name'),
+            ),
+        );
+        return (
+            layout !== 'grid' &&
+            name?.start > 0 &&
+            /^\d+(?:\.\d+)?$/.test(tokens[0].folded) &&
+            !hasType(tokens.slice(0, name.start), 'unit') &&
+            !leading?.some(({ role }) => role === 'result')
+        );
+    });
+    const continued = numbered.filter((line, at) =>
+        [numbered[at - 1], numbered[at + 1]].some((near) => near && areOfOneSeries(line.tokens[0], near.tokens[0])),
+    );
+    const measured = lines.filter(
+        ({ name, tokens }) => name?.parameter && name.start > 0 && /^[<≤]|^\d+,\d+$/.test(tokens[0].folded),
+    );
+    if (2 * continued.length <= numbered.length || measured.length > 1) return;
+    for (const line of numbered) {
+        const { name, rest, header } = line;
+        const hasColumn = header?.columns.findIndex(({ role }) => role === 'name') > 0;
+        if (hasColumn || hasType(rest.slice(1), 'value') || !(hasType(rest, 'unit') || name.parameter))
+            line.rest = rest.slice(1);
+    }
 }
 
 const isUnderNameHeading = (name, { header, layout }) =>
@@ -32,15 +60,30 @@ const isUnderNameHeading = (name, { header, layout }) =>
             ['name', 'compound'].includes(column.role) && overlap(column, name) > 0 && column !== header.columns[0],
     );
 
+const isPercentage = (tokens) =>
+    ofType(tokens.filter(({ type }) => type !== 'mark').slice(0, 2), 'unit')[0]?.folded.includes('%') &&
+    !hasType(tokens.slice(0, 2), 'spread');
+
 /** Two tables side by side, or a sentence of results, hold a second known name after the first one's figure. */
 function splitAtNames(line) {
     if (line.isHeader) return [line];
     const starts = [0];
     for (const name of line.names) {
-        const isKnown = name.parameter
-            ? name.text.length > 2 || (name.parameter.id === 'ph' && name.start === line.tokens.length - 2)
-            : line.header?.isDouble && name.text.length > 3;
         const since = line.tokens.slice(starts[starts.length - 1], name.start);
+        const next = line.tokens
+            .slice(name.end)
+            .filter(({ type }) => type !== 'mark')
+            .slice(0, 2);
+        const hasOwnAmount = [since, next].every((own) => hasType(own, 'unit') && hasType(own, 'value'));
+        const isKnown = name.parameter
+            ? name.text.length > 2 ||
+              (name.parameter.id === 'ph' && name.start === line.tokens.length - 2) ||
+              (name.text.length === 2 &&
+                  name.parameter !== line.names[0].parameter &&
+                  (hasOwnAmount || line.names[0].text.length < 3))
+            : name.text.length > 3 &&
+              (line.header?.isDouble ||
+                  (hasOwnAmount && !line.header && phrasesIn(foldText(name.text))[0]?.role === 'other'));
         const follows = since.some(
             (token, at) => token.type === 'value' && hasType(since.slice(0, at), 'word', 'basis'),
         );
@@ -53,6 +96,10 @@ function splitAtNames(line) {
             line.names.find((own) => own.parameter) === name;
         if (
             isKnown &&
+            // "Sostanza secca" after a result is its basis, unless a percentage follows.
+            (line.tokens[name.start].type !== 'basis' ||
+                line.header?.isDouble ||
+                isPercentage(line.tokens.slice(name.end))) &&
             follows &&
             !isAfterLabels &&
             !isUnderNameHeading(name, line) &&
@@ -80,7 +127,7 @@ function splitAtNames(line) {
 
 /** Whether figures on a line of their own come after their name (1), before it (-1), or could do either (0). */
 function nameOrder(lines) {
-    const isOrphan = (line) => isLoose(line) && hasFigure(line);
+    const isOrphan = (line) => isLoose(line) && hasFigure(line) && line.tokens[0].type !== 'mark';
     const isKnown = (line) => isBareName(line) && Boolean(line.name.parameter);
     const orphans = new Set(lines.filter((line) => isOrphan(line) && hasType(line.rest, 'unit')));
     if (orphans.size < 2 || lines[0].layout === 'page') return 1;
@@ -114,18 +161,20 @@ function rowOf(line, name) {
 /** Figures with no name on their line take the name next to them. A paste can give each cell a line of its own. */
 function rowOfLooseFigures(lines, at, order) {
     const line = lines[at];
-    const owner = neighbour(lines, at, order < 0 ? 1 : -1);
+    // A raised footnote mark can be copied with the figures, a line above its name.
+    const isOverName = line.tokens[0].type === 'mark' && !isBareName(neighbour(lines, at, -1));
+    const owner = neighbour(lines, at, order < 0 || isOverName ? 1 : -1);
     if (!isBareName(owner) || (!owner.name.parameter && isProse(owner))) return null;
     const from = owner.at;
     if (!owner.name.parameter && !lines.slice(from, at + 3).some((near) => hasType(near.rest, 'unit'))) return null;
     const row = rowOf(line, owner.name);
     let last = Math.max(at, from);
-    if (
-        order >= 0 &&
-        line.layout !== 'page' &&
-        line.rest.filter(({ type }) => type === 'value' || type === 'unit').length === 1
-    ) {
-        while (isLoose(lines[last + 1]) && !/\S ?= ?[a-z]/.test(lines[last + 1].folded)) last++;
+    if (from < at && line.layout !== 'page' && ofType(line.rest, 'value').length === 1) {
+        const runsOn = (next) =>
+            isLoose(next) &&
+            !/\S ?= ?[a-z]/.test(next.folded) &&
+            ![line, next].every(({ rest }) => hasType(rest, 'unit'));
+        while (runsOn(lines[last + 1])) last++;
         const between = lines.slice(from + 1, last + 1);
         between.forEach((other) => other !== line && take(row, other));
         row.tokens = between.flatMap((other) => other.rest);
@@ -164,8 +213,10 @@ function looksLikeResult(line, lines, at) {
 
 /** Returns the lines, each with its `row` if it holds one's figures, or `isUnread` if it might. */
 export function findRows(allLines) {
-    const lines = allLines.flatMap(splitAtNames).map(withName);
+    const mayTrail = doNamesTrail(allLines);
+    const lines = allLines.flatMap(splitAtNames).map((line) => withName(line, mayTrail));
     lines.forEach((line, at) => (line.at = at));
+    dropRowNumbers(lines);
     const order = nameOrder(lines);
     lines.forEach((line, at) => {
         if (line.isTaken || line.isHeader || !hasFigure(line)) return;
@@ -179,7 +230,7 @@ export function findRows(allLines) {
         line.row = row;
     });
     addBasesUnderUnits(lines);
-    lines.forEach((line, at) => (line.isUnread = isUnread(line, lines, at)));
+    markUnread(lines);
     addCutDoubts(lines);
     return lines;
 }

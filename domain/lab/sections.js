@@ -1,4 +1,6 @@
 // What the headings and notes of a report say about the rows under them: the section, the unit and the basis.
+import { tablesOf } from './header.js';
+import { PAGE_NUMBER } from './lineKinds.js';
 import {
     basesOn,
     basisStatedIn,
@@ -37,7 +39,8 @@ function isOnEluate({ columns }, role) {
     return headings.length > 0 && headings.every(({ text }) => ELUATE.test(text));
 }
 
-function sectionOpenedBy(line) {
+function sectionOpenedBy(line, next) {
+    const isOverTable = next?.isHeader || next?.isTaken;
     const start = line.folded.split(/\s/).slice(0, 8).join(' ');
     if (
         FOOTNOTE.test(line.folded) ||
@@ -46,12 +49,30 @@ function sectionOpenedBy(line) {
     )
         return null;
     if (line.isHeader) return ['name', 'result'].some((role) => isOnEluate(line.header, role)) ? 'eluate' : null;
-    if (ELUATE.test(start) || (LEACHING_RATIO.test(start) && !isSentence(line)))
+    if (
+        ELUATE.test(start) ||
+        (!isSentence(line) && (LEACHING_RATIO.test(start) || (isOverTable && ELUATE.test(line.folded))))
+    )
         return ELSEWHERE.test(line.folded) ? null : 'eluate';
     if (isSentence(line)) return null;
     if (QUALITY_CONTROL.test(start)) return 'qualityControl';
     if (OPINION.test(start) && line.cells.length === 1) return 'opinion';
     return WASTE.test(start) ? 'waste' : null;
+}
+
+/** Whether the line stands in a page break inside one table: between its rows are only repeated lines and labels. */
+function isOfPageBreak({ at }, lines) {
+    const before = lines.findLast((line) => line.at < at && line.isTaken);
+    const after = lines.find((line) => line.at > at && line.isTaken);
+    const between = after ? lines.slice(before.at + 1, after.at) : [];
+    const isRepeated = (line) => lines.some((other) => other.at < before.at && other.folded === line.folded);
+    return (
+        between.some(({ folded }) => PAGE_NUMBER.test(folded)) &&
+        tablesOf([before, after]).length === 1 &&
+        between.every(
+            (line) => PAGE_NUMBER.test(line.folded) || /rapporto|report/.test(line.folded) || isRepeated(line),
+        )
+    );
 }
 
 /** A report that speaks of dry matter, though no row was found to be on it, says so in a way that was not understood. */
@@ -90,10 +111,21 @@ export function findSections(lines) {
             rowCount++;
             continue;
         }
-        if (line.isTaken || line.isUnread) continue;
+        if (line.isTaken) continue;
+        // A title can be unread for a figure in it, and must not then leave the rows under it in the wrong section.
+        if (line.isUnread) {
+            const mayBeTitle = line.name && !line.name.parameter?.cas && line.cells.length === 1;
+            const kind = mayBeTitle && sectionOpenedBy(line, lines[line.at + 1]);
+            if (kind && kind !== section.kind && kind !== 'waste')
+                section = { kind, rows: [], isFirst: rowCount === 0, title: line.folded, isUnsure: true };
+            if (mayBeTitle && basisStatedIn(line.folded) && (GROUP.test(line.folded) || lines[line.at + 1]?.isHeader))
+                group = { basis: 'unclear' };
+            continue;
+        }
         // A note on "this table" is sure only as far as the next words between its rows.
         if (line.tableBasis) table = { basis: line.tableBasis, start: rowCount };
-        else if (rowCount > table.start && (line.name || line.isHeader)) table.basis = 'unclear';
+        else if (rowCount > table.start && (line.name || line.isHeader) && !isOfPageBreak(line, lines))
+            table.basis = 'unclear';
         if (rowCount === 0) pageTitles.add(line.folded);
         else if (pageTitles.has(line.folded) && !line.isHeader) {
             if (section.rows.length === 0) section.isUnsure = true;
@@ -101,7 +133,7 @@ export function findSections(lines) {
             if (!GROUP.test(line.folded)) continue;
         }
 
-        const kind = sectionOpenedBy(line);
+        const kind = sectionOpenedBy(line, lines[line.at + 1]);
         const isGroup =
             GROUP.test(line.folded) &&
             !line.isHeader &&

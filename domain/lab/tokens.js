@@ -9,7 +9,7 @@ const DAY = raw`(?:\d{1,2}\/\d{1,2}\/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]\d{4}|\d\d[.-
 const YEAR = raw`(?:19[6-9]|20[0-3])\d(?![\d.,]| ?${PLUS_MINUS})`;
 
 // A method is a run of bodies that issue standards, each with its number, and of numbered parts ("Vol 3", "All. 1").
-const BODY = raw`(?:uni(?:chim)?|en|iso|cen|iec|ts|tr|(?:us ?)?epa|cnr|irsa|apat|apha|astm|din|bs|nf|niosh|oecd|istisan|d\.? ?m\.?|d\.? ?lgs\.?|d\.?p\.?r\.?|reg\.|m\.u\.|m\.?i\.?|m\.?p\.?|mip|mpi|pos?|sop|sm|met\.:?|met(?= [ivx]+\.\d|\t|$)|metodo:?|method:?|rapporti|in[- ]house|(?:gu|so)(?= n°))`;
+const BODY = raw`(?:uni(?:chim)?|en|iso|cen|iec|ts|tr|(?:us ?)?epa|cnr|irsa|apat|apha|astm|din|bs|nf|niosh|oecd|istisan|d\.? ?m\.?|d\.? ?lgs\.?|d\.?p\.?r\.?|reg\.|m\.u\.|m\.?i\.?|m\.?p\.?|mip|mpi|pos?|[a-z]{2,4}(?=[ -]?\d[\d/-]* rev\b)|sop|sm|met\.:?|met(?= [ivx]+\.\d|\t|$)|metodo:?|method:?|rapporti|in[- ]house|(?:gu|so)(?= n°))`;
 const PART = raw`(?:q(?:uad)?|vol|man(?:uale)?|all(?:egato)?|app|rev|ed|par(?:te|t)?|p\.to|cap|pag|sez|tab|n(?!\. ?[rdqa]\b)°?|so|gu|interno|del|\([cu]e\))\.?`;
 const CODE = raw`(?:${DAY}|\d+(?:[-:/.]\d+)*[a-z]?\d?(?:[:/]\d+)?-?)(?![a-z0-9]|,\d)`;
 const NUMBERED = raw`(?![a-z])(?:[ -]?${CODE})?`;
@@ -33,7 +33,7 @@ const KINDS = {
     // A figure that says what it is: "LQ: 0,5", "(limite 100)".
     quoted: raw`(?:(?:[([]|(?<=; ))${SIDE_FIGURE} ?[:=]?|${SIDE_FIGURE} ?[:=]) ?(?:${PLUS_MINUS} ?)?${NUMBER}(?: ?${UNIT}(?: ?${BASIS})?)?(?:[)\];]|(?=\s|$|[,.]\s))`,
     unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${UNIT_BASIS}|(?![a-z0-9/]))[)\]]?`,
-    mark: raw`${LABEL}|\((?:[*#°§^†]+|\d{1,2}|[a-z])\)(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
+    mark: raw`${LABEL}|(?:\((?:[*#°§^†]+|\d{1,2}|[a-z])\)|\[[\d*]\])(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
     spread: raw`\(?${PLUS_MINUS}\s?${NUMBER}(?: ?%(?! ?[pm]\/)(?=\)|\s+${ANY_UNIT})|%)?\)?`,
     range: raw`${NUMBER}(?: ?÷ ?|-)${NUMBER}(?=\s|$)`,
     value: raw`(?:${SIGN}\s?${LIMIT_NAME}|${NOT_FOUND})${END}(?: ?\(<? ?${NUMBER}\))?|(?:${UNDETERMINED}|${FOUND})${END}|(?:${SIGN}\s?)?${NUMBER}${AFTER_NUMBER}`,
@@ -77,6 +77,7 @@ export function tokensOf({ text, cells, layout }) {
         }
         const { left, right, text: whole } = cells[cell];
         const at = (offset) => left + ((right - left) * Math.max(0, offset - cellStart)) / whole.length;
+        if (piece === '%' && /\d/.test(folded[start - 1] ?? '')) tokens[tokens.length - 1].isPercent = true;
         const isTechnique = kind === 'word' && technique.test(piece) && !/^(?:pcb|bde)/.test(piece);
         tokens.push({
             type: isTechnique ? 'method' : kind === 'inName' ? 'word' : kind,
@@ -96,6 +97,8 @@ export const startsWithMethod = (text) =>
     tokensOf({ text, cells: [{ text, left: 0, right: 1 }] })[0]?.type === 'method';
 
 export const ofType = (tokens, type) => tokens.filter((token) => token.type === type);
+
+export const valuesOf = ({ tokens }) => ofType(tokens, 'value');
 
 export const hasType = (tokens, ...types) => tokens.some(({ type }) => types.includes(type));
 

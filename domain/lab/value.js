@@ -7,7 +7,7 @@ export const NUMBER = String.raw`(?:\d+(?:[.,'’]\d+)*|[.,]\d+)(?:e[-+]?\d{1,2}
 export const PLUS_MINUS = String.raw`(?:±|\+ ?\/ ?-|\+-)`;
 export const LIMIT_NAME = String.raw`(?:l\.?o\.?[qdr]\.?|l\.?d\.?[qr]\.?|m\.?[dr]\.?l\.?|r\.?l\.?|d\.?l\.?|l\.?[qrd]\.?(?:a\.?)?|limite di (?:quantificazione|rilevabilita))`;
 export const NOT_FOUND = String.raw`(?:n\. ?r\.?|nr|n\.q\.?|non (?:rilevat|rilevabil|quantificabil|present|riscontrat)[oaie]|assent[ei]|assenza|not[- ]detected|none detected|no asbestos detected|absent|nad|bdl|negativ[oae])`;
-export const FOUND = String.raw`(?:present[ei]?|presenza|rilevat[oaie]|detected|positiv[oae]|tracce|traces?)`;
+export const FOUND = String.raw`(?:present[ei]?|presenza|rilevat[oaie]|detected|positiv[oae]|(?<!(?:elementi|metalli) in )tracce|traces?(?! element| metal))`;
 export const UNDETERMINED = String.raw`(?:n\. ?[da]\.?|nd|n\/[ad]|non (?:determinat|determinabil|applicabil|eseguit|ricercat)[oaie]|not (?:determined|tested|analysed))`;
 
 const SPACED_NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+(?:[.,]\d+)?|${NUMBER})`;

@@ -40,10 +40,10 @@ function cellsOf(pieces) {
     }));
 }
 
-/** A title in the same cell as a name: "METALLI" over "Arsenico". */
+/** A title, or the end of another name, close over a name: "METALLI" over "Arsenico". */
 const hasTitle = (pieces) =>
     pieces.length > 1 &&
-    /^[A-Za-zÀ-ù :]+$/.test(pieces[0].text) &&
+    /^[A-Za-zÀ-ù :]+$|\([A-Z]{3}[^(]*\)$/.test(pieces[0].text) &&
     /^[A-Z]/.test(pieces[1].text) &&
     Boolean(lookUp(pieces[1].text)?.cas) &&
     !lookUp(joined(pieces));

@@ -43,11 +43,18 @@ export function addWrappedName(row, lines, first, last) {
             joined !== row.parameter &&
             (!row.parameter || isContinuation(row.name) || !above.name.parameter);
         const isEnding = joined && isContinuation(row.name) && (!row.parameter || joined === row.parameter);
-        if (completes || isEnding || isUnfinished(above.name.text)) joinName(row, above, text);
+        const below = lines[last + 1];
+        const isMiddle =
+            !joined && isContinuation(row.name) && isBareName(below) && lookUp(`${text} ${below.name.text}`);
+        if (completes || isEnding || isMiddle || isUnfinished(above.name.text)) joinName(row, above, text);
     }
     for (const below of lines.slice(last + 1, last + 4)) {
         if (isBetween(below)) continue;
-        const closes = isUnfinished(row.name) && below.name?.text.endsWith(')') && !hasType(below.rest, 'unit');
+        const closes =
+            isUnfinished(row.name) &&
+            below.name?.text.endsWith(')') &&
+            !hasType(below.rest, 'unit') &&
+            !ofType(below.rest, 'value').some(({ folded }) => /[<,]/.test(folded));
         if (!closes && (!isBareName(below) || !isBeside(below) || LEACHING_TITLE.test(below.folded))) break;
         const text = `${row.name}${/\S-$/.test(row.name) ? '' : ' '}${below.name.text}`;
         const joined = lookUp(text);

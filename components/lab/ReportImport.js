@@ -37,10 +37,9 @@ export const ReportImport = ({ onImport }) => {
         return read.error && t(`lab.error.${read.error}`, { ...limits });
     };
     const finish = (results) => {
-        const { reportNumber, reportDate, file } = report;
         setStep(null);
         setReport(null);
-        onImport({ ...results, reportNumber, reportDate, file });
+        onImport({ ...results, file: report.file });
     };
 
     return (

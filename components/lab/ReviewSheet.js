@@ -1,6 +1,16 @@
 import { useCallback, useState } from 'react';
 import { displayDay } from '../../domain/dates';
-import { entriesOf, isOpen, resultsOf, sharedDoubt, withChanges, withSharedAnswer } from '../../domain/lab/review';
+import {
+    entriesOf,
+    isOpen,
+    keptIdentity,
+    resultsOf,
+    samplesToChoose,
+    sharedDoubt,
+    withChanges,
+    withSamples,
+    withSharedAnswer,
+} from '../../domain/lab/review';
 import { useText } from '../../hooks/useText';
 import { ActionButton } from '../buttons/ActionButton';
 import { Copy } from '../common/Copy';
@@ -8,6 +18,7 @@ import { Column } from '../common/Layout';
 import { BottomSheet, SheetList } from '../modals/BottomSheet';
 import { ReadingEditor } from './ReadingEditor';
 import { ReadingRow } from './ReadingRow';
+import { SampleQuestion } from './SampleQuestion';
 import { SharedQuestion } from './SharedQuestion';
 
 export const ReviewSheet = ({ visible, report, onDone, onClose }) => {
@@ -21,11 +32,13 @@ export const ReviewSheet = ({ visible, report, onDone, onClose }) => {
 
     const openCount = entries.filter(isOpen).length;
     const keptCount = entries.filter(({ status }) => status === 'kept').length;
-    const shared = sharedDoubt(entries);
+    const samples = samplesToChoose(entries);
+    const shared = samples.length > 0 ? null : sharedDoubt(entries);
+    const { reportNumber, reportDate } = keptIdentity(entries, report);
     const identity = [
         report.file?.name,
-        report.reportNumber && t('lab.number', { number: report.reportNumber }),
-        report.reportDate && displayDay(report.reportDate),
+        reportNumber && t('lab.number', { number: reportNumber }),
+        reportDate && displayDay(reportDate),
     ].filter(Boolean);
 
     const header = (
@@ -34,6 +47,9 @@ export const ReviewSheet = ({ visible, report, onDone, onClose }) => {
             <Copy variant="caption" color="muted">
                 {t('lab.reviewHint')}
             </Copy>
+            {samples.length > 0 && (
+                <SampleQuestion samples={samples} onAnswer={(kept) => setEntries(withSamples(entries, kept))} />
+            )}
             {shared ? (
                 <SharedQuestion
                     {...shared}
@@ -46,7 +62,7 @@ export const ReviewSheet = ({ visible, report, onDone, onClose }) => {
         <ActionButton
             label={openCount > 0 ? t('lab.toSettle', { count: openCount }) : t('lab.use', { count: keptCount })}
             disabled={openCount > 0 || keptCount === 0 || editedKey !== null}
-            onPress={() => onDone(resultsOf(entries))}
+            onPress={() => onDone({ ...resultsOf(entries), reportNumber, reportDate })}
         />
     );
     return (

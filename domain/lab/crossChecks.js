@@ -11,6 +11,14 @@ const MOST_DISAGREEMENT = 2;
 
 const addDoubt = ({ doubts }, doubt) => doubts.includes(doubt) || doubts.push(doubt);
 
+/** Readings that repeat one another share a key in `repeats`. */
+function markRepeated(readings, key) {
+    for (const reading of readings) {
+        addDoubt(reading, 'repeated');
+        reading.repeats = [...new Set([...(reading.repeats ?? []), key])];
+    }
+}
+
 const isPossible = (reading) =>
     isCondition(reading) ? isPossibleCondition(reading) : !(toMgPerKg(reading.value ?? 0, reading.unit) > WHOLE_SAMPLE);
 
@@ -33,7 +41,7 @@ export function addCrossChecks(readings, rows) {
     firstPlaces(readings).forEach((first, at) => {
         if (!isPossible(readings[at])) addDoubt(readings[at], 'impossible');
         if (first === at) return;
-        for (const own of [first, at]) addDoubt(readings[own], 'repeated');
+        markRepeated([readings[first], readings[at]], first);
         const { header } = rows[at];
         if (header !== rows[first].header) repeatsUnder.set(header, (repeatsUnder.get(header) ?? 0) + 1);
     });
@@ -41,7 +49,7 @@ export function addCrossChecks(readings, rows) {
         readings.find((own) => own.parameterId === id && isCondition(own)),
     );
     if (dry && wet && Math.abs(dry.value + wet.value - 100) > MOST_DISAGREEMENT)
-        for (const own of [dry, wet]) addDoubt(own, 'repeated');
+        markRepeated([dry, wet], readings.indexOf(dry));
     // A table that repeats an earlier one's parameters is of something else, such as an eluate, in its other rows too.
     readings.forEach((reading, at) => {
         if (

@@ -4,7 +4,8 @@ import { ELUATE } from './notes.js';
 import { isByMass, isByVolume, toMgPerKg } from './unit.js';
 
 const LEACHED_KINDS = ['element', 'general'];
-const ONLY_LEACHED = ['chloride', 'sulphate', 'F', 'doc', 'tds'];
+const DISSOLVED_MATTER = ['doc', 'tds'];
+const ONLY_LEACHED = ['chloride', 'sulphate', 'F', ...DISSOLVED_MATTER];
 const LEACHING_METHOD = /12457|l\/s/;
 // The lowest limit of Annex III. Metals seldom leach so much, and a mistake from here up could clear a hazardous waste.
 const MOST_LEACHED_MG_KG = 1000;
@@ -17,6 +18,15 @@ const isOrganic = ({ parameter }) =>
 function isAmongDissolved(row) {
     const { rows } = row.section;
     return [-1, 1].every((step) => isByVolume(rows[rows.indexOf(row) + step]?.measure.unit));
+}
+
+/** Dissolved carbon and solids are measured only on an eluate, so a table that gives them by mass may be of one. */
+function isBesideDissolvedMatter({ section, header }) {
+    section.leachedHeaders ??= section.rows
+        .filter((row) => isWeighed(row) && DISSOLVED_MATTER.includes(row.parameter?.id))
+        .map((row) => row.header)
+        .filter((own) => !section.rows.some((row) => row.header === own && isWeighed(row) && isOrganic(row)));
+    return section.leachedHeaders.includes(header);
 }
 
 function evidenceOn(section, allRows) {
@@ -56,6 +66,7 @@ function standsOnEluate(row, { rows, hasEluateHeading, hasMass }) {
     if (header?.isOfEluate !== undefined) return header.isOfEluate;
     if (section.kind !== 'eluate') {
         if (/12457/.test(line.text)) return !isDissolved(row) || hasMass;
+        if (isWeighed(row) && isBesideDissolvedMatter(row)) return undefined;
         // With no title to tell, a pH that stands between results in mg/l may be the eluate's.
         if (row.parameter?.id === 'ph')
             return hasMass && !hasEluateHeading && isAmongDissolved(row) ? undefined : false;

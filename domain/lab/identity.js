@@ -82,8 +82,8 @@ function labelledPairs(lines) {
 }
 
 /**
- * `{ reportNumber, reportDate }`, each null when the lines do not label it. A line that stands under another report's
- * number gets `isOfOtherReport`.
+ * `{ reportNumber, reportDate }`, each null when the lines do not label it. Each line gets the `reportNumber` that
+ * it stands under.
  */
 export function identityOf(lines) {
     patterns ??= {
@@ -100,11 +100,11 @@ export function identityOf(lines) {
     const numbers = new Map(labelled.map((line) => [line, numberOn(line)]));
     const reportNumber = [...numbers.values()].find(Boolean)?.number ?? null;
 
-    let isOther = false;
+    let current = reportNumber;
     for (const line of lines) {
         const number = line.folded.split(' ').length < 12 && numbers.get(line)?.number;
-        if (number) isOther = !number.startsWith(reportNumber);
-        line.isOfOtherReport = isOther;
+        if (number) current = number.startsWith(reportNumber) ? reportNumber : number;
+        line.reportNumber = current;
     }
     const dateOn = (line) => {
         const own = numbers.get(line);

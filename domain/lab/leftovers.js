@@ -137,7 +137,11 @@ function mayBeResult(line, lines) {
     const isPlain = after.some(isFigure) && rest.every((token) => token.type !== 'word' || isFigure(token));
     const isTitle = TITLE.test(folded) || (!isPlain && (ELUATE.test(folded) || basesIn(folded).length > 0));
     if (!rest.some(isFigure) || (isTitle && !values.some(isPrecise))) return false;
-    const followsRow = isListed(lines[at - 1]) && /^[A-Z][a-zA-Z]{3}/.test(line.text) && !isInSideColumns(line);
+    const followsRow =
+        isListed(lines[at - 1]) &&
+        lines[at - 1].layout === line.layout &&
+        /^[A-Z][a-zA-Z]{3}/.test(line.text) &&
+        !isInSideColumns(line);
     const isWord = line.name.start === 0 || /[a-z]{4}/i.test(line.name.text);
     if ((isWord && isShapedLikeRow(line, lines)) || (isPlain && followsRow)) return true;
     const isInTable = line.header && [-1, 1].every((step) => isNearRow(lines, at, step));

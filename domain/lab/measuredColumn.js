@@ -77,7 +77,7 @@ export function measuredFigures(rows, isPlaced) {
     const hasOnlyLimits =
         found.every(({ others }) => others.every(isRound)) &&
         new Set(found.filter(({ others }) => others.length > 0).map(({ row }) => row)).size >= MIN_ROWS &&
-        (isPlaced || usual >= count('result', 'limit', 'loq'));
+        ((isPlaced && rows[0].line.layout !== 'text') || usual >= count('result', 'limit', 'loq'));
     const isOfSamples = (row) => row.choiceDoubt === 'sample' && (!row.header || count('result') > 1) && !hasOnlyLimits;
 
     const figures = new Map();

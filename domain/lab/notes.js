@@ -8,13 +8,16 @@ export const GROUP =
 export const STATES =
     /espress|riferit|riportat|calcolat|determinat|express|report|correct|corrett[ei] per|normalizzat|quoted|si riferiscono|si intendono|basis/;
 export const FOOTNOTE = /^(?:\(?[*#§†°^]+\)?|\(\w{1,2}\))/;
-const FIGURES =
+export const FIGURES =
     /risultat|valor[ei]|concentrazion|dati|analisi|determinazion|tenor[ei]|result|value|concentration|data|metal/;
+const RESULTS =
+    /risultati|results|\bdati\b|(?:valori|concentrazioni)(?! (?:limit|soglia|guida|tabellar|di (?:rif|legge)))/;
+const DRYNESS = /secc[oah]|anidr[oa]\b|\bdry\b|umidita|moisture/;
 
 const ABBREVIATION = String.raw`["“'(]?\b(?:s\.? ?s|t\.? ?q|s\.u|d\.?w|dm)\b\.?["”')]?`;
 // These explain an abbreviation, and say nothing of the rows that lack it.
 const LEGEND = new RegExp(
-    String.raw`legend|${ABBREVIATION} ?=|(?:^|[.;,] |\t)${ABBREVIATION} ?[:-]|(?:indicat[oaie]|sigla|dicitura|suffisso|abbreviazione|marked|contrassegnat[oaie]|seguit[oaie] da)(?: con| da| with)? ${ABBREVIATION}|${ABBREVIATION} (?:indica|significa|sta per|means|denotes)`,
+    String.raw`legend(?!.*(?:risultati|results) )|${ABBREVIATION} ?=|(?:^|[.;,] |\t)${ABBREVIATION} ?[:-]|(?:indicat[oaie]|sigla|dicitura|suffisso|abbreviazione|marked|contrassegnat[oaie]|seguit[oaie] da)(?: con| da| with)? ${ABBREVIATION}|${ABBREVIATION} (?:indica|significa|sta per|means|denotes)`,
 );
 const BY_DEFAULT =
     /(?:salvo|se non|ove non|dove non|tranne (?:ove|dove|se)|unless|except where)(?: \w+)? (?:divers|altriment|otherwise|indicat|specific|stated)\w*(?: (?:indic|specif|stat|not)\w+)?(?: \([^)]*\)| s\.s\.| t\.q\.)?(?![a-z]| (?:con|da|with|[*#§†°^]))|esclusivamente/g;
@@ -50,7 +53,7 @@ const LETTERS = /(?<!(?:kg|%|\bsu|\bsul|\bsulla) ?)\b(?:ss|ms|dm|ar|ww|dw|p\.s|s
 
 // Other ways to say "on dry matter".
 const AS_DRY =
-    /(?<=(?:riferit|espress|normalizzat|calcolat|riportat)[oaie] )(?:al|sul) (?:campione (?:secco|essic+ato a 105)|residuo a 105)|(?<=corrett[ei] )(?<!\bnon .*)per (?:l'|il (?:contenuto|tenore) di )umidita|(?<=corrected )(?<!\b(?:not|un).*)for (?:the )?(?:moisture|water)(?: content)?/g;
+    /(?<=(?:riferit|espress|normalizzat|calcolat|riportat)[oaie] )(?:al|ai|sul|sui|alla|sulla) (?:campione (?:secco|essic+ato a 105)|residuo a 105|(?:frazione|massa|matrice) secca|solidi totali)|al netto dell'umidita|(?<!\bnot )moisture[- ]corrected|(?<=corrett[ei] )(?<!\bnon .*)per (?:l'|il (?:contenuto|tenore) di )umidita|(?<=corrected )(?<!\b(?:not|un).*)for (?:the )?(?:moisture|water)(?: content)?/g;
 
 function withoutOthers(folded) {
     const text = folded
@@ -72,14 +75,16 @@ function isPutOnBasis(text) {
     return onBasis.test(text);
 }
 
-/** The basis that a folded text gives the results: `dry`, `asReceived`, `unclear`, or null if it gives none. */
-export function basisStatedIn(folded) {
-    const sentences = folded
+const sentencesOf = (folded) =>
+    folded
         .replace(BY_DEFAULT, '')
         .replace(BUT_CONDITIONS, '')
         .replace(/\([^()]*=[^()]*\)/g, '')
         .split(/(?<=[a-z)]{3})\. (?=[a-z(*])|; /)
-        .filter((sentence) => !LEGEND.test(sentence))
+        .filter((sentence) => !LEGEND.test(sentence));
+
+function understoodBasisIn(folded) {
+    const sentences = sentencesOf(folded)
         .map(withoutOthers)
         .filter((sentence) => !OTHER_SUBJECT.test(subjectOf(sentence)))
         .filter((sentence) => basesIn(sentence).length > 0);
@@ -98,6 +103,18 @@ export function basisStatedIn(folded) {
     const isPlain = ![DENIAL, EXCEPTION, MARKED].some((pattern) => pattern.test(text));
     return isPlain && !isLimited && !isOfPreparation && isPutOnBasis(text) ? 'dry' : 'unclear';
 }
+
+const tiesResultsToDry = (sentence) =>
+    RESULTS.test(subjectOf(sentence)) &&
+    DRYNESS.test(sentence.slice(sentence.search(STATES))) &&
+    !/\bno[nt]\b/.test(subjectOf(sentence));
+
+/**
+ * The basis that a folded text gives the results: `dry`, `asReceived`, `unclear`, or null if it gives none. Words that
+ * tie the results to dry matter in a way not known here are `unclear`.
+ */
+export const basisStatedIn = (folded) =>
+    understoodBasisIn(folded) ?? (sentencesOf(folded).some(tiesResultsToDry) ? 'unclear' : null);
 
 export function unitOn(line) {
     const inWords = line.tokens
@@ -152,12 +169,13 @@ export function readNotes(lines) {
         const runsOn = isFree(next) && /^[a-z]/.test(next.text) && !/\.$/.test(line.text) && !LEGEND.test(next.folded);
         const folded = runsOn ? `${line.folded} ${next.folded}` : line.folded;
         const marked = markedBasisIn(folded);
+        const pointsOn = !lines[at - 1]?.isTaken || /segue|sottostante|following|below/.test(folded);
         if (marked?.basis) {
             notes.marks.push(marked);
             // An exception that no row is seen to carry may have been lost in copying.
             const isSeen = lines.some(({ row }) => row && hasMark(row, marked.mark));
             state(isSeen ? marked.others : marked.others && 'unclear');
-        } else if (OF_THIS_TABLE.test(folded) && next?.isHeader && !lines[at - 1]?.isTaken && !ELUATE.test(folded)) {
+        } else if (OF_THIS_TABLE.test(folded) && next?.isHeader && pointsOn && !ELUATE.test(folded)) {
             line.tableBasis = basisStatedIn(folded.replace(OF_THIS_TABLE, ''));
             if (!line.tableBasis) return;
             if (GROUP.test(folded)) line.tableBasis = 'unclear';
@@ -171,7 +189,7 @@ export function readNotes(lines) {
             if (isHeading) return;
             const basis = basisStatedIn(folded);
             if (!GROUP.test(folded)) notes.unit ??= unitOn(line);
-            if (!GROUP.test(folded)) state(basis);
+            if (!GROUP.test(folded) && !OF_THIS_TABLE.test(folded)) state(basis);
             else if (basis && basis !== 'asReceived') state('unclear');
         }
         line.isNote = true;

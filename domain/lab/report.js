@@ -14,7 +14,7 @@ import { pageLines } from './pageLines.js';
 import { readingsOf } from './readings.js';
 import { findResults } from './resultColumn.js';
 import { findRows } from './rows.js';
-import { rowsOfOtherSamples } from './samples.js';
+import { samplesOf } from './samples.js';
 import { findSections } from './sections.js';
 import { hasType, tokensOf } from './tokens.js';
 import { settleTwinColumns } from './twinColumns.js';
@@ -67,16 +67,17 @@ function readLines(given, unreadPages = []) {
         ...reading,
         source: shown(inOrder(rows[at].lines)),
     }));
-    // An eluate can have a code of its own.
-    const onWaste = rows.filter((_, at) => !all[at].isAside && all[at].basis !== 'eluate');
-    const others = rowsOfOtherSamples(onWaste, lines);
-    rows.forEach((row, at) => (row.line.isOfOtherReport || others.has(row)) && all[at].doubts.push('otherReport'));
+    const results = rows.filter((_, at) => !all[at].isAside);
     const readings = all.filter(({ isAside }) => !isAside);
+    const onWaste = results.filter((_, at) => readings[at].basis !== 'eluate');
+    const samples = samplesOf(results, onWaste, lines);
+    results.forEach((row, at) => {
+        const { sample = null, isMain = row.line.reportNumber === identity.reportNumber } = samples.get(row) ?? {};
+        Object.assign(readings[at], { sample, reportNumber: row.line.reportNumber });
+        if (!isMain) readings[at].doubts.push('otherReport');
+    });
     settleTwinColumns(readings);
-    addCrossChecks(
-        readings,
-        rows.filter((_, at) => !all[at].isAside),
-    );
+    addCrossChecks(readings, results);
     const unread = [
         ...lines
             .filter((line) => line.isUnread || line.row?.isUnread)
@@ -102,7 +103,7 @@ function readLines(given, unreadPages = []) {
 
 /**
  * Reads pasted text or a CSV file's text. Returns `{ reportNumber, reportDate, readings, unread }` or `{ error }`.
- * A reading is `{ name, parameterId, value, sign, unit, basis, source, doubts, choices }`.
+ * A reading is `{ name, parameterId, value, sign, unit, basis, source, sample, reportNumber, doubts, choices }`.
  */
 export const readReportText = (text) =>
     text.length > MAX_CHARACTERS ? { error: 'tooLong' } : readLines(textLines(text));

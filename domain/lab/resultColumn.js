@@ -142,7 +142,7 @@ function limitsOf(row, result, band, { columns }) {
 }
 
 /** One figure for each column of results where the page shows it, so that one answer fits every row. */
-function samplesOf(row, columns) {
+function sampleFigures(row, columns) {
     const under = columns.map((column) => valuesOf(row).filter((token) => overlap(token, column) > 0));
     const isLoneCondition = row.parameter?.kind === 'condition' && under.flat().length === 1;
     const isFull = isLoneCondition || under.every(({ length }) => length === 1);
@@ -191,7 +191,7 @@ function inOrder(rows, header) {
         rows.filter((row) => withSpread(row).length > 1).length > 1 ||
         (doubled.length > 1 &&
             (doubled.some((row) => crowded.includes(row)) || (hasPlainOnly && doubled.length > rows.length / 5)));
-    if (isSeveral) return rows.forEach((row) => doubt(row, samplesOf(row, resultColumns), 'sample'));
+    if (isSeveral) return rows.forEach((row) => doubt(row, sampleFigures(row, resultColumns), 'sample'));
 
     const band = resultBand(rows, header);
     const place = (row) => valuesOf(row).indexOf(row.candidates[0]);

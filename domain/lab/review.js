@@ -21,8 +21,44 @@ export function isComplete(entry) {
     return entry.value === null ? entry.sign !== '=' : entry.unit !== null || entry.parameterId === 'ph';
 }
 
+function without(entry, doubt) {
+    const doubts = entry.doubts.filter((other) => other !== doubt);
+    return {
+        ...entry,
+        doubts,
+        status: isOpen(entry) && doubts.length === 0 && isComplete(entry) ? 'kept' : entry.status,
+    };
+}
+
+/** An entry is no longer repeated once its repeats are left out. */
+function withRepeatsSettled(entries) {
+    const counts = new Map();
+    for (const key of entries.flatMap(({ repeats = [], status }) => (status === 'left' ? [] : repeats)))
+        counts.set(key, (counts.get(key) ?? 0) + 1);
+    const isAlone = (entry) =>
+        isOpen(entry) && entry.doubts.includes('repeated') && entry.repeats.every((key) => counts.get(key) === 1);
+    return entries.map((entry) => (isAlone(entry) ? without(entry, 'repeated') : entry));
+}
+
 export const withChanges = (entries, key, changes) =>
-    entries.map((entry) => (entry.key === key ? { ...entry, ...changes } : entry));
+    withRepeatsSettled(entries.map((entry) => (entry.key === key ? { ...entry, ...changes } : entry)));
+
+/** The samples to choose from, while the lines of any but the main one are open. */
+export function samplesToChoose(entries) {
+    const isAsked = entries.some((entry) => isOpen(entry) && entry.sample && entry.doubts.includes('otherReport'));
+    return isAsked
+        ? [...new Set([...entries].sort((a, b) => a.key - b.key).flatMap(({ sample }) => sample ?? []))]
+        : [];
+}
+
+/** Keeps the entries of `samples`, and leaves out those of the others. */
+export const withSamples = (entries, samples) =>
+    withRepeatsSettled(
+        entries.map((entry) => {
+            if (!entry.sample) return entry;
+            return samples.includes(entry.sample) ? without(entry, 'otherReport') : { ...entry, status: 'left' };
+        }),
+    );
 
 // Doubts that one answer settles for every line that has them.
 const SHARED = ['otherReport', 'sample', 'unit', 'basis', 'number', 'aside', 'unread'];
@@ -46,7 +82,7 @@ function canShare(entry, doubt) {
 /** Answers a shared doubt. `changesFor` gives an entry's changes, or nothing where the answer does not fit it. */
 export function withSharedAnswer(entries, { doubt, entries: sharing }, changesFor) {
     const keys = new Set(sharing.map(({ key }) => key));
-    return entries.map((entry) => {
+    const all = entries.map((entry) => {
         const changes = keys.has(entry.key) && changesFor(entry);
         if (!changes) return entry;
         const doubts = [...entry.doubts.filter((other) => other !== doubt), ...(changes.doubts ?? [])];
@@ -56,6 +92,7 @@ export function withSharedAnswer(entries, { doubt, entries: sharing }, changesFo
             status: changes.status ?? (doubts.length === 0 && isComplete(answered) ? 'kept' : 'open'),
         };
     });
+    return withRepeatsSettled(all);
 }
 
 /** What the assessment takes from the kept entries: `{ rows, dryMatterPercent, ph }`. */
@@ -65,4 +102,12 @@ export function resultsOf(entries) {
         .filter((entry) => !isCondition(entry))
         .map(({ parameterId, name, value, sign, unit, basis }) => ({ parameterId, name, value, sign, unit, basis }));
     return { rows, ...conditionsOf(kept) };
+}
+
+/** The number and date that go with the kept entries. The date is known only for a file's first report. */
+export function keptIdentity(entries, { reportNumber, reportDate }) {
+    const numbers = entries.flatMap((entry) => (entry.status === 'kept' && entry.reportNumber) || []);
+    return numbers.length === 0 || numbers.includes(reportNumber)
+        ? { reportNumber, reportDate }
+        : { reportNumber: numbers[0], reportDate: null };
 }

@@ -5,6 +5,7 @@ import {
     basesOn,
     basisStatedIn,
     ELUATE,
+    FIGURES,
     FOOTNOTE,
     GROUP,
     hasMark,
@@ -21,7 +22,10 @@ export const QUALITY_CONTROL =
     /controll[oi] (?:di |della )?qualita|quality (?:control|assurance)|\bq[ac]\b|\bcq\b|\bbianc(?:o|hi)\b(?! *[,.])|\bblanks?\b|duplicat|surrogat|material[ei] di riferimento|reference material|\b(?:crm|lcs)\b|\bspike/;
 const OPINION =
     /^(?:giudizio|parere|pareri|conclusion|opinion|classificazione (?:del|ai|di)|valutazione|verifica del|superament|riepilogo de[il] (?:superament|class)|calcolo del|limiti di (?:legge|riferimento)|valori limite)/;
-const LEACHING_RATIO = /\bl\/s ?[=:]? ?(?:2|8|10)\b|10:1 wac|wac 10:1|\btclp\b|^(?:test|prova) di rilascio/;
+const LEACHING_WORDS =
+    /\bl\/s ?[=:]? ?(?:2|8|10)\b|\b10:1\b|\btclp\b|\brilascio (?:in|a)\b|(?:test|prova) di rilascio|quantita (?:cedut|rilasciat)|estratto acquoso/;
+// Straight over a table's headings, these say what the table is of.
+const LEACHING_HEAD = /12457|^(?:campione|matrice|tipo di prova|matrix):?\s(?:eluato|test di cessione|leachate)\b/;
 const ELSEWHERE = /(?:vedi|\bin) allegato\W*$|non (?:richiest|eseguit|effettuat)/;
 // A line that only says that a leaching test was, or was not, done.
 const MENTION = /eseguit|effettuat|\bved|allegat|richiest|in corso|conform|\b(?:si|no|non|not|see|done)\b/;
@@ -41,6 +45,7 @@ function isOnEluate({ columns }, role) {
 
 function sectionOpenedBy(line, next) {
     const isOverTable = next?.isHeader || next?.isTaken;
+    if (next?.isHeader && !line.isHeader && LEACHING_HEAD.test(line.folded) && !isSentence(line)) return 'eluate';
     const start = line.folded.split(/\s/).slice(0, 8).join(' ');
     if (
         FOOTNOTE.test(line.folded) ||
@@ -51,7 +56,9 @@ function sectionOpenedBy(line, next) {
     if (line.isHeader) return ['name', 'result'].some((role) => isOnEluate(line.header, role)) ? 'eluate' : null;
     if (
         ELUATE.test(start) ||
-        (!isSentence(line) && (LEACHING_RATIO.test(start) || (isOverTable && ELUATE.test(line.folded))))
+        (!isSentence(line) &&
+            (LEACHING_WORDS.test(start) ||
+                (isOverTable && [ELUATE, LEACHING_WORDS].some((words) => words.test(line.folded)))))
     )
         return ELSEWHERE.test(line.folded) ? null : 'eluate';
     if (isSentence(line)) return null;
@@ -75,17 +82,26 @@ function isOfPageBreak({ at }, lines) {
     );
 }
 
-/** A report that speaks of dry matter, though no row was found to be on it, says so in a way that was not understood. */
+/** A line that speaks of dry matter, and set no basis, may say that of the results in a way that was not understood. */
 function doubtUnexplainedDry(lines) {
     const rows = lines.flatMap(({ row }) => row ?? []);
-    const namesDry = (line) => basesOn(line).includes('dry') && !line.name?.parameter?.id.endsWith('matter');
-    const speaksOfDry = (line) =>
-        !line.isNote && namesDry(line) && ['dry', 'unclear'].includes(basisStatedIn(line.folded));
+    const isOfMatter = (line) => line.name?.parameter?.id.endsWith('matter');
+    const namesDry = (line) => basesOn(line).includes('dry') && !isOfMatter(line);
+    const applied = new Set(lines.filter((line) => line.isNote || line.setsBasis).map(({ folded }) => folded));
+    const unused = lines.filter(
+        (line) =>
+            !line.isTaken &&
+            !line.isHeader &&
+            !applied.has(line.folded) &&
+            !isOfMatter(line) &&
+            ['dry', 'unclear'].includes(basisStatedIn(line.folded)),
+    );
+    // Where some rows are on dry matter, a bare "s.s." may have strayed from one of them.
     const isExplained =
-        rows.some(({ stated }) => stated.basis) ||
-        lines.some((line) => (line.isTaken || line.isHeader) && namesDry(line));
-    if (isExplained || !lines.some(speaksOfDry)) return;
-    rows.forEach(({ stated }) => (stated.isBasisUnclear = true));
+        !unused.some(({ folded }) => FIGURES.test(folded) && !ELUATE.test(folded)) &&
+        (rows.some(({ stated }) => stated.basis) ||
+            lines.some((line) => (line.isTaken || line.isHeader) && namesDry(line)));
+    if (unused.length > 0 && !isExplained) rows.forEach(({ stated }) => (stated.isBasisUnclear ||= !stated.basis));
 }
 
 /** Gives each row its `section` (shared by its neighbours) and the `stated` unit and basis that stand over it. */
@@ -173,6 +189,8 @@ export function findSections(lines) {
         if (isSentence(line) && !STATES.test(line.folded)) continue;
         if (unit && !/limit/.test(line.folded)) scope.unit = unit;
         if (basis) scope.basis = basis;
+        const isOverRows = lines.slice(line.at + 1, line.at + 4).some((near) => near.isTaken || near.isHeader);
+        line.setsBasis = Boolean(basis) && (rowCount === 0 || isOverRows);
         if (!isGroup && (unit || basis)) group = {};
     }
     doubtUnexplainedDry(lines);

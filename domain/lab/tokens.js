@@ -29,7 +29,7 @@ const KINDS = {
     cas: raw`(?:cas:? ?(?:n[.°r]* ?)?)?\d{2,7}-\d\d-\d${END}`,
     date: raw`-?${DAY}${END}(?: ?-(?![\d]))?(?: \d\d:\d\d(?::\d\d)?)?`,
     // Figures that belong to a name: "105 °C", "C > 12", "> 2 mm".
-    inName: raw`\(c ?[<>≤≥]=?(?: ?\d+\)|(?=\t|$))|pcb ?(?:#|n[.°r]*) ?\d+|\d(?:,\d)+(?: - ?|- )(?:di|tri|tetra|penta|esa|hexa|epta|hepta|buta)[a-z]{3,}|\(?\d{2,3}(?: ?[-/±] ?\d+)? ?°(?<!${FLASH_POINT}) ?c?${END}|(?:\d+ ?[<≤] ?)?c ?(?:[<>≤≥]=?|inferiore a|superiore a) ?(?:5|6|8|10|12|40)(?![\d.,])|c ?\d+ ?(?:-|÷|a) ?c ?\d+|[<>]? ?\d+ ?[mc]m${END}`,
+    inName: raw`tab(?:ella|le|\.) ?\d[a-b]?(?![\d,])|\(c ?[<>≤≥]=?(?: ?\d+\)|(?=\t|$))|pcb ?(?:#|n[.°r]*) ?\d+|\d(?:,\d)+(?: - ?|- )(?:di|tri|tetra|penta|esa|hexa|epta|hepta|buta)[a-z]{3,}|\(?\d{2,3}(?: ?[-/±] ?\d+)? ?°(?<!${FLASH_POINT}) ?c?${END}|(?:\d+ ?[<≤] ?)?c ?(?:[<>≤≥]=?|inferiore a|superiore a) ?(?:5|6|8|10|12|40)(?![\d.,])|c ?\d+ ?(?:-|÷|a) ?c ?\d+|[<>]? ?\d+ ?[mc]m${END}`,
     // A figure that says what it is: "LQ: 0,5", "(limite 100)".
     quoted: raw`(?:(?:[([]|(?<=; ))${SIDE_FIGURE} ?[:=]?|${SIDE_FIGURE} ?[:=]) ?(?:${PLUS_MINUS} ?)?${NUMBER}(?: ?${UNIT}(?: ?${BASIS})?)?(?:[)\];]|(?=\s|$|[,.]\s))`,
     unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${UNIT_BASIS}|(?![a-z0-9/]))[)\]]?`,

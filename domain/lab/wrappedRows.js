@@ -100,7 +100,7 @@ export function addWrappedTokens(row, lines, first, last) {
             !isLoose(below) ||
             hasFigure(below) ||
             below.layout === 'grid' ||
-            (/^su[l ]/.test(below.folded) && below.text === below.text.toUpperCase())
+            (/\bS[Uu](?:[Ll]| )/.test(below.text) && below.cells.length === 1 && !hasType(below.rest, 'unit'))
         )
             break;
         if (wanted(below).length > 0) take(row, below, wanted(below));

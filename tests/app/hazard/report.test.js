@@ -100,6 +100,19 @@ test('doubtful and unread lines must be settled, and one answer chooses the samp
     expect(rows.map(({ sign, value }) => sign + value)).toEqual(['=15', '<5', '=91']);
 });
 
+test('one tap takes the second of two reports, with its own number', async () => {
+    const wasteCase = soilCase();
+    const report = (number, lead) =>
+        `Rapporto di prova n. ${number} del 01/12/2026\nPiombo mg/kg ${lead}\nRame mg/kg 9`;
+    await openFor(wasteCase);
+    await paste(`${report(71, 12)}\n${report(72, 140)}`);
+    await press('Only 72');
+    await press('Use 2 results');
+    await press('Save to the case');
+    const { testReport, assessment } = await stored(wasteCase);
+    expect([testReport, ...assessment.rows.map(({ value }) => value)]).toEqual(['72', 140, 9]);
+});
+
 test('a file that cannot be read gets its cause', async () => {
     await openFor(soilCase());
     pdfPages.mockResolvedValueOnce({ error: 'locked' });

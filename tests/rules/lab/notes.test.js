@@ -42,7 +42,34 @@ test.each([
     ['Il valore dello zinco è espresso sulla sostanza secca.', ASKED],
     ['I risultati sono riferiti alla sostanza secca, tranne quelli indicati con °.', ASKED],
     ["Analisi eseguite sul campione essiccato all'aria", ASKED],
+    ['I valori in Tabella 2 sono riferiti alla sostanza secca.', ASKED],
+    ['I limiti e i risultati sono espressi sulla sostanza secca.', ASKED],
+    ['Risultati e incertezze sono espressi sulla sostanza secca.', ASKED],
+    ['Tutti i risultati sono espressi sulla massa secca.', DRY],
 ])('%j above or below the table gives %s', (note, expected) => {
     expect(shortReadings(readReportText(`${note}\n${TABLE}`))).toBe(expected);
     expect(shortReadings(readReportText(`${TABLE}\n${note}`))).toBe(expected);
+});
+
+test.each(['Note: risultati sul secco', 'Tutti i dati sono da intendersi su base secca.'])(
+    '%j is asked about even where another row is on dry matter',
+    (note) => {
+        const text = `${TABLE}\nTOC;% s.s.;3,1\n${note}`;
+        expect(shortReadings(readReportText(text))).toBe('? Pb, toc 3.1 % dry');
+    },
+);
+
+test.each([
+    ['B) SUL SECCO', 'dry'],
+    ['Le concentrazioni nella tabella sottostante sono espresse sul secco.', 'dry'],
+    ['Rilascio in acqua deionizzata', 'eluate'],
+    ['UNI EN 12457-2:2004', 'eluate'],
+    ['Matrice: eluato', 'eluate'],
+    ['Test di cessione (mg/kg s.s.) - Tab. 5', 'eluate'],
+    ['Verifiche per lo smaltimento in un impianto per inerti - prova di cessione', 'eluate'],
+])('the table under %j is on %s', (title, basis) => {
+    const text = `${TABLE}\n${title}\nParametro;U.M.;Risultato\nRame;mg/kg;0,23\nCloruri;mg/kg;231`;
+    expect(shortReadings(readReportText(text))).toBe(
+        `${AS_RECEIVED}, Cu 0.23 mg/kg ${basis}, chloride 231 mg/kg ${basis}`,
+    );
 });

@@ -35,8 +35,10 @@ export function withRolesFromBody(columns, body, isPlaced) {
     const hasRole = (role) => columns.some((column) => column.role === role);
     const startsWithNames = body.length > 0 && body.every(({ name }) => name?.start === 0);
     return columns.map((column, at) => {
-        if (column.role !== 'other') return column;
-        const role = at === 0 && startsWithNames ? 'name' : isPlaced ? roleUnder(column, body) : 'other';
+        if (at === 0 && startsWithNames && !hasRole('name') && ['other', 'sample'].includes(column.role))
+            return { ...column, role: 'name' };
+        if (column.role !== 'other' || !isPlaced) return column;
+        const role = roleUnder(column, body);
         return role === 'text' || !hasRole(role) ? { ...column, role } : column;
     });
 }

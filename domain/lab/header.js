@@ -11,6 +11,8 @@ const TITLE = /^(?:risultati|results|analytical results|test results|esiti|anali
 const OVER_SEVERAL = /^(?:risultati|results)\b/;
 const UNDER_RESULTS = ['unit', 'uncertainty', 'loq', 'recovery'];
 const ENGLISH = /^(?:results?|values?|uncertainty|units?|methods?|limits?|parameters?)$/;
+// "Cliente: Rossi", in one cell or in two.
+const LABELLED = /[a-z]: *\S|[a-z]:\t[^\t:]+(?:\t[^\t]+:|$)/;
 const CONNECTIVE = /\b(?:di|del|della|dello|dell['’]|come|of) ?$/;
 const WEAK = ['other', 'filler', 'measure'];
 // When one heading holds several of these words, the first in this order tells its column: "Unità di misura del limite".
@@ -77,6 +79,7 @@ function headingsOn(line) {
                     /^(?:prova|analisi)$/.test(word) &&
                     line.cells.length > 2) ||
                 (role === 'found' && last?.role === 'result') ||
+                (word === 'misurato' && last?.role === 'name') ||
                 isTranslation ||
                 role === 'filler' ||
                 isInBrackets ||
@@ -91,7 +94,8 @@ function headingsOn(line) {
                     ((last?.role === 'other' && !/^[A-Z][a-z]/.test(text.slice(start))) || line.cells.length > 2));
             if (last && qualifies) Object.assign(last, { text: folded.slice(last.start, end), right: at(end) });
             else headings.push({ role, start, text: folded.slice(start, end), left: at(start), right: at(end) });
-            if (runsOn && !isInBrackets && !isTranslation && !WEAK.includes(role)) last.role = roleOf([last, { role }]);
+            if (runsOn && !isInBrackets && !isTranslation && !WEAK.includes(role) && last.role !== 'name')
+                last.role = roleOf([last, { role }]);
         }
         return headings;
     });
@@ -107,7 +111,7 @@ function isHeaderLine(line) {
     // "Cod." is also the name of a parameter.
     const isOfParameter =
         line.name?.parameter && (!/^cod\b/.test(line.folded) || hasType(line.tokens, 'value', 'unit'));
-    if (isOfParameter || isProse || /[a-z]: *\S/.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
+    if (isOfParameter || isProse || LABELLED.test(line.folded.replace(/\(.*?\)/g, ''))) return false;
     // The end of a wrapped name: "composti (come Pb)".
     if (/^[^(]*[a-z]\)|\(come\b/.test(line.folded) && /compost/.test(line.folded)) return false;
     const phrases = phrasesIn(line.folded);
@@ -231,8 +235,7 @@ function withResult(columns) {
         if (column.role === standIn && index > first && /\w/.test(column.text))
             return { ...column, role: 'result', isGuess: standIn === 'other' };
         if (column.role === 'result') return { ...column, isGuess: isVague(column) };
-        if (column.role === 'sample' && index > first && /\d| [a-z]$/.test(column.text))
-            return { ...column, role: 'result' };
+        if (column.role === 'sample' && /\d| [a-z]$/.test(column.text)) return { ...column, role: 'result' };
         if (column.role === 'sample') return { ...column, role: index > first ? 'other' : 'text' };
         if (column.role === 'found') return { ...column, role: 'other' };
         return ['measure', 'filler', 'outcome'].includes(column.role) ? { ...column, role: 'text' } : column;

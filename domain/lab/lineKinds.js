@@ -1,5 +1,5 @@
 // What a line looks like, judged from the line alone.
-import { hasType } from './tokens.js';
+import { hasType, ofType } from './tokens.js';
 
 const MAX_NAME_WORDS = 11;
 export const NOT_A_RESULT =
@@ -13,6 +13,7 @@ export const PAGE_NUMBER = /\b(?:pag(?:ina|e|\.)?|foglio) \d+ ?(?:di|of|\/) ?\d/
 export const LEGEND = /^(?:[<≤] ?[a-z.]+|n\.? ?[rdq]\.?) ?[:=] ?[a-z]/;
 const REFERENCE = /\b(?:rapporto|report|certificato)\b[a-z /]* n[a-z.°]* ?\w*\d|\b(?:rif|ref|prot)\. ?\d[\w/-]*$/;
 const SAMPLE_WEIGHT = /^\D*\d[\d.,]*\s(?:k?g|m?l|litri)\.?$/;
+const SIDE_ROLES = ['method', 'uncertainty', 'text'];
 export const GROUP_KINDS = ['sum', 'hydrocarbon', 'general'];
 
 export const hasFigure = (line) => hasType(line.rest, 'value');
@@ -41,4 +42,13 @@ export function neighbour(lines, from, step) {
         if (lines[at].isHeader || lines[at].name || hasFigure(lines[at])) return lines[at];
     }
     return null;
+}
+
+/** On a page, figures that wrapped in the column of the method or the uncertainty are no result. */
+export function isInSideColumns({ layout, header, rest }) {
+    if (layout !== 'page' || !header?.columns.some(({ role }) => role === 'result')) return false;
+    const middle = ({ left, right }) => (left + right) / 2;
+    const distance = (column, token) => Math.max(column.left - middle(token), middle(token) - column.right);
+    const nearest = (token) => header.columns.reduce((a, b) => (distance(b, token) < distance(a, token) ? b : a));
+    return !hasType(rest, 'unit') && ofType(rest, 'value').every((token) => SIDE_ROLES.includes(nearest(token).role));
 }

@@ -67,18 +67,30 @@ function settledBy(column, rows) {
     return parted.filter(({ others }, at) => unexplained[at].length === 0 && !others.some(isSigned));
 }
 
+/** Where the layout suggests two samples, a few round figures may be the second's, and empty cells may hide it. */
+function isOneSample(found, usual, isPlaced) {
+    const { header, line } = found[0].row;
+    const headed = (...roles) => header?.columns.filter(({ role, isGuess }) => roles.includes(role) && !isGuess) ?? [];
+    if (header && headed('result').length < 2) return true;
+    const others = [...new Set(found.flatMap((own) => own.others))];
+    if (header && isPlaced && line.layout !== 'text') {
+        const under = others.filter((token) => headed('result').some((column) => overlap(column, token) > 0));
+        return under.every(isRound) && under.length >= MIN_ROWS;
+    }
+    const mayBeUneven = headed('uncertainty', 'recovery').length > 0;
+    return (
+        (mayBeUneven || others.every(isRound)) &&
+        others.filter(isRound).length >= MIN_ROWS &&
+        usual >= headed('result', 'limit', 'loq', 'uncertainty', 'recovery').length
+    );
+}
+
 /** Each row's figure in the only column that can hold results, as a map. It lacks the rows that this leaves open. */
 export function measuredFigures(rows, isPlaced) {
     const usual = usualCount(rows.filter(isJudged));
     const found = (isPlaced ? byPosition(rows) : byOrder(usual)).flatMap((column) => settledBy(column, rows));
-    const headings = rows[0]?.header?.columns.filter(({ isGuess }) => !isGuess) ?? [];
-    const count = (...roles) => headings.filter(({ role }) => roles.includes(role)).length;
-    // Where the layout shows two samples, a few round figures may be the second's, and empty cells may hide it.
-    const hasOnlyLimits =
-        found.every(({ others }) => others.every(isRound)) &&
-        new Set(found.filter(({ others }) => others.length > 0).map(({ row }) => row)).size >= MIN_ROWS &&
-        ((isPlaced && rows[0].line.layout !== 'text') || usual >= count('result', 'limit', 'loq'));
-    const isOfSamples = (row) => row.choiceDoubt === 'sample' && (!row.header || count('result') > 1) && !hasOnlyLimits;
+    const hasOneSample = found.length > 0 && isOneSample(found, usual, isPlaced);
+    const isOfSamples = (row) => row.choiceDoubt === 'sample' && !hasOneSample;
 
     const figures = new Map();
     for (const { row, result } of found) {

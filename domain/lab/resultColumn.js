@@ -171,7 +171,7 @@ function columnsFor(token, row, result, { columns, isPlaced }) {
     // By order, a "<" figure is only tried as a limit, and an uncertainty as a last resort beside a "<" result.
     const unknown = isSigned(token) ? columns.filter(({ role }) => role === 'other' || role === 'text') : [];
     const isPossible = ({ role, text }) => role !== 'uncertainty' || !isSigned(result) || text.includes('%');
-    return unique([...ordered.filter(isPossible), ...unknown]);
+    return unique([...ordered.filter(isPossible), ...unknown, ...placed.filter(({ role }) => role === 'result')]);
 }
 
 function inOrder(rows, header) {

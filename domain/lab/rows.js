@@ -1,11 +1,12 @@
 // Gathers lines into rows: one name with its figures, however they were wrapped.
 import { foldText } from '../text.js';
+import { addCutDoubts } from './cutRows.js';
 import { phrasesIn } from './headings.js';
-import { addCutDoubts, markUnread } from './leftovers.js';
 import { GROUP_KINDS, hasFigure, isBareName, isLoose, isProse, neighbour } from './lineKinds.js';
 import { doNamesTrail, lookUp, mainName } from './names.js';
 import { areOfOneSeries } from './sideFigures.js';
 import { hasType, ofType, overlap } from './tokens.js';
+import { markUnread } from './unreadLines.js';
 import { addBasesUnderUnits, addWrappedName, addWrappedTokens, take } from './wrappedRows.js';
 
 function withName(line, mayTrail) {

@@ -16,6 +16,7 @@ import {
 } from './notes.js';
 import { hasType } from './tokens.js';
 
+const MAX_BREAK_LINES = 25;
 const WASTE =
     /tal[ e]*quale|composizione|(?:sul|del) (?:rifiuto|secco|solido|campione)|sulla sostanza|(?:solid|waste|soil) analysis|total (?:content|conc)|contenuto totale|caratterizzazione/;
 export const QUALITY_CONTROL =
@@ -69,9 +70,9 @@ function sectionOpenedBy(line, next) {
 
 /** Whether the line stands in a page break inside one table: between its rows are only repeated lines and labels. */
 function isOfPageBreak({ at }, lines) {
-    const before = lines.findLast((line) => line.at < at && line.isTaken);
-    const after = lines.find((line) => line.at > at && line.isTaken);
-    const between = after ? lines.slice(before.at + 1, after.at) : [];
+    const before = lines.slice(Math.max(0, at - MAX_BREAK_LINES), at).findLast((line) => line.isTaken);
+    const after = lines.slice(at, at + MAX_BREAK_LINES).find((line) => line.isTaken);
+    const between = before && after ? lines.slice(before.at + 1, after.at) : [];
     const isRepeated = (line) => lines.some((other) => other.at < before.at && other.folded === line.folded);
     return (
         between.some(({ folded }) => PAGE_NUMBER.test(folded)) &&

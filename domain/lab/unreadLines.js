@@ -1,12 +1,11 @@
-// What the lines that made no row mean: results that were not read, or rows that were cut short.
+// Finds the lines that made no row and may still hold a result. A line's place and shape count before its words.
 import {
     GROUP_KINDS,
     hasFigure,
     isBareName,
     isFurniture,
-    isLoose,
+    isInSideColumns,
     isProse,
-    isUnfinished,
     LEGEND,
     neighbour,
     NOT_A_RESULT,
@@ -16,31 +15,18 @@ import {
 import { lookUp } from './names.js';
 import { ELUATE, isSentence } from './notes.js';
 import { isRound } from './sideFigures.js';
-import { hasType, isSigned, ofType, overlap } from './tokens.js';
+import { hasType, isSigned, ofType, overlap, valuesOf } from './tokens.js';
 import { basesIn } from './unit.js';
-
-// The start of a chemical's name, whose end may be another chemical: "metil" over "naftalene".
-const PREFIX = /(?:il|yl|benzo|[cf]l[ou]+ro|bromo|nitro)(?: ?[([][a-z\d,-]+[)\]])?$/;
 
 const STATES_PH = /\bph[ :=]+(?:di |pari a )?\d/;
 const TITLE = /^(?:su|sul|sulla|analisi|parametri|risultati|prove|determinazioni|controll[oi])\b|\bl\/s\b/;
 const NEAR = [1, 2, 3, 4, 5];
 // These also title the rows of their members.
 const TITLE_IDS = ['pcb', 'asbestos', 'xylenes', 'cyanide-salts'];
-const SIDE_ROLES = ['method', 'uncertainty', 'text'];
 
 const isPrecise = (value) => isSigned(value) || /[.,]/.test(value.folded);
 
-/** On a page, figures that wrapped in the column of the method or the uncertainty are no result. */
-function isInSideColumns({ layout, header, rest }) {
-    if (layout !== 'page' || !header?.columns.some(({ role }) => role === 'result')) return false;
-    const middle = ({ left, right }) => (left + right) / 2;
-    const distance = (column, token) => Math.max(column.left - middle(token), middle(token) - column.right);
-    const nearest = (token) => header.columns.reduce((a, b) => (distance(b, token) < distance(a, token) ? b : a));
-    return !hasType(rest, 'unit') && ofType(rest, 'value').every((token) => SIDE_ROLES.includes(nearest(token).role));
-}
-
-const isListed = (line) => Boolean(line?.isTaken || line?.isHeader || line?.isUnread);
+const isOfTable = (line) => Boolean(line?.isTaken || line?.isHeader || line?.isUnread);
 
 const isNearRow = (lines, at, step) =>
     NEAR.some((distance) => lines[at + step * distance]?.isTaken || lines[at + step * distance]?.isHeader);
@@ -73,17 +59,14 @@ function isShapedLikeRow(line, lines) {
 }
 
 /** Whether the line, even a sentence, gives the amount or the presence of a listed parameter without quoting its row. */
-function tellsOfParameter({ tokens, names, folded }, lines, isAmount) {
+function tellsOfParameter({ tokens, names, folded }, rowOf, isAmount) {
     if (!isAmount && !ofType(tokens, 'value').some((value) => /^presen|^tracce/.test(value.folded))) return false;
     const digitsOf = (text) => text.replace(/\D/g, '').replace(/^0+|0+$/g, '');
     const figures = (folded.match(/\d[\d.,]*/g) ?? []).map(digitsOf);
     const isQuoted = (parameter) =>
-        lines.some(
-            ({ row }) =>
-                row?.parameter === parameter &&
-                (!isAmount ||
-                    ofType(row.tokens, 'value').some((own) => !isRound(own) && figures.includes(digitsOf(own.folded)))),
-        );
+        rowOf.has(parameter) &&
+        (!isAmount ||
+            valuesOf(rowOf.get(parameter)).some((own) => !isRound(own) && figures.includes(digitsOf(own.folded))));
     return [...names, ...ofType(tokens, 'word')]
         .map(({ text }) => text.length > 2 && lookUp(text.replace(/^\w+['’]|[,.]$/g, '')))
         .some((parameter) => parameter && !isQuoted(parameter));
@@ -96,49 +79,41 @@ function continuesTable({ at, layout, header, name, rest, folded }, lines) {
     return (
         layout !== 'text' &&
         header?.isPlaced &&
-        isListed(lines[at - 1]) &&
+        isOfTable(lines[at - 1]) &&
         !PAGE_NUMBER.test(folded) &&
         isUnder('name', name) &&
         rest.some((token) => token.startsCell && /\d/.test(token.folded) && isUnder('result', token))
     );
 }
 
-/** What was not understood as a result becomes part of the name: "Rame in corso", "Zorbio 12,5a". */
-function hidesResult({ at, name, tokens }, lines) {
-    if (name.parameter || ![lines[at - 1], lines[at + 1]].some(isListed)) return false;
+/** What was not understood as a result becomes part of the name: "Rame in corso", "Telodrin 12,5a". */
+function hidesResult({ at, name, tokens }, lines, rowOf) {
+    if (name.parameter || ![lines[at - 1], lines[at + 1]].some(isOfTable)) return false;
     const words = tokens.slice(name.start, name.end);
-    const starts = [1, 2].map((count) =>
-        lookUp(
-            words
-                .slice(0, count)
-                .map(({ text }) => text)
-                .join(' '),
-        ),
-    );
-    const isMissing = (own) =>
-        own?.cas && !TITLE_IDS.includes(own.id) && !lines.some(({ row }) => row?.parameter === own);
+    const starts = [1, 2].map((count) => lookUp(name.text.split(' ', count).join(' ')));
+    const isMissing = (own) => own?.cas && !TITLE_IDS.includes(own.id) && !rowOf.has(own);
     return starts.some(isMissing) || words.some((word) => isFigure(word) && /[<,]\d/.test(word.folded));
 }
 
 /** A line with a name and a figure is shown, unless it is furniture or prose, or stands away from every table. */
-function mayBeResult(line, lines) {
+function mayBeResult(line, lines, rowOf) {
     const { at, rest, folded } = line;
     const [values, units] = [ofType(rest, 'value'), ofType(rest, 'unit')];
     const isConcentration = units.some((unit) => /g ?\/|pp[mb]/.test(unit.folded));
     const isAmount = isConcentration || units.some((unit) => unit.folded.includes('%'));
-    if (values.length > 0 && tellsOfParameter(line, lines, isAmount)) return true;
+    if (values.length > 0 && tellsOfParameter(line, rowOf, isAmount)) return true;
     const isBetweenRows = [-1, 1].every((step) => lines[at + step]?.isTaken);
     if (values.length > 0 && isConcentration && (isBetweenRows || !SENTENCE.test(folded))) return true;
 
     const after = line.tokens.slice(line.name.end);
     const isLabelledText = after[0]?.folded === ':' && after[1]?.type === 'word' && !isFigure(after[1]);
     if (isLabelledText || isFurniture(line) || isSentence(line)) return false;
-    if (continuesTable(line, lines) || hidesResult(line, lines)) return true;
+    if (continuesTable(line, lines) || hidesResult(line, lines, rowOf)) return true;
     const isPlain = after.some(isFigure) && rest.every((token) => token.type !== 'word' || isFigure(token));
     const isTitle = TITLE.test(folded) || (!isPlain && (ELUATE.test(folded) || basesIn(folded).length > 0));
     if (!rest.some(isFigure) || (isTitle && !values.some(isPrecise))) return false;
     const followsRow =
-        isListed(lines[at - 1]) &&
+        isOfTable(lines[at - 1]) &&
         lines[at - 1].layout === line.layout &&
         /^[A-Z][a-zA-Z]{3}/.test(line.text) &&
         !isInSideColumns(line);
@@ -149,14 +124,14 @@ function mayBeResult(line, lines) {
 }
 
 /** A name with no figure may have lost it. */
-function mayLackResult(line, lines) {
+function mayLackResult(line, lines, rowOf) {
     const { at, name, rest, folded } = line;
     const { parameter } = name;
     const [above, below] = [-1, 1].map((step) => neighbour(lines, at, step));
     if (folded.includes('=')) {
         // "TOC = carbonio organico totale" is a legend.
         const [term, meaning] = line.text.split('=').map((text) => lookUp(text.trim()));
-        return Boolean(term?.cas) && !meaning && !lines.some(({ row }) => row?.parameter === term);
+        return Boolean(term?.cas) && !meaning && !rowOf.has(term);
     }
     if (parameter && !GROUP_KINDS.includes(parameter.kind))
         return !(below?.row && TITLE_IDS.includes(parameter.id) && rest.length === 0);
@@ -167,11 +142,11 @@ function mayLackResult(line, lines) {
     const hasOwnUnit = ofType(rest, 'unit').some(
         (unit) => !/^[([]/.test(unit.folded) && !folded.includes(` in ${unit.folded}`),
     );
-    const isListed = [above, below].some((near) => hasType(near?.rest ?? [], 'unit'));
-    return namesBeside.length > (parameter ? 0 : 1) || (hasOwnUnit && isListed && !SENTENCE.test(folded));
+    const isAmongUnits = [above, below].some((near) => hasType(near?.rest ?? [], 'unit'));
+    return namesBeside.length > (parameter ? 0 : 1) || (hasOwnUnit && isAmongUnits && !SENTENCE.test(folded));
 }
 
-function isUnread(line, lines) {
+function isUnread(line, lines, rowOf) {
     if (STATES_PH.test(line.folded) && !ELUATE.test(line.folded)) return true;
     if (!line.name) {
         const isLoneFigure = (value) => isPrecise(value) || hasType(line.rest, 'unit');
@@ -184,42 +159,18 @@ function isUnread(line, lines) {
             return (
                 name.parameter ||
                 (/[a-z]{4}/i.test(name.text) &&
-                    [rest, line.rest].some((own) => mayBeResult({ ...line, name, rest: own }, lines)))
+                    [rest, line.rest].some((own) => mayBeResult({ ...line, name, rest: own }, lines, rowOf)))
             );
         });
     }
-    if ((line.name.parameter && line.rest.some(isFigure)) || mayBeResult(line, lines)) return true;
-    return !hasFigure(line) && mayLackResult(line, lines);
+    if ((line.name.parameter && line.rest.some(isFigure)) || mayBeResult(line, lines, rowOf)) return true;
+    return !hasFigure(line) && mayLackResult(line, lines, rowOf);
 }
 
 /** Sets `isUnread` on each line that made no row and may still hold a result, so that the user is shown it. */
 export function markUnread(lines) {
     const left = lines.filter((line) => !line.isTaken && !line.isHeader);
+    const rowOf = new Map(lines.flatMap(({ row }) => (row ? [[row.parameter, row]] : [])));
     // An unread line lends its shape to its neighbours on both sides.
-    for (const line of [...left, ...[...left].reverse()]) line.isUnread ||= isUnread(line, lines);
-}
-
-/** A row that may have been cut short: figures follow it that belong to no name, or its unknown name may be a part. */
-export function addCutDoubts(lines) {
-    const isStray = (line) =>
-        isLoose(line) &&
-        hasFigure(line) &&
-        !NOT_A_RESULT.test(line.folded) &&
-        !hasType(line.rest, 'note') &&
-        !isInSideColumns(line);
-    const isFragment = (line) => isBareName(line) && !isProse(line);
-    const rows = lines.flatMap((line) => line.row ?? []);
-    const spans = rows.map((row) => row.lines.map(({ at }) => at));
-    const strays = spans.map((span) => neighbour(lines, Math.max(...span), 1)).map((line) => isStray(line) && line);
-    const areRowsCut = strays.filter(Boolean).length > Math.max(2, rows.length / 4);
-    const hasCapitals = rows.filter(({ name }) => /^[A-Z]/.test(name)).length > rows.length / 2;
-    rows.forEach((row, index) => {
-        if (row.line.layout === 'grid') return;
-        if (areRowsCut || strays[index].isUnread) row.doubts.add('column');
-        const beside = [lines[Math.min(...spans[index]) - 1], lines[Math.max(...spans[index]) + 1]];
-        const [above] = beside;
-        if (isFragment(above) && !above.name.parameter && PREFIX.test(above.folded)) row.doubts.add('name');
-        const lacksStart = /^\(|^[^(]*\)/.test(row.name) || (hasCapitals && /^[a-z]{4}/.test(row.name));
-        if (!row.parameter && (isUnfinished(row.name) || lacksStart || beside.some(isFragment))) row.doubts.add('name');
-    });
+    for (const line of [...left, ...[...left].reverse()]) line.isUnread ||= isUnread(line, lines, rowOf);
 }

@@ -1,13 +1,14 @@
 import { nanoid } from 'nanoid/non-secure';
+import { holdsFile } from '../domain/cases/attachments.js';
 import { TEXT_FIELDS } from '../domain/cases/fields.js';
 import { caseFolder } from '../domain/cases/wasteCase.js';
 import { copyFile, keepFile, removeFile } from './files';
 
 /** Keeps a report's PDF until its assessment is saved or discarded. In a case's folder, it goes when the case does. */
-export async function holdReportFile({ uri, name, size }, caseId) {
+export async function holdReportFile({ uri, path: attachedPath, name, size }, caseId) {
     const id = nanoid();
     const path = `${caseId ? caseFolder(caseId) : 'unsaved'}/unsaved-report-${id}.pdf`;
-    await keepFile(uri, path);
+    await (attachedPath ? copyFile(attachedPath, path) : keepFile(uri, path));
     return { id, path, name, size };
 }
 
@@ -28,7 +29,7 @@ export async function reportChanges(reports, wasteCase) {
     const replaces = !isAdded && wasteCase.assessment !== null;
     const attachments = wasteCase.attachments.filter((held) => !(replaces && isReportFile(held)));
     for (const file of filesOf(reports)) {
-        if (attachments.some(({ name, size }) => name === file.name && size === file.size)) continue;
+        if (holdsFile(attachments, file)) continue;
         const path = `${caseFolder(wasteCase.id)}/lab-report-${file.id}.pdf`;
         await copyFile(file.path, path);
         attachments.push({ ...file, kind: 'labReport', path });

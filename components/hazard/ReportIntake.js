@@ -1,6 +1,8 @@
 import { memo, useState } from 'react';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { unreadReports } from '../../domain/cases/attachments';
 import { draftOfReport, hasResults, isSameSample, withReport } from '../../domain/hazard/draft';
+import { useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { holdReportFile, releaseReportFiles } from '../../services/labReports';
 import { ActionButton } from '../buttons';
@@ -13,6 +15,7 @@ export const ReportIntake = memo(function ReportIntake({ work, caseId, onTaken }
     const { t, language } = useText();
     const { showFault } = useFeedback();
     const [waiting, setWaiting] = useState(null);
+    const attached = useCaseValue(caseId, unreadReports) ?? [];
 
     async function take(report, isAdded) {
         setWaiting(null);
@@ -36,6 +39,7 @@ export const ReportIntake = memo(function ReportIntake({ work, caseId, onTaken }
     return (
         <>
             <ReportImport
+                attached={attached}
                 onImport={(report) => (hasResults(work.getState().draft) ? setWaiting(report) : take(report, false))}
             />
             <BottomSheet visible={waiting !== null} title={t('hazard.report.title')} onClose={() => setWaiting(null)}>

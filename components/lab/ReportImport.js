@@ -2,7 +2,7 @@ import { useState } from 'react';
 import * as limits from '../../domain/lab/limits';
 import { readReportText } from '../../domain/lab/report';
 import { useText } from '../../hooks/useText';
-import { openReportFile } from '../../services/reportFile';
+import { openReportFile, readAttachedReport } from '../../services/reportFile';
 import { ActionButton } from '../buttons/ActionButton';
 import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
@@ -10,10 +10,10 @@ import { PasteSheet } from './PasteSheet';
 import { ReviewSheet } from './ReviewSheet';
 
 /**
- * Opens or takes a pasted report and has the user check it. `onImport` then gets
- * `{ rows, dryMatterPercent, ph, reportNumber, reportDate, file }`.
+ * Reads a report that is picked, pasted or among those `attached`, and has the user check it. `onImport` then gets
+ * `{ rows, findings, dryMatterPercent, ph, reportNumber, reportDate, file }`.
  */
-export const ReportImport = ({ onImport }) => {
+export const ReportImport = ({ attached, onImport }) => {
     const { t } = useText();
     const [step, setStep] = useState(null);
     const [report, setReport] = useState(null);
@@ -23,10 +23,10 @@ export const ReportImport = ({ onImport }) => {
         setReport({ ...read, key: (report?.key ?? 0) + 1 });
         setStep('review');
     };
-    const open = async () => {
+    const open = async (readFile) => {
         setError(null);
         setStep('reading');
-        const read = await openReportFile().catch(() => ({ error: 'unopened' }));
+        const read = await readFile().catch(() => ({ error: 'unopened' }));
         if (read && !read.error) return review(read);
         setError(read?.error);
         return setStep(null);
@@ -44,6 +44,16 @@ export const ReportImport = ({ onImport }) => {
 
     return (
         <Column gap="sm">
+            {attached.map((file) => (
+                <ActionButton
+                    key={file.id}
+                    variant="secondary"
+                    icon="attach-outline"
+                    label={t('hazard.report.readAttached', { name: file.name })}
+                    disabled={step === 'reading'}
+                    onPress={() => open(() => readAttachedReport(file))}
+                />
+            ))}
             <Row wrap>
                 <ActionButton
                     grow
@@ -51,7 +61,7 @@ export const ReportImport = ({ onImport }) => {
                     icon="document-attach-outline"
                     label={t('lab.open')}
                     busy={step === 'reading'}
-                    onPress={open}
+                    onPress={() => open(openReportFile)}
                 />
                 <ActionButton
                     grow

@@ -13,10 +13,16 @@ export const attachmentSchema = v.object({
     size: v.number(),
 });
 
+export const holdsFile = (files, { name, size }) => files.some((held) => held.name === name && held.size === size);
+
+/** The attached test reports that the case's calculation, if it has one, was not read from. */
+export const unreadReports = ({ attachments, assessment }) =>
+    attachments.filter((file) => file.kind === 'labReport' && !holdsFile(assessment?.sourceFiles ?? [], file));
+
 /** Why a picked file cannot join these attachments, before it is read. */
 export function attachmentProblem({ name, size }, attachments) {
     if (size > MAX_ATTACHMENT_MB * 1e6) return 'tooLarge';
-    if (attachments.some((held) => held.name === name && held.size === size)) return 'held';
+    if (holdsFile(attachments, { name, size })) return 'held';
     return attachments.length >= MAX_ATTACHMENTS ? 'limit' : null;
 }
 

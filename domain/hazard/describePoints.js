@@ -24,15 +24,16 @@ const parameterNames = (ids, language) => listOf(ids.map((id) => parameterById(i
 export function describePoints(saved, language, code = null) {
     const t = translatorFor(language);
     const assessment = inCurrentShape(saved);
-    const points = assessment.points.map(({ key, kind, hps, rowIds, substanceIds, reason }) => {
+    const points = assessment.points.map(({ key, kind, hps, rowIds, substanceIds, source, reason }) => {
         const values = {
+            source,
             rows: rowNames(assessment, rowIds, language),
             printed: printedValues(assessment, rowIds, language),
             substances: parameterNames(substanceIds, language),
         };
         return {
             ...{ key, kind, hps, rowIds, substanceIds },
-            title: [hps.join(', '), t(`hazardPoints.${kind}.title`)].filter(Boolean).join(': '),
+            title: [hps.join(', '), t(`hazardPoints.${kind}.title`, values)].filter(Boolean).join(': '),
             text: t(`hazardPoints.${kind}.text`, values),
             settledBy: t(`hazardPoints.${kind}.settledBy`, values),
             reason: reason?.[language] ?? '',

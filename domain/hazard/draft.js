@@ -5,6 +5,7 @@ import { calculate } from './calculation.js';
 import { mayBeFluid, totalMgKg, WHOLE_MG_KG } from './engine.js';
 import { inCurrentShape } from './formatOne.js';
 import { storedAmount } from './measure.js';
+import { excludedPoints } from './points.js';
 import { editableRow, isBlank, newRow, readRow } from './rows.js';
 import { MG_KG_PER_PERCENT } from './thresholds.js';
 
@@ -22,13 +23,15 @@ export const EMPTY_DRAFT = {
     testReasons: {},
     closures: {},
     setAside: {},
+    sourceFiles: [],
+    findings: [],
 };
 
 const asText = (value, language) => (value === null || value === undefined ? '' : editableNumber(value, language));
 
 /** A saved assessment, ready to edit, with the substances as they were when it was saved. */
 export function draftOf(saved, language) {
-    const { rows, conditions, points, setAside } = inCurrentShape(saved);
+    const { rows, conditions, points, setAside, sourceFiles, findings } = inCurrentShape(saved);
     const { dryMatterPercent, ph, viscosity, ...judgements } = conditions;
     return {
         ...judgements,
@@ -43,6 +46,8 @@ export function draftOf(saved, language) {
         viscosity: asText(viscosity, language),
         closures: Object.fromEntries(points.flatMap(({ key, reason }) => (reason ? [[key, reason]] : []))),
         setAside,
+        sourceFiles,
+        findings,
     };
 }
 
@@ -69,13 +74,18 @@ export const draftForCode = (code, physicalState) => ({
 });
 
 /** A draft of one report. Nothing that was typed or judged for other results is carried over. */
-export const draftOfReport = ({ rows, dryMatterPercent, ph }, physicalState, language) => ({
-    ...EMPTY_DRAFT,
-    physicalState,
-    rows: rows.map((row) => editableRow(row, language)),
-    dryMatter: asText(dryMatterPercent, language),
-    ph: asText(ph, language),
-});
+export function draftOfReport({ rows: read, findings = [], file, dryMatterPercent, ph }, physicalState, language) {
+    const rows = read.map((row) => editableRow(row, language));
+    return {
+        ...EMPTY_DRAFT,
+        physicalState,
+        rows,
+        dryMatter: asText(dryMatterPercent, language),
+        ph: asText(ph, language),
+        sourceFiles: file ? [{ name: file.name, size: file.size }] : [],
+        findings: findings.map(({ rowIndex, ...finding }) => ({ ...finding, rowId: rows[rowIndex]?.id ?? null })),
+    };
+}
 
 /** Whether the draft holds anything that a report would put an end to. */
 export const hasResults = (draft) =>
@@ -98,6 +108,8 @@ export function withReport(draft, report, language) {
         rows: [...draft.rows.filter((row) => !isBlank(row)), ...added.rows],
         dryMatter: draft.dryMatter || added.dryMatter,
         ph: draft.ph || added.ph,
+        sourceFiles: [...draft.sourceFiles, ...added.sourceFiles],
+        findings: [...draft.findings, ...added.findings],
     };
 }
 
@@ -120,7 +132,7 @@ export function readCondition(name, text, language) {
  * or `rows` with the `faultyRows`. A blank row is an analysis that was not made, and is left out.
  */
 export function assessDraft(draft, language) {
-    const { physicalState, hydrocarbonOrigin, testResults, testReasons } = draft;
+    const { physicalState, hydrocarbonOrigin, testResults, testReasons, sourceFiles, findings } = draft;
     const refused = (problem, facts) => ({ assessment: null, problem, ...facts });
 
     const rows = draft.rows.filter((row) => !isBlank(row)).map((row) => ({ ...row, ...readRow(row, language) }));
@@ -142,5 +154,7 @@ export function assessDraft(draft, language) {
     const calculation = calculate(rows, conditions, draft.closures);
     const total = totalMgKg(calculation.substanceAmounts);
     if (total.gt(WHOLE_MG_KG)) return refused('total', { totalPercent: storedAmount(total) / MG_KG_PER_PERCENT });
-    return { assessment: buildAssessment(calculation, conditions, draft.setAside), problem: null };
+    const points = [...calculation.points, ...excludedPoints(draft, rows)];
+    const assessment = { ...buildAssessment(calculation, conditions, draft.setAside), points, sourceFiles, findings };
+    return { assessment, problem: null };
 }

@@ -65,5 +65,7 @@ export function inCurrentShape(assessment) {
             ...(takenAtLimit.length ? [{ kind: 'takenAtLimit', rowIds: takenAtLimit }] : []),
         ],
         setAside: {},
+        sourceFiles: [],
+        findings: [],
     };
 }

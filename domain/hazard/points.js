@@ -29,6 +29,7 @@ export const POINT_KINDS = [
     'unknownName',
     'unclassified',
     'otherUnit',
+    'excluded',
     'earlierRules',
 ];
 
@@ -114,6 +115,23 @@ export function pointsOf({ lines, run, markers, pops, hydrocarbons }, conditions
     return gathered([...findings, ...unjudgedPoints(lines)]).map((point) => {
         const key = keyOf(point, lines, conditions);
         return { ...point, key, reason: closures[key] ?? null };
+    });
+}
+
+/** A point for each of a report's findings that `rows` lack: it was left out at the reading, or deleted since. */
+export function excludedPoints({ findings, closures }, rows) {
+    const excluded = findings.filter(({ rowId }) => !rows.some(({ id }) => id === rowId));
+    return [...new Map(excluded.map(({ source, parameterId }) => [source, parameterId]))].map(([source, id]) => {
+        const key = `excluded|${source}`;
+        return {
+            key,
+            kind: 'excluded',
+            hps: [],
+            rowIds: [],
+            substanceIds: [id],
+            source,
+            reason: closures[key] ?? null,
+        };
     });
 }
 

@@ -14,6 +14,7 @@ const USUAL = {
     lastMarkers: ['otherMarkers', 'laboratory'],
     extremePh: ['reserve', 'composition'],
     unknownName: ['safetySheets', 'laboratory'],
+    excluded: ['notOfSample', 'countedElsewhere', 'laboratory'],
     flashPoint: TESTED,
     flashPointGiven: ['negativeTest', 'laboratory'],
     test: TESTED,

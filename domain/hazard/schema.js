@@ -57,11 +57,21 @@ const printed = {
     reason,
 };
 
+// What was read: the files, and each line that finds a hazardous substance, with the row that it became, if any.
+const fromReports = {
+    sourceFiles: v.optional(v.array(v.object({ name: v.string(), size: v.number() })), []),
+    findings: v.optional(
+        v.array(v.object({ parameterId: v.string(), source: v.string(), rowId: v.nullable(v.string()) })),
+        [],
+    ),
+};
+
 // A null `highMgKg` has no ceiling. Both are null for a row that is not counted.
 const amounts = { lowMgKg: optionalNumber, highMgKg: optionalNumber };
 
 const currentSchema = v.object({
     ...shared,
+    ...fromReports,
     rows: v.array(
         v.object({
             ...printed,
@@ -95,7 +105,15 @@ const currentSchema = v.object({
         }),
     ),
     points: v.array(
-        v.object({ key: v.string(), kind: v.picklist(POINT_KINDS), hps: ids, rowIds: ids, substanceIds: ids, reason }),
+        v.object({
+            key: v.string(),
+            kind: v.picklist(POINT_KINDS),
+            hps: ids,
+            rowIds: ids,
+            substanceIds: ids,
+            source: v.optional(v.string()),
+            reason,
+        }),
     ),
     notices: v.array(v.object({ kind: v.picklist(NOTICE_KINDS), rowIds: ids })),
     setAside: reasons,
@@ -130,6 +148,7 @@ export const assessmentSchema = v.union([currentSchema, formatOneSchema]);
 /** An assessment as it is being typed. */
 export const draftSchema = v.object({
     ...judgements,
+    ...fromReports,
     rows: v.array(v.object({ ...printed, text: v.string() })),
     dryMatter: v.string(),
     ph: v.string(),

@@ -1,5 +1,6 @@
 // The user's check of a report. An entry is a reading or an unread line, and is `open`, `kept` or `left` out.
 import { conditionsOf, isCondition, isPossibleCondition } from './conditions.js';
+import { findingsOf } from './findings.js';
 
 const BLANK = { name: '', parameterId: null, value: null, sign: '=', unit: null, basis: 'asReceived', choices: [] };
 
@@ -95,13 +96,19 @@ export function withSharedAnswer(entries, { doubt, entries: sharing }, changesFo
     return withRepeatsSettled(all);
 }
 
-/** What the assessment takes from the kept entries: `{ rows, dryMatterPercent, ph }`. */
+/** What the assessment takes from the entries: `{ rows, findings, dryMatterPercent, ph }`. */
 export function resultsOf(entries) {
     const kept = entries.filter(({ status }) => status === 'kept').sort((a, b) => a.key - b.key);
-    const rows = kept
-        .filter((entry) => !isCondition(entry))
-        .map(({ parameterId, name, value, sign, unit, basis }) => ({ parameterId, name, value, sign, unit, basis }));
-    return { rows, ...conditionsOf(kept) };
+    const results = kept.filter((entry) => !isCondition(entry));
+    const rowOf = ({ parameterId, name, value, sign, unit, basis }) => ({
+        parameterId,
+        name,
+        value,
+        sign,
+        unit,
+        basis,
+    });
+    return { rows: results.map(rowOf), findings: findingsOf(entries, results), ...conditionsOf(kept) };
 }
 
 /** The number and date that go with the kept entries. The date is known only for a file's first report. */

@@ -5,6 +5,8 @@ import { assessDraft, EMPTY_DRAFT } from '../../domain/hazard/draft.js';
 import { substanceById } from '../../domain/hazard/library.js';
 import { usualReason } from '../../domain/hazard/reasons.js';
 import { newRow } from '../../domain/hazard/rows.js';
+import { readReportText } from '../../domain/lab/report.js';
+import { entriesOf, resultsOf } from '../../domain/lab/review.js';
 
 export const PROFILE = {
     ...EMPTY_PROFILE,
@@ -53,6 +55,14 @@ export const assessmentOf = (mgKgById) => assessDraft(solidDraft(mgKgById), 'it'
 export function clearAssessment(code) {
     const setAside = Object.fromEntries(findEntry(code).analyses.map((id) => [id, usualReason('notRelevant')]));
     return assessDraft({ ...solidDraft({ Pb: '10' }), setAside }, 'it').assessment;
+}
+
+/** A checked report whose lead and asbestos were kept, and whose further `lines` were left out. */
+export function reportLeavingOut(...lines) {
+    const kept = ['Piombo mg/kg 40', 'Amianto mg/kg <1000'];
+    const text = ['Rapporto di prova n. 1 del 01/12/2026', 'Parametro U.M. Risultato', ...kept, ...lines].join('\n');
+    const checked = (entry) => ({ ...entry, status: entry.key < kept.length ? 'kept' : 'left' });
+    return resultsOf(entriesOf(readReportText(text)).map(checked));
 }
 
 /** Cases as the `records` of `renderApp` and `openApp`. */

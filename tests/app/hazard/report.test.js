@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { newAttachment } from '../../../domain/cases/wasteCase';
+import { writeText } from '../../../services/files';
 import { pdfPages } from '../../../services/pdfText';
 import { archivedFiles, filesUnder, wipeDevice } from '../../support/device';
 import { press, type } from '../../support/renderApp';
@@ -21,10 +23,13 @@ async function open(name, text) {
     await press('Open report');
 }
 
-async function openPdf(name, ...lines) {
+const nextPdfHolds = (...lines) =>
     pdfPages.mockResolvedValueOnce({
         pages: [lines.map((text, at) => ({ text, x: 0, y: 20 * at, width: 200, height: 10 }))],
     });
+
+async function openPdf(name, ...lines) {
+    nextPdfHolds(...lines);
     await open(name, `%PDF-1.7 ${name} %%EOF`);
 }
 
@@ -73,6 +78,26 @@ test('a second report is added to the first, and a third replaces both with thei
     await press('Use 1 result');
     await press('Replace the results');
     expect(await saved()).toEqual(['', null, [], 1]);
+});
+
+test('an attached report is read without picking it again, and stays attached once', async () => {
+    const pdf = '%PDF-1.7 c.pdf %%EOF';
+    const attachment = newAttachment('A', 'labReport', 'c.pdf', pdf.length);
+    const wasteCase = soilCase({ id: 'A', attachments: [attachment] });
+    await writeText(attachment.path, pdf);
+    await openFor(wasteCase);
+    nextPdfHolds('Rapporto di prova n. 5 del 01/12/2026', 'Piombo mg/kg 9000');
+    await press('Read the attached c.pdf');
+    await press('Use 1 result');
+    await press('Save to the case');
+
+    expect(await stored(wasteCase)).toMatchObject({
+        testReport: '5',
+        declaredHps: ['HP10', 'HP14'],
+        attachments: [attachment],
+    });
+    expect(Object.values(archivedFiles())).toEqual([pdf]);
+    expect(screen.queryByRole('button', { name: /Read the attached/ })).toBeNull();
 });
 
 test('a report with another dry matter cannot be added', async () => {

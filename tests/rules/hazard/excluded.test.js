@@ -4,6 +4,8 @@ import { describePoints } from '../../../domain/hazard/describe.js';
 import { assessDraft, draftOf, draftOfReport, withReport } from '../../../domain/hazard/draft.js';
 import { EDITS } from '../../../domain/hazard/edits.js';
 import { usualReasonsFor } from '../../../domain/hazard/reasons.js';
+import { readReportText } from '../../../domain/lab/report.js';
+import { entriesOf, resultsOf, samplesToChoose, withSamples } from '../../../domain/lab/review.js';
 import { reportLeavingOut } from '../../support/cases.js';
 
 const draftWithout = (...lines) => draftOfReport(reportLeavingOut(...lines), 'solid', 'it');
@@ -16,6 +18,7 @@ test.each([
     'Nichel mg/kg 1.250',
     'Piombo mg/kg 9000',
     'Zinco mg/kg 100-200',
+    'Nel campione si osserva la presenza di frammenti di crisotilo.',
 ])('leaving out "%s" keeps the verdict open', (line) => {
     expect(excluded(draftWithout(line))).toEqual([line]);
     expect(verdictOf(assessed(draftWithout(line)))).toBe('open');
@@ -33,6 +36,13 @@ test.each([
     ['Rapporto di prova n. 2 del 02/12/2026', 'Parametro U.M. Risultato', 'Nichel mg/kg 50'],
 ])('leaving out "%s" needs no reason', (...lines) => {
     expect(verdictOf(assessed(draftWithout(...lines)))).toBe('nonHazardous');
+});
+
+test('whichever sample is chosen, the lines of the other need no reason', () => {
+    const sample = (number) => `Rapporto di prova n. ${number}\nParametro U.M. Risultato\nPiombo mg/kg ${number}`;
+    const entries = entriesOf(readReportText(`${sample(11)}\n${sample(12)}`));
+    const sources = (chosen) => resultsOf(withSamples(entries, [chosen])).findings.map(({ source }) => source);
+    expect(samplesToChoose(entries).map(sources)).toEqual([['Piombo mg/kg 11'], ['Piombo mg/kg 12']]);
 });
 
 test('a finding that is deleted or blanked in the table is left out too, until it is put back', () => {

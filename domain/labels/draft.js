@@ -3,6 +3,7 @@ import { declarationOf, declaredGrounds, hazardGrounds } from '../cases/hazardGr
 import { codeProblem } from '../cases/signing.js';
 import { fieldText } from '../cases/values.js';
 import { findEntry } from '../catalogue/entries.js';
+import { verdictOf } from '../hazard/assessment.js';
 
 export const PICTOGRAMS = Array.from({ length: 9 }, (_, index) => `GHS0${index + 1}`);
 export const TEXT_LIMITS = { description: 160, producer: 200 };
@@ -43,6 +44,8 @@ export const emptyLabel = (today) => ({
     pictograms: [],
     asbestos: false,
     sharps: false,
+    /** The non-hazardous mirror code that the case's calculation leaves open. */
+    openCode: null,
 });
 
 /** Adds and removes only the pictograms of the HPs that changed, so that the user's own choices stay. */
@@ -69,13 +72,16 @@ export const withoutWaste = (draft) => ({
 
 /** The label of a case's waste, dated today. It takes nothing that was entered for an earlier client or code. */
 export function labelOfCase(wasteCase, today) {
-    const entry = findEntry(wasteCase.code);
-    // On a non-hazardous mirror code the calculation comes along too, so that its contradiction stops the label.
-    const grounds = entry?.mirror && !entry.hazardous ? hazardGrounds(wasteCase) : declaredGrounds(wasteCase);
+    const { code, assessment } = wasteCase;
+    const entry = findEntry(code);
+    // On a non-hazardous mirror code the calculation comes along too, so that a hazardous or open one stops the label.
+    const isCalculated = assessment && entry?.mirror && !entry.hazardous;
+    const grounds = isCalculated ? hazardGrounds(wasteCase) : declaredGrounds(wasteCase);
     const { declaredHps, popGround } = declarationOf(grounds);
     const label = {
-        ...withHps(withCode(emptyLabel(today), wasteCase.code), declaredHps),
+        ...withHps(withCode(emptyLabel(today), code), declaredHps),
         popGround,
+        openCode: isCalculated && verdictOf(assessment, code) === 'open' ? code : null,
         description: tidy(wasteCase.description),
         producer: fieldText(wasteCase, awaitsAnswer(wasteCase, 'client') ? 'client' : 'producerName'),
     };
@@ -90,7 +96,7 @@ export function labelProblems(draft) {
     const tooLong = (field) =>
         tidy(draft[field]).length > TEXT_LIMITS[field] && { error: 'tooLong', limit: TEXT_LIMITS[field] };
     const problems = {
-        code: codeProblem(entry),
+        code: codeProblem(entry) ?? (draft.code === draft.openCode && { error: 'calculationOpen' }),
         description: tooLong('description'),
         producer: tidy(draft.producer) ? tooLong('producer') : { error: 'producerMissing' },
         date: !draft.date && { error: 'dateMissing' },

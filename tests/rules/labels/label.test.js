@@ -5,7 +5,9 @@ import { labelContent } from '../../../domain/labels/content.js';
 import { labelDocument } from '../../../domain/labels/document.js';
 import { labelOfCase, labelProblems, withCode, withHps } from '../../../domain/labels/draft.js';
 import { measuredWords, wrapWords } from '../../../domain/documents/wrap.js';
+import { assessmentOf } from '../../support/cases.js';
 import { COMPANY, labelFor } from '../../support/labels.js';
+import { soilCase } from '../../support/soil.js';
 
 const textsOf = (draft, language = 'it') =>
     labelContent(draft, language).rows.map(({ text }) => text.replace(/\s/g, ' '));
@@ -78,6 +80,14 @@ test("a case fills the label, and its calculation stops a mirror code's non-haza
     const assessment = { results: [{ hp: 'HP7', outcome: 'triggered' }], popExceeded: false };
     const contradicted = labelOfCase({ ...record, code: '170504', declaredHps: [], assessment }, '2027-01-06');
     expect(Object.keys(labelProblems(contradicted))).toEqual(['declaredHps']);
+});
+
+test("an open calculation stops a mirror code's non-hazardous label too", () => {
+    const assessment = assessmentOf({ 'hydrocarbons-c10-c40': '5000', 'benzo-a-pyrene': '150' });
+    const label = labelOfCase(soilCase({ assessment }), '2027-01-06');
+    expect(labelProblems(label)).toEqual({ code: { error: 'calculationOpen' } });
+    expect(labelProblems(withCode(label, '170503'))).toEqual({});
+    expect(labelProblems(labelOfCase(soilCase(), '2027-01-06'))).toEqual({});
 });
 
 test("users' text stays text in the page and the file name", () => {

@@ -24,8 +24,8 @@ const INITIAL_STATE = {
     // A save copies only `changed`, so it costs the same however many cases are `loaded`. Null there means deleted.
     loaded: new Map(),
     changed: new Map(),
-    /** A new case that nobody has touched. It is neither listed nor stored. */
-    blank: null,
+    /** New cases and renewals that nobody has touched, by id. They are neither listed nor stored. */
+    blanks: new Map(),
     /** Sorts when first called after a change, so that typing under a hidden list sorts nothing. */
     listing: () => [],
     /** Counts the cases made since launch. */
@@ -36,9 +36,9 @@ const INITIAL_STATE = {
     photoImport: null,
 };
 
-export function selectCase({ loaded, changed, blank }, id) {
+export function selectCase({ loaded, changed, blanks }, id) {
     if (changed.has(id)) return changed.get(id);
-    return loaded.get(id) ?? (blank?.id === id ? blank : null);
+    return loaded.get(id) ?? blanks.get(id) ?? null;
 }
 
 const byId = (cases) => new Map(cases.map((wasteCase) => [wasteCase.id, wasteCase]));
@@ -66,13 +66,14 @@ export function createCaseStore(storage) {
 
     /** Puts `[id, case]` pairs in memory at once. A null case is none. */
     function showAll(entries) {
-        const { changed, listing, saveFault } = getState();
+        const { changed, blanks, listing, saveFault } = getState();
         const keepsRow = ([id, next]) =>
             next && rows.has(id) && LISTED_FIELDS.every((field) => get(id)[field] === next[field]);
         const relisted = entries.filter((entry) => !keepsRow(entry));
         relisted.forEach(([id, next]) => (next ? rows.set(id, listingRow(next)) : rows.delete(id)));
         setState({
             changed: new Map([...changed, ...entries]),
+            blanks: new Map([...blanks].filter(([blankId]) => !entries.some(([id]) => id === blankId))),
             listing: relisted.length > 0 ? newListing() : listing,
             saveFault: unsavedIds.size > 0 ? saveFault : null,
         });
@@ -149,7 +150,8 @@ export function createCaseStore(storage) {
 
     function add(draft, isStored = true) {
         if (isStored) saveDrafts([draft]);
-        setState(({ blank, createdCount }) => ({ blank: isStored ? blank : draft, createdCount: createdCount + 1 }));
+        else setState(({ blanks }) => ({ blanks: new Map(blanks).set(draft.id, draft) }));
+        setState(({ createdCount }) => ({ createdCount: createdCount + 1 }));
         return draft.id;
     }
 
@@ -197,11 +199,11 @@ export function createCaseStore(storage) {
         duplicate: (id) => add(duplicateOf(edited(get(id), {}))),
         addToJob: (id) => add(anotherWasteOf(get(id))),
 
-        /** Gives the id of the draft that renews a sheet. One that was begun earlier is taken up again. */
+        /** Gives the id of the draft that renews a sheet, stored at its first edit. One begun earlier is taken up again. */
         renew: (id) =>
             getState()
                 .listing()
-                .find((row) => row.renews === id)?.id ?? add(renewalOf(get(id))),
+                .find((row) => row.renews === id)?.id ?? add(renewalOf(get(id)), false),
         discontinue: (id, isDiscontinued) => commit(id, (wasteCase) => ({ ...wasteCase, isDiscontinued })),
 
         /** Waits for the photos on their way. The files go first and the case last: until then it is a whole draft. */

@@ -123,6 +123,14 @@ describe('a sheet that is due', () => {
         expect((await storedCases()).filter(({ renews }) => renews)).toMatchObject([{ renews: 'A', testReport: '' }]);
     });
 
+    test('gains no draft from a renewal that is left untouched', async () => {
+        await start('Cases', [old, rubble({ id: 'B' })]);
+        await press('Renew');
+        await press('Back');
+        expect(screen.getByText('2 cases')).toBeOnTheScreen();
+        expect(await statuses()).toEqual({ A: 'signed', B: 'draft' });
+    });
+
     test('leaves the list once its waste is no longer produced', async () => {
         await start('Cases', [old]);
         await press(/Review due/);

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { OPTIONAL_GROUPS } from '../../domain/cases/fields';
-import { calculationSummary, declaredHazards, fieldText } from '../../domain/cases/values';
+import { declaredHazards, fieldText } from '../../domain/cases/values';
+import { calculationJudgements } from '../../domain/documents/findings';
+import { calculationBlock } from '../../domain/documents/sheet';
 import { useText } from '../../hooks/useText';
 import { space } from '../../utils/tokens';
 import { Column, Copy, Fact, Row } from '../common';
@@ -13,6 +15,14 @@ const REST = ['bases', 'hazardBasis', ...Object.values(otherGroups).flat(), 'att
 // A plant looks for these, so their absence is shown.
 const EXPECTED = ['producerTaxCode', 'site', 'originProcess', 'description', 'physicalState'];
 const LONGEST_HALF_LINE = 40;
+
+/** The calculation and the reasons given in it, in the sheet's own words. */
+const calculationFacts = (wasteCase, language) => [
+    ...calculationBlock(wasteCase, language).cells.map(({ label, value }) => [label, value]),
+    ...calculationJudgements(wasteCase, language)
+        .filter(({ isOpen }) => !isOpen)
+        .map(({ text, reason }) => [[text].flat().join('\n'), reason]),
+];
 
 /** All the answers of a case, to read, but for the fields `omitted`. */
 export const CaseFacts = ({ wasteCase, omitted = [] }) => {
@@ -29,14 +39,14 @@ export const CaseFacts = ({ wasteCase, omitted = [] }) => {
     const facts = [
         ...factsOf([...SOURCE, ...WASTE]),
         [t('cases.fields.declaredHps'), hazards.join('\n')],
-        [t('cases.calculation.title'), wasteCase.assessment && calculationSummary(wasteCase.assessment, language)],
+        ...(wasteCase.assessment ? calculationFacts(wasteCase, language) : []),
         ...factsOf(REST),
     ].filter(([, value, isExpected]) => value || isExpected);
 
     return (
         <View style={styles.facts}>
-            {facts.map(([label, value]) => (
-                <View key={label} style={value.length > LONGEST_HALF_LINE ? styles.wide : styles.half}>
+            {facts.map(([label, value], index) => (
+                <View key={index} style={value.length > LONGEST_HALF_LINE ? styles.wide : styles.half}>
                     <Fact label={label}>{value || <Copy color="warning">{t('cases.review.notStated')}</Copy>}</Fact>
                 </View>
             ))}

@@ -55,7 +55,7 @@ export const VerdictCard = ({ reading, code, caseState, onSwitchCode, onRecalcul
     const { assessment } = reading;
     if (!assessment) return <Obstacle reading={reading} />;
 
-    const { verdict, title, grounds } = describeVerdict(assessment, language, code);
+    const { verdict, title, grounds, restriction } = describeVerdict(assessment, language, code);
     const { ink, fill, icon } = tones[TONES[verdict]];
     const bearing = bearingOnCode(assessment, code);
     const { physicalState } = assessment.conditions;
@@ -77,6 +77,7 @@ export const VerdictCard = ({ reading, code, caseState, onSwitchCode, onRecalcul
                     {`: ${ground.cause}`}
                 </Copy>
             ))}
+            {restriction ? <Notice tone="warning">{restriction}</Notice> : null}
             {bearing && (
                 <Copy variant="strong">
                     {t(`hazard.bearing.${bearing.kind}`, {

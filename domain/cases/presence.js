@@ -10,7 +10,15 @@ const isPresent = ({ sign, value }) => sign === '>' || (sign === '=' && value > 
 
 const rowsOf = (assessment) => (assessment ? inCurrentShape(assessment).rows.filter(isPresent) : []);
 
-export const findsAsbestos = (assessment) => rowsOf(assessment).some(isAsbestos);
+export const asbestosRows = (assessment) => rowsOf(assessment).filter(isAsbestos);
+
+export const findsAsbestos = (assessment) => asbestosRows(assessment).length > 0;
+
+/** Whether a line of the report that found asbestos was left out. */
+export const leavesOutAsbestos = (assessment) =>
+    inCurrentShape(assessment).points.some(
+        ({ kind, substanceIds: [parameterId] }) => kind === 'excluded' && isAsbestos({ parameterId }),
+    );
 
 /** The names of the POPs, each in both languages. Format 1 kept no list of POP checks, so its rows stand in. */
 export function popsFound(assessment) {

@@ -1,9 +1,10 @@
 import { translatorFor } from '../../locales/index.js';
 import { describeDoubts } from '../cases/doubts.js';
+import { asbestosRows, leavesOutAsbestos } from '../cases/presence.js';
 import { openGrounds, verdictOf } from '../hazard/assessment.js';
 import { describeAssessment, describeEntries, describePoints, describeVerdict } from '../hazard/describe.js';
 import { listOf, rowNames } from '../hazard/describePoints.js';
-import { rowName } from '../hazard/describeRows.js';
+import { printedText, rowName } from '../hazard/describeRows.js';
 import { inCurrentShape } from '../hazard/formatOne.js';
 import { tableBlock } from './content.js';
 
@@ -25,13 +26,24 @@ export function noticesOf(saved, language) {
     const t = translatorFor(language);
     const assessment = inCurrentShape(saved);
     const entries = describeEntries(assessment, language);
-    return assessment.notices.map(({ kind, rowIds }) => ({
-        kind,
-        text: t(`${ADVISING_NOTICES.includes(kind) ? 'documents' : 'hazard'}.notices.${kind}`, {
-            substances: rowNames(assessment, rowIds, language),
-            results: listOf(entries.filter(({ id }) => rowIds.includes(id)).map(({ printed }) => printed)),
-        }),
-    }));
+    const isMisleading = ({ kind }) => kind === 'asbestosNotExcluded' && leavesOutAsbestos(assessment);
+    return assessment.notices
+        .filter((notice) => !isMisleading(notice))
+        .map(({ kind, rowIds }) => ({
+            kind,
+            text: t(`${ADVISING_NOTICES.includes(kind) ? 'documents' : 'hazard'}.notices.${kind}`, {
+                substances: rowNames(assessment, rowIds, language),
+                results: listOf(entries.filter(({ id }) => rowIds.includes(id)).map(({ printed }) => printed)),
+            }),
+        }));
+}
+
+/** The asbestos that was found, whatever the amount, or "". */
+export function asbestosText(assessment, language) {
+    const results = listOf(
+        asbestosRows(assessment).map((row) => `${rowName(row, language)} ${printedText(row, language)}`),
+    );
+    return results && translatorFor(language)('documents.calculation.asbestos', { results });
 }
 
 /** For an assessment with no list of POP checks: it measured none, or format 1 kept only their outcome. */
@@ -58,7 +70,8 @@ export function popText(assessment, language) {
     return [...new Set(pops.map(({ outcomeLabel }) => outcomeLabel))].map(lineOf).join('\n');
 }
 
-function calculationJudgements({ assessment, code }, language) {
+/** Each choice, test and point of a calculation, as `{ text, reason, isOpen }`. A point's `text` is two lines. */
+export function calculationJudgements({ assessment, code }, language) {
     const t = translatorFor(language);
     const { results, conditions, rows } = inCurrentShape(assessment);
     const points = describePoints(assessment, language, code);

@@ -12,16 +12,22 @@ import {
     textBlock,
     wasteSections,
 } from './content.js';
-import { calculationText, judgementsBlock, noticesOf, popText } from './findings.js';
+import { asbestosText, calculationText, judgementsBlock, noticesOf, popText } from './findings.js';
 
 // These are about the arithmetic, or are in the POP line already. The report has them all.
 const REPORT_NOTICES = ['pop', 'popRestricted', 'repeated', 'sameElement', 'elementAndCompound', 'skinCorrUnlettered'];
 
 /** The calculation in brief, with what it lacks, so that it never reads cleaner than it is. */
-function calculationBlock(wasteCase, language) {
+export function calculationBlock(wasteCase, language) {
     const t = translatorFor(language);
     const notices = noticesOf(wasteCase.assessment, language).filter(({ kind }) => !REPORT_NOTICES.includes(kind));
-    const result = [calculationText(wasteCase, language), ...notices.map(({ text }) => text)].join(' ');
+    const result = [
+        calculationText(wasteCase, language),
+        asbestosText(wasteCase.assessment, language),
+        ...notices.map(({ text }) => text),
+    ]
+        .filter(Boolean)
+        .join(' ');
     return {
         type: 'fields',
         cells: [

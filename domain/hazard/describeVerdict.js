@@ -33,6 +33,15 @@ function decidingGrounds(assessment, language) {
     ];
 }
 
+/** A POP limit that is reached without making the waste hazardous, in words, or "". */
+function restrictionText(assessment, language) {
+    const rowIds = assessment.notices.find(({ kind }) => kind === 'popRestricted')?.rowIds;
+    if (!rowIds) return '';
+    return translatorFor(language)('hazard.notices.popRestricted', {
+        substances: rowNames(assessment, rowIds, language),
+    });
+}
+
 /** The verdict in one line. With a `code`, its missing analyses count. */
 export function verdictTitle(assessment, language, code = null) {
     const t = translatorFor(language);
@@ -45,9 +54,10 @@ export function verdictTitle(assessment, language, code = null) {
     return t(`hazard.verdicts.${verdict}`, { grounds: grounds.join(', '), open: open.join(', ') });
 }
 
-/** `{ verdict, title, grounds }`, where each ground is `{ code, name, cause }`: a property and what decides it. */
+/** `{ verdict, title, grounds, restriction }`. A ground is `{ code, name, cause }`: a property and what decides it. */
 export const describeVerdict = (assessment, language, code = null) => ({
     verdict: verdictOf(assessment, code),
     title: verdictTitle(assessment, language, code),
     grounds: decidingGrounds(inCurrentShape(assessment), language),
+    restriction: restrictionText(inCurrentShape(assessment), language),
 });

@@ -7,7 +7,7 @@ import { newPhoto } from '../../../domain/cases/wasteCase';
 import { dayOf } from '../../../domain/dates';
 import { assessDraft, EMPTY_DRAFT } from '../../../domain/hazard/draft';
 import * as files from '../../../services/files';
-import { caseRecords, completeCase, PROFILE, row } from '../../support/cases';
+import { assessmentOf, caseRecords, clearAssessment, completeCase, PROFILE, row } from '../../support/cases';
 import { press, renderApp, settle, type } from '../../support/renderApp';
 import { drawSignature, openCase, signFromEditor, storedCases } from './steps';
 
@@ -25,6 +25,15 @@ async function chooseCode(query, name) {
 }
 
 describe('the review', () => {
+    test("shows a POP limit that is reached, as the verdict does, and the calculation's reasons", async () => {
+        const assessment = { ...assessmentOf({ hbcdd: '7000' }), setAside: clearAssessment('170504').setAside };
+        const { goTo, caseId } = await openCase('Review', { code: '170504', declaredHps: [], assessment });
+        expect(screen.getByText(/7,000 mg\/kg \(limit /)).toBeOnTheScreen();
+        expect(screen.getByText(/^Not relevant/)).toBeOnTheScreen();
+        await goTo('HpAssessment', { caseId });
+        expect(screen.getByTestId('verdict')).toHaveTextContent(/At the limit of .*Hexabromocyclododecane/);
+    });
+
     test('shows the producer, and holds the pad back until an old report has a reason, which prints', async () => {
         await openCase('Review', { producerTaxCode: '01234567890', testReportDate: '2024-03-06' });
         expect(screen.getByText('01234567890')).toBeOnTheScreen();

@@ -2,13 +2,13 @@ import { doubtsOf, settling, usualReasonsForDoubt } from '../../../domain/cases/
 import { withAssessment } from '../../../domain/cases/wasteCase.js';
 import { CONTENT_BUILDERS, issueRevision } from '../../../domain/documents/issue.js';
 import { noticesOf } from '../../../domain/documents/findings.js';
-import { assessDraft, EMPTY_DRAFT } from '../../../domain/hazard/draft.js';
+import { assessDraft, draftOfReport, EMPTY_DRAFT } from '../../../domain/hazard/draft.js';
 import { substanceById } from '../../../domain/hazard/library.js';
 import { usualReason } from '../../../domain/hazard/reasons.js';
 import hazardWords from '../../../locales/en/hazard.json';
 import pointWords from '../../../locales/en/hazardPoints.json';
 import formatOne from '../../fixtures/format-1/case.json';
-import { assessmentOf, completeCase, PROFILE, row, SIGNING } from '../../support/cases.js';
+import { assessmentOf, completeCase, PROFILE, reportLeavingOut, row, SIGNING } from '../../support/cases.js';
 import { soilCase } from '../../support/soil.js';
 
 const ADVICE = /\b(check|ask|(?<!not )enter|measure|choose|record|recalculate|advised|must be)\b/i;
@@ -175,4 +175,18 @@ describe("the report's properties", () => {
     test('do not judge a solid by the aspiration limit', () => {
         expect(lineOf('HP5', { 'hydrocarbons-heavy': '300' })).not.toContain('H304');
     });
+});
+
+test('the sheet gives asbestos that was found under its limit', () => {
+    const sheet = sections('sheet', soilCase({ assessment: assessmentOf({ asbestos: '600' }) }));
+    expect(sheet.Classification).toMatch(/Asbestos was found in the sample \(Asbestos.* 600 mg\/kg\)/);
+});
+
+test.each(['sheet', 'report'])('the %s gives an excluded asbestos line with its reason, and no reassurance', (kind) => {
+    const draft = draftOfReport(reportLeavingOut('Crisotilo - presente'), 'solid', 'it');
+    const closures = { [assessDraft(draft, 'it').assessment.points[0].key]: usualReason('notOfSample') };
+    const { assessment } = assessDraft({ ...draft, closures }, 'it');
+    const text = Object.values(sections(kind, soilCase({ assessment }))).join('\n');
+    expect(text).toContain('“Crisotilo - presente”. | The line is not a result of this sample');
+    expect(text).not.toContain('not quantified');
 });

@@ -49,6 +49,8 @@ export async function shareIssued(revision, kind, language, onProgress) {
  * The current sheets of signed cases as one PDF, or as few as a phone can print. `onShared(cases)` follows each PDF.
  */
 export async function shareIssuedSheets(cases, language, onProgress, onShared) {
+    // A restore can leave two versions of one case, and only the user knows which holds.
+    if (new Set(cases.map(({ reference }) => reference)).size < cases.length) throw new CaseFault('twoVersions');
     const title = translatorFor(language)('documents.sheet.plural');
     let part = { number: 1, cases: [], pages: [], length: 0 };
     async function sharePart(isOnlyPart) {

@@ -1,11 +1,16 @@
 import { displayCode, findEntry } from '../catalogue/entries.js';
 import { dayOf, displayDay, displayMoment } from '../dates.js';
+import { openGrounds } from '../hazard/assessment.js';
 import { describePoints } from '../hazard/describePoints.js';
+import { hpsWith } from '../hazard/properties.js';
 import { addMonths } from '../storage/calendar.js';
+import { unreadReports } from './attachments.js';
 import { isFilled } from './fields.js';
 import { calculatedGrounds, declaredGrounds, hazardGrounds } from './hazardGrounds.js';
-import { nameKey } from './names.js';
+import { graveSubstancesIn } from './mentions.js';
+import { namesReport } from './names.js';
 import { popsFound } from './presence.js';
+import { removedGrounds } from './removedFinding.js';
 import { isDraft } from './wasteCase.js';
 
 const ASBESTOS_CODES = ['060701', '061304', '101309', '160111', '160212', '170601', '170605'];
@@ -17,11 +22,25 @@ const RECURRING = /\b(al|ogni|per|a|an|every)\b|all'|l'anno/i;
 
 const doubt = (kind, facts, values = () => ({})) => ({ kind, facts, values });
 
+const groundsDoubt = (kind, grounds) =>
+    grounds.length > 0 && doubt(kind, grounds, () => ({ grounds: grounds.join(', ') }));
+
 function undeclaredDoubt(wasteCase, entry) {
     const declared = declaredGrounds(wasteCase);
     const grounds = calculatedGrounds(wasteCase.assessment).filter((ground) => !declared.includes(ground));
-    const kind = entry.hazardous ? 'calculatedNotDeclared' : 'foundOnAbsolute';
-    return grounds.length > 0 && doubt(kind, grounds, () => ({ grounds: grounds.join(', ') }));
+    return groundsDoubt(entry.hazardous ? 'calculatedNotDeclared' : 'foundOnAbsolute', grounds);
+}
+
+/** A ground that the calculation leaves open is the technician's to declare. */
+function unsupportedDoubt(wasteCase) {
+    const { assessment } = wasteCase;
+    const possible = [
+        ...calculatedGrounds(assessment),
+        ...openGrounds(assessment),
+        ...hpsWith(assessment.results, 'testNeeded'),
+    ];
+    const grounds = declaredGrounds(wasteCase).filter((ground) => !possible.includes(ground));
+    return groundsDoubt('declaredNotCalculated', grounds);
 }
 
 function openPointsDoubt(wasteCase) {
@@ -37,16 +56,16 @@ function openPointsDoubt(wasteCase) {
 /** With a non-hazardous mirror code these are no doubts: they stop the signing. */
 function calculationDoubts(wasteCase, entry) {
     if (!entry || !wasteCase.assessment || (entry.mirror && !entry.hazardous)) return [];
-    return [undeclaredDoubt(wasteCase, entry), openPointsDoubt(wasteCase)];
+    return [
+        undeclaredDoubt(wasteCase, entry),
+        entry.hazardous && unsupportedDoubt(wasteCase),
+        openPointsDoubt(wasteCase),
+    ];
 }
 
 const isAttached = ({ attachments }, wanted) => attachments.some(({ kind }) => kind === wanted);
 
 export const hasReport = (wasteCase) => isFilled(wasteCase.testReport) || isAttached(wasteCase, 'labReport');
-
-const numbersIn = (text) => text.split(',').map(nameKey).filter(Boolean);
-export const namesReport = ({ testReport }, earlier) =>
-    numbersIn(earlier).some((one) => numbersIn(testReport).includes(one));
 
 function reportDoubts(wasteCase, today) {
     const { testReport, testReportDate, samplingDate, renewedReport } = wasteCase;
@@ -75,15 +94,34 @@ function basisDoubts(wasteCase, entry) {
 }
 
 function removedFindingDoubt(wasteCase) {
-    const { removedFinding, testReport, assessment } = wasteCase;
-    if (!removedFinding) return null;
-    // Where a number is missing, only new results show that the report is another.
-    const areBothNamed = isFilled(removedFinding.testReport) && isFilled(testReport);
-    const isSameReport = areBothNamed ? namesReport(wasteCase, removedFinding.testReport) : !assessment;
-    const grounds = removedFinding.grounds.filter((ground) => !hazardGrounds(wasteCase).includes(ground));
-    return (
-        isSameReport && grounds.length > 0 && doubt('findingRemoved', grounds, () => ({ grounds: grounds.join(', ') }))
+    const held = hazardGrounds(wasteCase);
+    const grounds = removedGrounds(wasteCase).filter((ground) => !held.includes(ground));
+    return groundsDoubt('findingRemoved', grounds);
+}
+
+/** Results that the case should have been calculated from. */
+function unreadDoubts(wasteCase, entry) {
+    const { assessment, renewsCalculation, testReport } = wasteCase;
+    const unread = unreadReports(wasteCase);
+    const facts = unread.flatMap(({ name, size }) => [name, size]);
+    if (!assessment) {
+        return [
+            renewsCalculation && entry?.mirror && !entry.hazardous && doubt('notRecalculated', [testReport, ...facts]),
+        ];
+    }
+    const [attached, read] = [unread, assessment.sourceFiles ?? []].map((files) =>
+        files.map(({ name }) => name).join(', '),
     );
+    return [attached && read && doubt('reportNotRead', [...facts, read], () => ({ attached, read }))];
+}
+
+function descriptionDoubts({ description, containsAsbestos }, entry) {
+    const named = entry && !entry.hazardous ? graveSubstancesIn(description) : [];
+    return [
+        // The statement raises a doubt of its own.
+        named.includes('asbestos') && containsAsbestos !== 'yes' && doubt('asbestosDescribed', [description]),
+        named.includes('pcb') && doubt('pcbDescribed', [description]),
+    ];
 }
 
 /** A duplicate is taken for the same waste only while it names the same report. */
@@ -141,6 +179,8 @@ export function findDoubts(wasteCase, moment) {
     return [
         downgradeDoubt(wasteCase, entry),
         removedFindingDoubt(wasteCase),
+        ...descriptionDoubts(wasteCase, entry),
+        ...unreadDoubts(wasteCase, entry),
         ...calculationDoubts(wasteCase, entry),
         ...reportDoubts(wasteCase, dayOf(moment)),
         ...basisDoubts(wasteCase, entry),

@@ -1,12 +1,18 @@
 import { LANGUAGES, translatorFor } from '../../locales/index.js';
-import { findDoubts, hasReport, namesReport } from './doubtRules.js';
+import { findDoubts, hasReport } from './doubtRules.js';
 import { calculatedGrounds } from './hazardGrounds.js';
+import { namesReport } from './names.js';
 import { currentRevision } from './wasteCase.js';
 
 /** Each kind of doubt, with the field of the editor that mends it and its ready-made reasons. */
 export const DOUBTS = {
     wasHazardous: { mendedAt: 'code', reasons: ['newAnalysis', 'earlierCodeWrong'] },
     findingRemoved: { mendedAt: 'declaredHps', reasons: ['entryError', 'chemistReport'] },
+    asbestosDescribed: { mendedAt: 'code', reasons: ['belowLimit', 'chemistReport'] },
+    pcbDescribed: { mendedAt: 'code', reasons: ['pcbBelowLimit', 'chemistReport'] },
+    notRecalculated: { mendedAt: 'assessment', reasons: ['chemistReport', 'processUnchanged'] },
+    reportNotRead: { mendedAt: 'assessment', reasons: ['sameResults', 'notForClassification'] },
+    declaredNotCalculated: { mendedAt: 'declaredHps', reasons: ['precaution', 'knownFromOrigin', 'chemistReport'] },
     calculatedNotDeclared: { mendedAt: 'declaredHps', reasons: ['testPrevails', 'chemistReport'] },
     foundOnAbsolute: { mendedAt: 'code', reasons: ['absoluteEntry', 'chemistReport'] },
     openPoints: { mendedAt: 'assessment', reasons: ['ruledOutByProcess', 'chemistReport'] },
@@ -34,6 +40,7 @@ const CONDITIONS = {
     testPrevails: hasReport,
     chemistReport: hasReport,
     belowLimit: (wasteCase) => hasReport(wasteCase) && !calculatedGrounds(wasteCase.assessment).includes('HP7'),
+    pcbBelowLimit: (wasteCase) => hasReport(wasteCase) && !wasteCase.assessment?.popExceeded,
     popsUnderLimit: ({ assessment }) => Boolean(assessment.pops?.every(({ outcome }) => outcome === 'under')),
 };
 

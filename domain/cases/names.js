@@ -7,3 +7,9 @@ export const nameKey = (name) =>
     foldText(tidyName(name))
         .replace(/[‘’ʼ`´]/g, "'")
         .replace(/[“”«»]/g, '"');
+
+const numbersIn = (text) => text.split(',').map(nameKey).filter(Boolean);
+
+/** Whether a case names one of the report numbers in `earlier`. */
+export const namesReport = ({ testReport }, earlier) =>
+    numbersIn(earlier).some((one) => numbersIn(testReport).includes(one));

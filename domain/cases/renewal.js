@@ -34,5 +34,6 @@ export function renewalOf(wasteCase, now) {
         bases: hadReport && bases.length === 0 ? ['analysis'] : bases,
         renews: wasteCase.id,
         renewedReport: wasteCase.testReport,
+        renewsCalculation: wasteCase.assessment !== null,
     };
 }

@@ -7,6 +7,7 @@ import { bilingual } from '../hazard/substance.js';
 import { attachmentSchema } from './attachments.js';
 import { BASES, CHOICE_FIELDS, JOB_FIELDS, TEXT_FIELDS, UNITS } from './fields.js';
 import { calculatedGrounds, declarationOf, declaredGrounds } from './hazardGrounds.js';
+import { removedFindingWith } from './removedFinding.js';
 
 export const MAX_PHOTOS = 30;
 export const MAX_CAPTION_LENGTH = 200;
@@ -45,6 +46,8 @@ const fieldsSchema = v.object({
     ),
     /** The report number of the sheet that this one renews. */
     renewedReport: v.optional(v.string(), ''),
+    /** The sheet that this one renews had a calculation. */
+    renewsCalculation: v.optional(v.boolean(), false),
     status: v.picklist(['draft', 'signed', 'exported']),
     createdAt: v.string(),
     updatedAt: v.string(),
@@ -75,8 +78,17 @@ const fieldsSchema = v.object({
         }),
     ),
     assessment: v.nullable(assessmentSchema),
-    /** What a removed calculation had found, and in which report. */
-    removedFinding: v.optional(v.nullable(v.object({ grounds: v.array(v.string()), testReport: v.string() })), null),
+    /** What a calculation had found before it or its results were removed, and in which report and rows. */
+    removedFinding: v.optional(
+        v.nullable(
+            v.object({
+                grounds: v.array(v.string()),
+                testReport: v.string(),
+                rowIds: v.optional(v.array(v.string()), []),
+            }),
+        ),
+        null,
+    ),
     /** The grounds that the assessment found and the user had already ticked. */
     ownGrounds: v.optional(v.array(v.string()), []),
     attachments: v.optional(v.array(attachmentSchema), []),
@@ -121,6 +133,7 @@ function freshIdentity(now) {
         isConflictCopy: false,
         renews: null,
         renewedReport: '',
+        renewsCalculation: false,
         isDiscontinued: false,
         doubtReasons: {},
         date,
@@ -204,16 +217,17 @@ export function withAssessment(wasteCase, assessment) {
     return {
         ...reopened(wasteCase),
         assessment,
+        removedFinding: removedFindingWith(wasteCase, assessment),
         ownGrounds: own.filter((ground) => found.includes(ground)),
         ...declarationOf([...own, ...found]),
     };
 }
 
-/** The changes that remove the calculation. What it found is remembered, since the report still says it. */
-export function removingAssessment({ assessment, testReport, removedFinding }) {
-    const grounds = calculatedGrounds(assessment);
-    return { assessment: null, removedFinding: grounds.length > 0 ? { grounds, testReport } : removedFinding };
-}
+/** The changes that remove the calculation. */
+export const removingAssessment = (wasteCase) => ({
+    assessment: null,
+    removedFinding: removedFindingWith(wasteCase, null),
+});
 
 export function newAttachment(caseId, kind, name, size) {
     const id = newId();

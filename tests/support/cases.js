@@ -22,7 +22,7 @@ export const SIGNING = {
     signature: { width: 120, height: 40, path: 'M0 40Q30 0 60 20L120 10' },
 };
 
-/** An asbestos roof that is ready to sign. */
+/** An asbestos roof that is ready to sign. Under a non-hazardous code its description names no asbestos. */
 export const completeCase = (changes, now) => ({
     ...newCase({ code: '170605', description: 'Lastre di eternit', physicalState: 'solid' }, now),
     client: 'Officina Rossi',
@@ -32,6 +32,7 @@ export const completeCase = (changes, now) => ({
     destinationFacility: 'Discarica Esempio S.p.A., Montichiari (BS)',
     declaredHps: ['HP7'],
     bases: ['knownOrigin'],
+    ...(findEntry(changes?.code)?.hazardous === false && { description: 'Materiale di cantiere' }),
     ...changes,
 });
 

@@ -53,6 +53,12 @@ test('one unreadable revision stops the PDF, which would otherwise lack a sheet'
     expect(sharedFiles).toEqual([]);
 });
 
+test('two versions of one case are never shared together', async () => {
+    const cases = [await signed('A'), { ...(await signed('B')), reference: 'REF-A', isConflictCopy: true }];
+    await expect(share(cases)).rejects.toMatchObject({ reason: 'twoVersions' });
+    expect(sharedFiles).toEqual([]);
+});
+
 test('photos that Android could not print are found before signing', async () => {
     const wasteCase = await caseWithPhotos('A', [5_000_000, 5_000_000]);
     expect(await printSizeProblem(wasteCase, PROFILE)).toBeNull();

@@ -30,6 +30,8 @@ const SOIL = signed(
     withAssessment(
         completeCase({
             code: '170503',
+            description: 'Terra di scavo',
+            declaredHps: [],
             producerName: 'Rossi S.r.l.',
             producerTaxCode: '01234567890',
             testReport: '12/A',

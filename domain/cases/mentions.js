@@ -1,0 +1,34 @@
+import { GRAVE_SUBSTANCES, substanceNamedBy } from '../classifier/substances.js';
+import { foldedWords, foldText } from '../text.js';
+
+// A clause is matched as folded words between spaces, with each substance's name turned into "#asbestos" or "#pcb".
+const NAME = '#[a-z]+';
+const FILLER = 'di?|in|tracce|presenza|fibre|frammenti|materiali|manufatti|contenenti|cemento|any|traces|of';
+const NAMES = `${NAME}(?: (?:e|ed|o|ne|and|or|nor)?(?: ?di)? ?${NAME})*`;
+const WITHOUT =
+    'senza|priv[oaie]|esent[ei] da|assenza|non cont(?:enent[ei]|iene|engono)|non|no|without|free (?:of|from)|not contain(?:ing)?';
+const ABSENT = 'assent[ei]|non (?:presente|presenti|rilevat[oi])|absent|not (?:present|detected)|free(?! of | from )';
+const DENIAL = new RegExp(` (?:(?:${WITHOUT})(?: (?:${FILLER}))* ${NAMES}|${NAMES} (?:${ABSENT}))(?= )`, 'g');
+
+// Beside a denial, these reverse it, narrow it or leave it unproven.
+const HEDGE =
+    /\?| (?:no[nt](?! pericolos| hazardous| contaminat)|mai |never|quasi|almost|forse|maybe|probab|possib|presum|presunt|apparent|sembr|dovrebb|should|(?:da|to be) (?:verif|conf|accert|check)|visib|friab|present|parzial|part[el]|tranne|salvo|eccetto|except)/;
+
+// "Con amianto e PCB assenti" denies only the second.
+const AFFIRMED = / (?:con|with) #/;
+
+function namedIn(clause) {
+    const marked = (word) => (GRAVE_SUBSTANCES.includes(substanceNamedBy(word)) ? `#${substanceNamedBy(word)}` : word);
+    const text = ` ${foldedWords(clause).map(marked).join(' ')} ${clause.includes('?') ? '?' : ''}`;
+    const undenied = text.replace(DENIAL, '');
+    return (HEDGE.test(undenied) || AFFIRMED.test(text) ? text : undenied).match(/#[a-z]+/g) ?? [];
+}
+
+/** Those of `asbestos` and `pcb` that a text names without plainly denying them. */
+export function graveSubstancesIn(text) {
+    const clauses = foldText(text)
+        .replace(/amiant/g, ' $&')
+        .split(/[,;.\n]/);
+    const named = clauses.flatMap(namedIn);
+    return GRAVE_SUBSTANCES.filter((substance) => named.includes(`#${substance}`));
+}

@@ -20,13 +20,21 @@ export const LANGUAGE_CHOICES = ['system', ...LANGUAGES];
  * initial:    the value before anything is stored.
  * migrations: `{ [format]: (data) => data }` turns that format into the next. Without one, the shape did not change.
  * merge:      puts it in backups, as cases are, and says how a restore joins it to what the device has.
+ *
+ * The getters keep start-up from loading the large schemas, which it does not read.
  */
 export const RECORD_KINDS = {
-    case: { schema: storedCaseSchema },
+    get case() {
+        return { schema: storedCaseSchema };
+    },
     // A file in its case's folder.
-    revision: { schema: frozenSchema },
+    get revision() {
+        return { schema: frozenSchema };
+    },
     profile: { schema: profileSchema, initial: EMPTY_PROFILE, merge: mergeProfile },
-    customSubstances: { schema: customSubstancesSchema, initial: [], merge: mergeItems() },
+    get customSubstances() {
+        return { schema: customSubstancesSchema, initial: [], merge: mergeItems() };
+    },
     storageAreas: {
         schema: areasSchema,
         initial: [],

@@ -1,30 +1,10 @@
-import { useCallback, useContext, useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useCallback, useEffect } from 'react';
 import { useCaseStore } from '../contexts/CasesContext';
-import { FocusContext } from '../contexts/PaneContext';
 import { useCaseFault } from '../contexts/useCaseFault';
 import { selectCase } from '../domain/cases/store';
+import { useStoreInView } from './useStoreInView';
 
-/** The store as a screen hears it: silent while the screen is out of view, with one call when it returns. */
-const heardInView = (store, navigation) => ({
-    ...store,
-    subscribe(listener) {
-        const stops = [
-            store.subscribe(() => navigation.isFocused() && listener()),
-            navigation.addListener('focus', listener),
-        ];
-        return () => stops.forEach((stop) => stop());
-    },
-});
-
-/** Part of the case store's state, compared shallowly. A screen that is out of view catches up when it returns. */
-export function useCaseState(selector) {
-    const store = useCaseStore();
-    const navigation = useContext(FocusContext);
-    const source = useMemo(() => (navigation ? heardInView(store, navigation) : store), [store, navigation]);
-    return useStore(source, useShallow(selector));
-}
+export const useCaseState = (selector) => useStoreInView(useCaseStore(), selector);
 
 /** Reads the cases if they are `needed`. Gives the function that tries again. */
 export function useLoadedCases(needed = true) {

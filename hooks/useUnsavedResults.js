@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useWorkStore } from '../contexts/WorkContext';
 import { workNameFor, workSchema } from './useHazardWork';
+import { useStoreInView } from './useStoreInView';
 
 /**
  * By case id, whether its calculation holds edits that were never saved to it, as after a kill.
@@ -12,10 +11,7 @@ export function useUnsavedResults(caseIds) {
     const store = useWorkStore();
     useEffect(() => caseIds.forEach((caseId) => store.load(workNameFor({ caseId }), workSchema)), [store, caseIds]);
     const isUnsaved = (work) => work && 'value' in work;
-    return useStore(
-        store,
-        useShallow((state) =>
-            Object.fromEntries(caseIds.map((caseId) => [caseId, isUnsaved(state[workNameFor({ caseId })])])),
-        ),
+    return useStoreInView(store, (state) =>
+        Object.fromEntries(caseIds.map((caseId) => [caseId, isUnsaved(state[workNameFor({ caseId })])])),
     );
 }

@@ -5,10 +5,15 @@ import { useShallow } from 'zustand/react/shallow';
 import { useWorkStore } from '../contexts/WorkContext';
 import { attachmentSchema } from '../domain/cases/attachments';
 import { EDITS } from '../domain/hazard/edits';
+import { awaitsDecimals } from '../domain/hazard/rows';
 import { draftSchema } from '../domain/hazard/schema';
 
 // The calculation waits for a pause in typing, so that a keystroke costs only its own row.
 const TYPING_PAUSE_MS = 250;
+// A hesitation after the decimal mark would otherwise take the verdict and its working away, and bring them back.
+const DECIMALS_PAUSE_MS = 2000;
+
+const pauseFor = ({ draft }) => (draft.rows.some(awaitsDecimals) ? DECIMALS_PAUSE_MS : TYPING_PAUSE_MS);
 
 export const workSchema = v.object({
     draft: draftSchema,
@@ -94,7 +99,7 @@ export function useSettledWork(work) {
             );
         const unsubscribe = work.subscribe(() => {
             clearTimeout(timer);
-            if (work.isTyping()) timer = setTimeout(settle, TYPING_PAUSE_MS);
+            if (work.isTyping()) timer = setTimeout(settle, pauseFor(work.getState()));
             else settle();
         });
         return () => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useText } from '../../hooks/useText';
@@ -33,14 +34,14 @@ export const Notice = ({ tone = 'info', icon, title, actions = [], children }) =
     );
 };
 
-export const ResponsibilityNotice = () => {
+export const ResponsibilityNotice = memo(function ResponsibilityNotice() {
     const { t } = useText();
     return (
         <Notice tone="neutral" icon="shield-checkmark-outline">
             {t('common.responsibility')}
         </Notice>
     );
-};
+});
 
 const styles = StyleSheet.create({
     notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radii.md },

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { createContext, memo, useCallback, useContext, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { usualRowsFor } from '../../domain/hazard/draft';
 import { partsPlayed } from '../../domain/hazard/saved';
@@ -22,6 +22,9 @@ const SETTLED_BY_CONDITIONS = ['dryMatter', 'markersOrDryMatter', 'viscosity'];
 
 // The verdict above the table changes height as results are typed, and the row being typed must stay where it is.
 const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
+
+// Carries a recalculation past the list to its header and footer. As props it would redraw every cell.
+const EditorContext = createContext(null);
 
 const idOf = ({ id }) => id;
 
@@ -67,49 +70,23 @@ const TableActions = memo(function TableActions({ work, code, show }) {
     );
 });
 
-const Table = memo(function Table({
-    show,
-    work,
-    draft,
-    reading,
-    verdict,
-    code,
-    caseId,
-    substances,
-    listRef,
-    onReportTaken,
-}) {
-    const { t } = useText();
-    const { assessment, problem } = reading;
-    const [hasReachedEnd, setReachedEnd] = useState(false);
-    const [inputs] = useState(() => new Map());
-    const openRow = useCallback((rowId) => show({ type: 'row', rowId }), [show]);
-    const openPoint = useCallback((pointKey) => show({ type: 'point', pointKey }), [show]);
-    const openResult = useCallback((hp) => show({ type: 'result', hp }), [show]);
+const Points = ({ groups, show }) => {
+    const { reading, code } = useContext(EditorContext);
+    const onOpen = useCallback((pointKey) => show({ type: 'point', pointKey }), [show]);
+    return reading.assessment && <PointList assessment={reading.assessment} {...{ code, groups, onOpen }} />;
+};
 
-    // Through text, so that the list keeps its rows while nothing in them has changed.
-    const itemsText = useMemo(() => JSON.stringify(tableItems(draft.rows, assessment)), [draft.rows, assessment]);
-    const items = useMemo(() => JSON.parse(itemsText), [itemsText]);
+const TableHeader = ({ work, show }) => {
+    const { t } = useText();
+    const { draft, reading, verdict, caseId, substances, onReportTaken } = useContext(EditorContext);
+    const { assessment, problem } = reading;
     const awaitsCondition = assessment?.points?.some(
         ({ kind, reason }) => !reason && SETTLED_BY_CONDITIONS.includes(kind),
     );
-
-    const renderItem = useCallback(
-        ({ item }) =>
-            item.id === ELUATE_HEADING ? (
-                <Copy variant="label" color="muted" style={styles.eluates}>
-                    {t('hazard.row.eluates')}
-                </Copy>
-            ) : (
-                <TableRow {...item} {...{ work, inputs }} onOpen={openRow} />
-            ),
-        [t, work, inputs, openRow],
-    );
-
-    const header = (
+    return (
         <Column gap="lg">
             {verdict}
-            {assessment && <PointList {...{ assessment, code }} groups={PENDING} onOpen={openPoint} />}
+            <Points groups={PENDING} show={show} />
             <Section title={t('hazard.sections.results')}>
                 <ReportIntake work={work} caseId={caseId} onTaken={onReportTaken} />
                 <RecordNotice record={substances.record} title={t('hazard.custom.unreadable')} />
@@ -124,15 +101,43 @@ const Table = memo(function Table({
             </Section>
         </Column>
     );
-    // Under a long table, the working is drawn only once the user scrolls to it.
-    const footer = (hasReachedEnd || items.length <= SHORT_TABLE) && (
+};
+
+const TableFooter = ({ work, show }) => {
+    const { reading, code } = useContext(EditorContext);
+    const openResult = useCallback((hp) => show({ type: 'result', hp }), [show]);
+    return (
         <Column gap="lg">
             <TableActions {...{ work, code, show }} />
-            {assessment && <PointList {...{ assessment, code }} groups={CLOSED} onOpen={openPoint} />}
-            {assessment && <AssessmentDetails assessment={assessment} onOpenResult={openResult} />}
+            <Points groups={CLOSED} show={show} />
+            {reading.assessment && <AssessmentDetails assessment={reading.assessment} onOpenResult={openResult} />}
             <ResponsibilityNotice />
         </Column>
     );
+};
+
+/** It takes its items as text, so that it is left alone while nothing in them has changed. */
+const Table = memo(function Table({ work, show, itemsText, listRef }) {
+    const { t } = useText();
+    const [hasReachedEnd, setReachedEnd] = useState(false);
+    const [inputs] = useState(() => new Map());
+    const items = useMemo(() => JSON.parse(itemsText), [itemsText]);
+    const openRow = useCallback((rowId) => show({ type: 'row', rowId }), [show]);
+
+    const renderItem = useCallback(
+        ({ item }) =>
+            item.id === ELUATE_HEADING ? (
+                <Copy variant="label" color="muted" style={styles.eluates}>
+                    {t('hazard.row.eluates')}
+                </Copy>
+            ) : (
+                <TableRow {...item} {...{ work, inputs }} onOpen={openRow} />
+            ),
+        [t, work, inputs, openRow],
+    );
+
+    // Under a long table, the working is drawn only once the user scrolls to it.
+    const hasFooter = hasReachedEnd || items.length <= SHORT_TABLE;
 
     return (
         <PageList
@@ -141,8 +146,8 @@ const Table = memo(function Table({
             keyExtractor={idOf}
             renderItem={renderItem}
             ItemSeparatorComponent={null}
-            ListHeaderComponent={header}
-            ListFooterComponent={footer || null}
+            ListHeaderComponent={<TableHeader work={work} show={show} />}
+            ListFooterComponent={hasFooter ? <TableFooter work={work} show={show} /> : null}
             onEndReached={() => setReachedEnd(true)}
             onEndReachedThreshold={0.5}
             initialNumToRender={3}
@@ -155,16 +160,16 @@ const Table = memo(function Table({
 });
 
 /** The body of the HP Assessment: `verdict`, then what is still to settle, the table of results and the working. */
-export const AssessmentEditor = (table) => {
-    const { work, draft, reading, code, substances } = table;
+export const AssessmentEditor = (editor) => {
+    const { work, draft, reading, code, substances, listRef } = editor;
+    const { assessment } = reading;
     const [sheet, show] = useState(null);
+    const itemsText = useMemo(() => JSON.stringify(tableItems(draft.rows, assessment)), [draft.rows, assessment]);
     return (
-        <>
-            <Table {...table} show={show} />
-            {sheet && (
-                <EditorSheets {...{ sheet, show, work, draft, code, substances }} assessment={reading.assessment} />
-            )}
-        </>
+        <EditorContext value={editor}>
+            <Table {...{ work, show, itemsText, listRef }} />
+            {sheet && <EditorSheets {...{ sheet, show, work, draft, assessment, code, substances }} />}
+        </EditorContext>
     );
 };
 

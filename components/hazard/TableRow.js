@@ -1,13 +1,37 @@
 import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { rowCaption, rowName, unitText } from '../../domain/hazard/describeRows';
-import { fieldsFromText, isBelowLimit, readRow, toggleBelowLimit } from '../../domain/hazard/rows';
+import {
+    awaitsDecimals,
+    fieldsFromText,
+    isBelowLimit,
+    isBlank,
+    readRow,
+    toggleBelowLimit,
+} from '../../domain/hazard/rows';
 import { useDraftValue } from '../../hooks/useHazardWork';
 import { useText } from '../../hooks/useText';
 import { colors, fonts, radii, sizes, space } from '../../utils/tokens';
 import { Touchable } from '../buttons';
 import { Copy } from '../common';
 import { problemText } from '../inputs';
+
+const NameCell = memo(function NameCell({ id, name, caption, grounds, isTriggered, onOpen }) {
+    const { t } = useText();
+    return (
+        <Touchable aria-label={t('hazard.row.details', { name })} onPress={() => onOpen(id)} style={styles.name}>
+            <Copy variant="label">{name}</Copy>
+            <Copy variant="caption" color="muted" numberOfLines={2}>
+                {grounds ? (
+                    <Copy variant="label" color={isTriggered ? 'danger' : 'warning'}>
+                        {`${grounds}${isTriggered ? '' : '?'} `}
+                    </Copy>
+                ) : null}
+                {caption}
+            </Copy>
+        </Touchable>
+    );
+});
 
 /** One laboratory result. It follows its own row of the draft, so a keystroke redraws nothing else. */
 export const TableRow = memo(function TableRow({ work, id, nextId, grounds, isTriggered, inputs, onOpen }) {
@@ -17,11 +41,11 @@ export const TableRow = memo(function TableRow({ work, id, nextId, grounds, isTr
     if (!row) return null;
 
     const name = rowName(row, language);
-    const caption = rowCaption(row, language);
+    const caption = [unitText(row, language), rowCaption(row, language)].filter(Boolean).join(' · ');
     const isBelow = isBelowLimit(row.text);
     const reading = readRow(row, language);
-    // A blank row is an analysis that was not made, and a lone "<" is still being typed.
-    const isUnfinished = reading.error === 'empty' && (!isBelow || isFocused);
+    // A blank row is an analysis that was not made, and "<" or "0," is still being typed.
+    const isUnfinished = isBlank(row) || (isFocused && (reading.error === 'empty' || awaitsDecimals(row)));
     const error = isUnfinished ? undefined : problemText(t, reading, 'hazard.errors');
 
     function toggleSign() {
@@ -32,21 +56,7 @@ export const TableRow = memo(function TableRow({ work, id, nextId, grounds, isTr
     return (
         <View style={styles.row}>
             <View style={styles.cells}>
-                <Touchable
-                    aria-label={t('hazard.row.details', { name })}
-                    onPress={() => onOpen(id)}
-                    style={styles.name}
-                >
-                    <Copy variant="label">{name}</Copy>
-                    <Copy variant="caption" color="muted" numberOfLines={2}>
-                        {grounds ? (
-                            <Copy variant="label" color={isTriggered ? 'danger' : 'warning'}>
-                                {`${grounds}${isTriggered ? '' : '?'} `}
-                            </Copy>
-                        ) : null}
-                        {[unitText(row, language), caption].filter(Boolean).join(' · ')}
-                    </Copy>
-                </Touchable>
+                <NameCell {...{ id, name, caption, grounds, isTriggered, onOpen }} />
                 <Touchable
                     role="checkbox"
                     aria-checked={isBelow}

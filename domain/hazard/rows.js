@@ -51,6 +51,9 @@ export const editableRow = ({ parameterId, name = '', unit, basis, ...reading },
 
 export const isBlank = ({ text }) => text.trim() === '';
 
+/** "0," is no number, but its next digit is probably on the way. */
+export const awaitsDecimals = ({ text }) => /\d[.,]$/.test(text);
+
 /** Gives `{ value, sign, uncertainty? }`, or `{ error }`. In Italian a comma is always the decimal mark. */
 export function readRow({ text, unit }, language) {
     if (text.replace(BELOW, '') === '') return { error: 'empty' };

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as wording from '../../../domain/hazard/describeRows';
 import { assessmentOf } from '../../support/cases';
-import { press, renderApp, type } from '../../support/renderApp';
+import { press, renderApp, settle, type } from '../../support/renderApp';
 import { add, field, openFor, pressText, result, soilCase, stored, verdict } from './steps';
 
 test('acceptance check 6: lead at 0.2 % does not trigger HP10, and at 0.3 % does as a single substance', async () => {
@@ -36,6 +36,20 @@ test('a keystroke redraws its own row and no other', async () => {
     fireEvent.changeText(screen.getByLabelText(field('Zinc')), '25');
     expect(drawn.mock.calls.map(([row]) => row.parameterId)).toEqual(['Zn']);
     drawn.mockRestore();
+});
+
+test('a hesitation after the decimal mark keeps the verdict, but a number left that way is refused', async () => {
+    await openFor(soilCase({ assessment: assessmentOf({ Pb: '1' }) }));
+    const input = screen.getByLabelText(field('Lead'));
+    fireEvent(input, 'focus');
+    await type(field('Lead'), '1.');
+    expect(screen.queryByText(/^That is not a number/)).toBeNull();
+    expect(screen.getByTestId('verdict')).toBeOnTheScreen();
+
+    fireEvent(input, 'blur');
+    await settle(2000);
+    expect(screen.getByText(/^That is not a number/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('verdict')).toBeNull();
 });
 
 test('Next between concentrations keeps the keyboard up, and Done on the last one closes it', async () => {

@@ -11,6 +11,8 @@ import { CodeSummary } from './CodeSummary';
 
 const codeOf = ({ code }) => code;
 
+const NoMatch = () => <EmptyState icon="search-outline" title={useText().t('catalogue.noMatch')} />;
+
 const CodeChooser = ({ current, onPick }) => {
     const { t } = useText();
     const favourites = useStoredRecord('favourites');
@@ -35,7 +37,7 @@ const CodeChooser = ({ current, onPick }) => {
                 keyExtractor={codeOf}
                 initialNumToRender={6}
                 renderItem={renderRow}
-                ListEmptyComponent={<EmptyState icon="search-outline" title={t('catalogue.noMatch')} />}
+                ListEmptyComponent={NoMatch}
             />
         </>
     );

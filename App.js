@@ -7,8 +7,8 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FaultBoundary, LookProvider, SingleWindow } from './components/common';
-import { BehindOverlays, FeedbackHost } from './components/modals';
+import { FaultBoundary, SingleWindow } from './components/common';
+import { BehindOverlays, Dialogs, SheetHost, Toasts } from './components/modals';
 import { AppProviders } from './contexts/AppProviders';
 import { i18n } from './locales';
 import { linking } from './navigation/linking';
@@ -33,13 +33,14 @@ export default function App({ navigationRef }) {
                             linking={linking}
                             documentTitle={documentTitle}
                         >
-                            <LookProvider>
+                            <SheetHost>
                                 <StatusBar style="light" />
                                 <BehindOverlays>
                                     <SingleWindow>{(fontsLoaded || fontFault) && <RootStack />}</SingleWindow>
                                 </BehindOverlays>
-                                <FeedbackHost />
-                            </LookProvider>
+                                <Toasts />
+                            </SheetHost>
+                            <Dialogs />
                         </NavigationContainer>
                     </AppProviders>
                 </FaultBoundary>

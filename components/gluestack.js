@@ -1,13 +1,7 @@
 // Imported by path and by name, so that each is built on first use: the package's index builds all fifty at once.
 export {
-    Actionsheet,
-    ActionsheetBackdrop,
-    ActionsheetContent,
-} from '@gluestack-ui/themed/build/components/Actionsheet';
-export {
     AlertDialog,
     AlertDialogBackdrop,
     AlertDialogContent,
 } from '@gluestack-ui/themed/build/components/AlertDialog';
 export { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
-export { GluestackUIProvider } from '@gluestack-ui/themed/build/components/Provider';

@@ -75,3 +75,8 @@ export const FeedbackProvider = ({ children }) => {
 export const useFeedback = () => useContext(ActionsContext);
 
 export const useShownFeedback = () => useContext(ShownContext);
+
+export function useHasDialog() {
+    const { dialog, progress } = useShownFeedback();
+    return Boolean(dialog ?? progress);
+}

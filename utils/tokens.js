@@ -17,6 +17,7 @@ export const colors = {
     warningTint: '#fef3d7',
     danger: '#b91c1c',
     dangerTint: '#fdeaea',
+    backdrop: '#171717',
     veil: 'rgba(255, 255, 255, 0.18)',
 };
 
@@ -51,6 +52,7 @@ export const typeScale = {
 export const shadows = {
     card: { boxShadow: '0 2px 8px rgba(20, 20, 60, 0.07)' },
     raised: { boxShadow: '0 4px 12px rgba(76, 86, 208, 0.35)' },
+    overlay: { boxShadow: '0 3px 8px rgba(38, 38, 38, 0.2)' },
 };
 
 export const sizes = { touch: 44, control: 50, readingWidth: 720 };

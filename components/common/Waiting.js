@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { useText } from '../../hooks/useText';
 import { colors, space } from '../../utils/tokens';
 import { Progress, ProgressFilledTrack } from '../gluestack';
+import { LookProvider } from './LookProvider';
 
 export const Waiting = () => {
     const { t } = useText();
@@ -20,7 +21,9 @@ const TRACK = { tabIndex: undefined, 'aria-orientation': undefined, bg: colors.h
 
 /** `share` runs from 0 to 1. */
 export const ProgressBar = ({ share, label }) => (
-    <Progress value={Math.round(share * 100)} aria-label={label} {...TRACK}>
-        <ProgressFilledTrack />
-    </Progress>
+    <LookProvider>
+        <Progress value={Math.round(share * 100)} aria-label={label} {...TRACK}>
+            <ProgressFilledTrack />
+        </Progress>
+    </LookProvider>
 );

@@ -4,7 +4,6 @@ export { EmptyState } from './EmptyState';
 export { FaultBoundary } from './FaultBoundary';
 export { Glyph, GlyphCircle } from './Glyph';
 export { Bullets, Column, Fact, Row, Section } from './Layout';
-export { LookProvider } from './LookProvider';
 export { Notice, ResponsibilityNotice } from './Notice';
 export { Page, PageList } from './Page';
 export { RecordNotice } from './RecordNotice';

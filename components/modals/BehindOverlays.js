@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useShownFeedback } from '../../contexts/FeedbackContext';
+import { useHasDialog } from '../../contexts/FeedbackContext';
 import { InSheetContext, useHasOpenOverlay } from '../../contexts/OverlaysContext';
 
 /**
@@ -7,9 +7,9 @@ import { InSheetContext, useHasOpenOverlay } from '../../contexts/OverlaysContex
  * gluestack keeps the focus inside an overlay only on the web.
  */
 export const BehindOverlays = ({ isSheet, children }) => {
-    const { dialog, progress } = useShownFeedback();
+    const hasDialog = useHasDialog();
     const hasOpenOverlay = useHasOpenOverlay();
-    const isCovered = Boolean(dialog ?? progress) || (hasOpenOverlay && !isSheet);
+    const isCovered = hasDialog || (hasOpenOverlay && !isSheet);
     return (
         <View
             collapsable={false}

@@ -1,39 +1,39 @@
+import { memo } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasDialog } from '../../contexts/FeedbackContext';
 import { useCountedOverlay } from '../../contexts/OverlaysContext';
 import { useKeyboardCrowding } from '../../hooks/useKeyboardCrowding';
 import { useListPlace } from '../../hooks/useListPlace';
 import { useText } from '../../hooks/useText';
-import { colors, radii, sizes, space } from '../../utils/tokens';
+import { colors, radii, shadows, sizes, space } from '../../utils/tokens';
 import { isSecondTap } from '../buttons/doubleTap';
 import { IconAction } from '../buttons/IconAction';
 import { Copy } from '../common/Copy';
 import { Row, RowGap } from '../common/Layout';
-import { Actionsheet, ActionsheetBackdrop, ActionsheetContent } from '../gluestack';
+import { Actionsheet } from './Actionsheet';
 import { BehindOverlays } from './BehindOverlays';
-
-// As long as the sheet's own slide. Left to itself, the backdrop goes on fading after the sheet has arrived.
-const FADE = { type: 'timing', duration: 200 };
 
 const OpenSheet = ({ title, onClose, scroll = true, footer, children }) => {
     const { t } = useText();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const isCrowded = useKeyboardCrowding();
+    // Back and Escape belong to a dialog over the sheet. In a browser, gluestack gives Escape to every open overlay.
+    const hasDialog = useHasDialog();
     useCountedOverlay(true);
 
     return (
-        <Actionsheet isOpen onClose={onClose}>
-            <ActionsheetBackdrop transition={FADE} onPress={(event) => isSecondTap(event) || onClose()} />
+        <Actionsheet isOpen onClose={hasDialog ? undefined : onClose} isKeyboardDismissable={!hasDialog}>
+            <Actionsheet.Backdrop onPress={(event) => isSecondTap(event) || onClose()} />
             <BehindOverlays isSheet>
                 <KeyboardAvoidingView
                     behavior="padding"
                     style={[styles.dock, { paddingTop: insets.top + (isCrowded ? 0 : space.xxxl) }]}
                 >
-                    <ActionsheetContent
+                    <Actionsheet.Content
                         aria-label={title}
                         onAccessibilityEscape={onClose}
-                        h="auto"
                         style={[styles.sheet, { paddingBottom: isCrowded ? 0 : insets.bottom + space.lg }]}
                     >
                         <Row style={isCrowded ? styles.hidden : styles.titleRow}>
@@ -50,7 +50,7 @@ const OpenSheet = ({ title, onClose, scroll = true, footer, children }) => {
                             <View style={[styles.content, styles.shrink, { height }]}>{children}</View>
                         )}
                         {footer && !isCrowded ? <View style={styles.content}>{footer}</View> : null}
-                    </ActionsheetContent>
+                    </Actionsheet.Content>
                 </KeyboardAvoidingView>
             </BehindOverlays>
         </Actionsheet>
@@ -64,7 +64,7 @@ const OpenSheet = ({ title, onClose, scroll = true, footer, children }) => {
 export const BottomSheet = ({ visible, ...sheet }) => (visible ? <OpenSheet {...sheet} /> : null);
 
 /** It returns to the top when `showing`, the search, changes. */
-export const SheetList = ({ showing, ...props }) => {
+export const SheetList = memo(function SheetList({ showing, ...props }) {
     const place = useListPlace({ showing, data: props.data });
     return (
         <FlatList
@@ -76,7 +76,7 @@ export const SheetList = ({ showing, ...props }) => {
             {...props}
         />
     );
-};
+});
 
 const styles = StyleSheet.create({
     dock: {
@@ -88,12 +88,11 @@ const styles = StyleSheet.create({
     },
     sheet: {
         maxHeight: '100%',
-        alignItems: 'stretch',
-        paddingHorizontal: 0,
         paddingTop: space.sm,
         backgroundColor: colors.page,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,
+        ...shadows.overlay,
     },
     titleRow: { paddingLeft: space.lg, paddingRight: space.sm },
     hidden: { display: 'none' },

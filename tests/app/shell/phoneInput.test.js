@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { Commands as androidCommands } from 'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent';
 import { Commands as iosCommands } from 'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent';
-import { ActionsheetBackdrop } from '../../../components/gluestack';
+import { Actionsheet } from '../../../components/modals/Actionsheet';
 import { press, renderApp, settle } from '../../support/renderApp';
 
 // The preset's stand-in never writes text back to the native field, which is what these tests watch.
@@ -52,7 +52,7 @@ test('a closed sheet is gone at once, so it cannot swallow the next tap', async 
     await press(/^First/);
     fireEvent.press(screen.getByRole('button', { name: 'Close' }));
     await settle(0);
-    expect(screen.UNSAFE_queryAllByType(ActionsheetBackdrop)).toEqual([]);
+    expect(screen.UNSAFE_queryAllByType(Actionsheet.Backdrop)).toEqual([]);
 });
 
 test('on a phone on its side, titles and buttons make room for the field while the keyboard is open', async () => {

@@ -1,18 +1,14 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlayProvider } from '@gluestack-ui/overlay';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useShownFeedback } from '../../contexts/FeedbackContext';
 import { useText } from '../../hooks/useText';
-import { colors, radii, sizes, space, tones } from '../../utils/tokens';
+import { colors, radii, shadows, space, tones } from '../../utils/tokens';
 import { ActionButton } from '../buttons/ActionButton';
 import { isSecondTap } from '../buttons/doubleTap';
-import { Touchable } from '../buttons/Touchable';
-import { Copy } from '../common/Copy';
 import { Headline } from '../common/EmptyState';
+import { LookProvider } from '../common/LookProvider';
 import { ProgressBar } from '../common/Waiting';
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '../gluestack';
-
-const ABOVE_FOOTERS = 96;
-const MAX_TOASTS = 3;
 
 const QuestionDialog = ({ title, message, confirmLabel, cancelLabel, destructive, isFault, isNotice, answer }) => {
     const { t } = useText();
@@ -61,38 +57,16 @@ const ProgressDialog = ({ title, share, cancel }) => {
     );
 };
 
-const Toast = ({ message, undo }) => {
-    const { t } = useText();
+/** The dialogs that `useFeedback` asks for, one at a time. It comes after `SheetHost`, so that it covers the sheets. */
+export const Dialogs = () => {
+    const { dialog, progress } = useShownFeedback();
+    if (!dialog && !progress) return null;
     return (
-        <View role="status" style={[styles.toast, !undo && styles.passive]}>
-            <Copy variant="strong" color="onPrimary" style={styles.message}>
-                {message}
-            </Copy>
-            {undo && (
-                <Touchable aria-label={t('common.undo')} onPress={undo} style={styles.undo}>
-                    <Copy variant="strong" color="tint" style={styles.undoLabel}>
-                        {t('common.undo')}
-                    </Copy>
-                </Touchable>
-            )}
-        </View>
-    );
-};
-
-/** Shows what `useFeedback` asks for: one dialog at a time, and the latest toasts. */
-export const FeedbackHost = () => {
-    const { dialog, progress, toasts } = useShownFeedback();
-    const { bottom } = useSafeAreaInsets();
-    return (
-        <>
-            {dialog && <QuestionDialog {...dialog} />}
-            {progress && !dialog && <ProgressDialog {...progress} />}
-            <View style={[styles.toasts, { bottom: bottom + ABOVE_FOOTERS }]}>
-                {toasts.slice(-MAX_TOASTS).map((toast) => (
-                    <Toast key={toast.id} {...toast} />
-                ))}
-            </View>
-        </>
+        <LookProvider>
+            <OverlayProvider>
+                {dialog ? <QuestionDialog {...dialog} /> : <ProgressDialog {...progress} />}
+            </OverlayProvider>
+        </LookProvider>
     );
 };
 
@@ -105,17 +79,6 @@ const styles = StyleSheet.create({
         padding: space.xl,
         borderRadius: radii.sheet,
         backgroundColor: colors.surface,
+        ...shadows.overlay,
     },
-    toasts: { position: 'absolute', left: 0, right: 0, alignItems: 'center', gap: space.xs, pointerEvents: 'box-none' },
-    toast: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        maxWidth: '90%',
-        borderRadius: radii.md,
-        backgroundColor: colors.text,
-    },
-    passive: { pointerEvents: 'none' },
-    message: { paddingHorizontal: space.lg, paddingVertical: space.md },
-    undo: { minHeight: sizes.touch, justifyContent: 'center', paddingHorizontal: space.lg },
-    undoLabel: { flexShrink: 0, textDecorationLine: 'underline' },
 });

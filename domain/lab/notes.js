@@ -53,7 +53,7 @@ const LETTERS = /(?<!(?:kg|%|\bsu|\bsul|\bsulla) ?)\b(?:ss|ms|dm|ar|ww|dw|p\.s|s
 
 // Other ways to say "on dry matter".
 const AS_DRY =
-    /(?<=(?:riferit|espress|normalizzat|calcolat|riportat)[oaie] )(?:al|ai|sul|sui|alla|sulla) (?:campione (?:secco|essic+ato a 105)|residuo a 105|(?:frazione|massa|matrice) secca|solidi totali)|al netto dell'umidita|(?<!\bnot )moisture[- ]corrected|(?<=corrett[ei] )(?<!\bnon .*)per (?:l'|il (?:contenuto|tenore) di )umidita|(?<=corrected )(?<!\b(?:not|un).*)for (?:the )?(?:moisture|water)(?: content)?/g;
+    /(?<=(?:riferit|espress|normalizzat|calcolat|riportat)[oaie] )(?:al|ai|sul|sui|alla|sulla) (?:campione (?:secco|essic+ato a 105)|residuo a 105|(?:frazione|matrice) secca|solidi totali)|al netto dell'umidita|(?<!\bnot )moisture[- ]corrected|(?<=corrett[ei] )(?<!\bnon .*)per (?:l'|il (?:contenuto|tenore) di )umidita|(?<=corrected )(?<!\b(?:not|un).*)for (?:the )?(?:moisture|water)(?: content)?/g;
 
 function withoutOthers(folded) {
     const text = folded
@@ -175,6 +175,12 @@ export function readNotes(lines) {
             // An exception that no row is seen to carry may have been lost in copying.
             const isSeen = lines.some(({ row }) => row && hasMark(row, marked.mark));
             state(isSeen ? marked.others : marked.others && 'unclear');
+            // A mark on a heading or a title does not say how far it reaches.
+            const isOverRows = (other) =>
+                other.isHeader || (other !== line && !other.isTaken && lines[other.at + 1]?.row);
+            const carries = (other) =>
+                isOverRows(other) && hasMark({ tokens: other.tokens.slice(1), name: other.text }, marked.mark);
+            if (marked.basis !== 'asReceived' && lines.some(carries)) state('unclear');
         } else if (OF_THIS_TABLE.test(folded) && next?.isHeader && pointsOn && !ELUATE.test(folded)) {
             line.tableBasis = basisStatedIn(folded.replace(OF_THIS_TABLE, ''));
             if (!line.tableBasis) return;

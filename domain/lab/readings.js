@@ -13,6 +13,7 @@ import { basesIn, readUnit, UNIT } from './unit.js';
 import { NUMBER, readValue } from './value.js';
 
 const TWO_READINGS = /^\D*[1-9]\d{0,2}[.,]\d{3}$/;
+const DRYING = /secc|\bdry/;
 const DITTO = /^(?:["“”〃]|''|idem)$/;
 
 /** The decimal mark that the results, their uncertainties and their limits agree on, or null. */
@@ -80,14 +81,19 @@ function unitOf(row, doubts) {
     return { unit: stated?.unit ?? row.stated.unit ?? null, basis: null, isInherited: true };
 }
 
-/** An abbreviation after the unit, or a word about drying, that names no basis known here. */
-const hasUnknownBasis = ({ tokens, parameter }) =>
-    parameter?.kind !== 'condition' &&
-    tokens.some(({ type, text, folded, cell }, at) => {
-        const followsUnit = tokens[at - 1]?.cell === cell && /kg$/.test(tokens[at - 1].folded);
-        const isAbbreviation = /^\(?(?:[a-z]{1,4}\.)+[a-z]{0,4}\)?$/i.test(text);
-        return type === 'word' && (/secc|\bdry/.test(folded) || (followsUnit && isAbbreviation));
-    });
+/** A word after the unit or in a column of bases, or one about drying, that names no basis known here. */
+function hasUnknownBasis(row) {
+    const { tokens, parameter, header, line } = row;
+    if (parameter?.kind === 'condition') return false;
+    const column = header?.columns.find(({ text }) => /^bas(?:e|is)\b|^riferito a$/.test(text));
+    const isUnknown = (token, at) => {
+        const followsUnit = tokens[at - 1]?.cell === token.cell && /kg$/.test(tokens[at - 1].folded);
+        const isAbbreviation = /^\(?(?:[a-z]{1,4}\.)+[a-z]{0,4}\)?$/i.test(token.text);
+        const isInColumn = column && (line.layout === 'text' || overlap(column, token) > 0);
+        return token.type === 'word' && (DRYING.test(token.folded) || (followsUnit && isAbbreviation) || isInColumn);
+    };
+    return tokens.some(isUnknown) || DRYING.test(resultHeading(row));
+}
 
 function basisOf(row, own, doubts) {
     const name = row.parameter?.kind === 'condition' || /^resid/i.test(row.name) ? '' : row.name;

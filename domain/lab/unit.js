@@ -16,11 +16,11 @@ const SAME_AS = {
 
 // Pieces of a pattern for folded text, shared with the reader of lines.
 const TEQ = String.raw`(?: ?\(?(?:who-?|i-?)?teq?\)?)?`;
-const DRY = String.raw`s\. ?s\.?|ss|s\.t\.|s(?:ost)?\. ?sec[ca]*\.?|s\/s|d\.?w\.?|d\.?m\.?(?![ .]*(?:n\.|\d+\/|\d+[.-]\d+[.-]|\d+ [a-z]{5}))|m\.s\.?|ms|p\.s\.?|(?:sostanza|materia|base) secca|sost secca|materiali secchi|materiale secco|(?:peso |residuo )?secco|(?:campione )?(?:essic+at|anidr)o|(?:air[- ])?dr(?:y|ied)(?: (?:weight|matter|mass|basis|solids|wt\.?))?`;
+const DRY = String.raw`s\. ?s\.?|ss|s\.t\.|s(?:ost)?\. ?sec[ca]*\.?|s\/s|d\.?w\.?|d\.?m\.?(?![ .]*(?:n\.|\d+\/|\d+[.-]\d+[.-]|\d+ [a-z]{5}))|m\.s\.?|ms|p\.s\.?|(?:sostanza|materia|massa|base) secca|sost secca|materiali secchi|materiale secco|(?:peso |residuo )?secco|(?:campione )?(?:essic+at|anidr)o|(?:air[- ])?dr(?:y|ied)(?: (?:weight|matter|mass|basis|solids|wt\.?))?`;
 const WET = String.raw`t\. ?q\.?|tq|tal[ e]*quale|s\.u\.?|sostanza umida|(?:peso )?umido|a\.r\.?|ar|w\.w\.?|ww|as[- ]received|(?:wet|fresh)(?: (?:weight|basis))?`;
 export const BASIS = String.raw`\(?(?:(?:su|sul|sulla|di|on|of) )?(?:${DRY}|${WET})(?![a-z])[)\]]?`;
 // These mean dry matter only straight after a unit.
-const DRY_AFTER_UNIT = String.raw`\(?(?:t\.?s\.?|(?:su )?r\.?s\.?|st|sec\.?|d\.?b\.?|rif(?:\.|erit[oi]) (?:al|alla|a) (?:${DRY}))(?![a-z0-9])\)?`;
+const DRY_AFTER_UNIT = String.raw`\(?(?:t\.?s\.?|(?:su )?r\.?s\.?|st|sec\.?|d\.?[bs]\.?|dwt|rif(?:\.|erit[oi]) (?:al|alla|a) (?:${DRY}))(?![a-z0-9])\)?`;
 export const UNIT_BASIS = `(?:${BASIS}|${DRY_AFTER_UNIT})`;
 export const UNIT = String.raw`(?:(?:[mµμunp]|mc)?g${TEQ}(?: ?[a-z]{1,3}\d? ?(?=\/))?(?: ?\/ ?(?:kg|100 ?g|g|l|t|dm3)|[ ·*]?(?:kg|l) ?(?:-1|⁻¹))${TEQ}|pp[mb]|(?:wt ?)?%(?: ?\(?(?:p\/p|m\/m|w\/w|in peso|peso|massa|wt)\)?)?|‰)`;
 export const OTHER_UNIT = String.raw`(?:unita(?: di)? ph|u\.? ?ph|ph[ _]units?|[µμum]s ?\/ ?c?m|° ?c|ml\/l|kg\/(?:l|dm[3³])|k?g\/(?:cm|m|ml)[3³]?|mg\/n?m[3³c]|[km]j\/kg|kcal\/kg|m?(?:mol|eq)(?: ?h\+)?\/(?:kg|l)|ntu|cst|mm[2²]\/s|ff\/l|ufc\/\w+|mv|% ?v\/v)`;

@@ -19,9 +19,12 @@ test.each([
     expect(shortReadings(report)).toBe('Pb 34.2 mg/kg');
 });
 
-test.each(['TS', 'ST', 'sec', 'd.b.', 'R.S.', '(rif. al secco)'])('"mg/kg %s" is on dry matter', (basis) => {
-    expect(read(`Parametro;U.M.;Risultato\nPiombo;mg/kg ${basis};34,2`)).toBe('Pb 34.2 mg/kg dry');
-});
+test.each(['TS', 'ST', 'sec', 'd.b.', 'DS', 'dwt', 'R.S.', '(rif. al secco)'])(
+    '"mg/kg %s" is on dry matter',
+    (basis) => {
+        expect(read(`Parametro;U.M.;Risultato\nPiombo;mg/kg ${basis};34,2`)).toBe('Pb 34.2 mg/kg dry');
+    },
+);
 
 test.each(['˂', '‹', '\uf03c', '&lt;'])('%j is a "less than"', (sign) => {
     expect(read(`Parametro;U.M.;Risultato\nPiombo;mg/kg;${sign}0,5`)).toBe('Pb <0.5 mg/kg');
@@ -31,6 +34,10 @@ test.each([
     ['Parametro;U.M.;Risultato\nPiombo;mg/kg p.a.;34,2', '? Pb'],
     ['Parametro;Risultato;UM;Sul secco\nPiombo;34,2;mg/kg;Sì\nZinco;211;mg/kg;No', 'Pb 34.2 mg/kg dry, Zn 211 mg/kg'],
     ['Analyte,Result,Units,Basis\nLead,34.2,mg/kg,D\nZinc,211,mg/kg,W', 'Pb 34.2 mg/kg dry, Zn 211 mg/kg'],
+    ['Parametro;UM;Risultato;Base\nPiombo;mg/kg;34,2;TS', '? Pb'],
+    ['Parametro;Risultato (mg/kg frazione secca)\nPiombo;34,2', '? Pb'],
+    ['Parametro;UM;Risultato (1)\nPiombo;mg/kg;34,2\n(1) Valori espressi sulla sostanza secca', '? Pb'],
+    ['Parametro;UM;Risultato\nMetalli *\nPiombo;mg/kg;34,2\n* espressi sulla sostanza secca', '? Pb'],
     ['Parametro;UM;Op;Risultato\nPiombo;mg/kg;LT;0,5', 'Pb <0.5 mg/kg'],
     ['Parametro;UM;Risultato;Note\nPiombo;mg/kg;0,5;non rilevato', '? Pb'],
     ['Analyte,Result,Detected,RL,Units\nLead,,N,0.5,mg/kg', 'Pb <0.5 mg/kg'],

@@ -43,17 +43,17 @@ export function withRolesFromBody(columns, body, isPlaced) {
     });
 }
 
-/** The word that names a row's element again after its figure: "Ossido di zinco", "ZnO". */
+/** The word that names a row's element again: "Ossido di zinco", "ZnO". */
 function compoundOn({ tokens, names }) {
     const { parameter, start, end } = names.find((name) => name.parameter);
     if (parameter.kind !== 'element') return [];
     const formula = new RegExp(`^${parameter.id.split(' ')[0]}\\d?[A-Z(]`);
     const isOwn = ({ type, text, folded }) =>
         type === 'word' && (folded === tokens[start].folded || formula.test(text));
-    return tokens.filter((token, at) => isOwn(token) && hasType(tokens.slice(end, at), 'value'));
+    return tokens.filter((token, at) => at >= end && isOwn(token));
 }
 
-/** After the result, a classification adds the compound that it assumes, with its factor and its amount. */
+/** A classification adds the compound that it assumes, and after the result its factor and its amount. */
 export function withCompound(columns, body, isPlaced) {
     const [name, result] = ['name', 'result'].map((role) => columns.findIndex((column) => column.role === role));
     if (name < 0 || result < name) return columns;
@@ -66,18 +66,14 @@ export function withCompound(columns, body, isPlaced) {
         return columns;
     const isOfCompound = (column) =>
         OF_COMPOUND.test(column.text) || (isPlaced && cells.some((cell) => overlap(cell, column) > 0));
-    const first = columns.findIndex((column, at) => at > result && isOfCompound(column));
+    const first = columns.findIndex((column, at) => at > (cells.length > 0 ? name : result) && isOfCompound(column));
+    if (first < 0 || isOfCompound(columns[result])) return columns;
+    // Where the compound comes first, either of two results may be its amount, unless a heading says which.
+    const derived = cells.length === 0 ? [] : first > result ? ['other', 'result'] : ['other'];
     return columns.map((column, at) => {
-        const isDerived =
-            cells.length > 0 && ['other', 'result'].includes(column.role) && !/elua|g\/l/.test(column.text);
-        if (first < 0 || at < first || !(isDerived || isOfCompound(column))) return column;
-        return {
-            ...column,
-            role:
-                column.role === 'name' || (at === first && cells.length > 0 && column.role === 'other')
-                    ? 'compound'
-                    : 'other',
-            isSide: true,
-        };
+        const isDerived = at > result && derived.includes(column.role) && !/elua|g\/l/.test(column.text);
+        if (at < first || !(isDerived || isOfCompound(column))) return column;
+        const holdsNames = column.role === 'name' || (at === first && cells.length > 0 && column.role === 'other');
+        return { ...column, role: holdsNames ? 'compound' : 'other', isSide: true };
     });
 }

@@ -27,13 +27,16 @@ export function addCutDoubts(lines) {
     const strays = spans.map((span) => neighbour(lines, Math.max(...span), 1)).map((line) => isStray(line) && line);
     const areRowsCut = strays.filter(Boolean).length > Math.max(2, rows.length / 4);
     const hasCapitals = rows.filter(({ name }) => /^[A-Z]/.test(name)).length > rows.length / 2;
+    const lacksStart = ({ name, parameter }) =>
+        !parameter && (/^\(|^[^(]*\)/.test(name) || (hasCapitals && /^[a-z]{4}/.test(name)));
     rows.forEach((row, index) => {
         if (row.line.layout === 'grid') return;
         if (areRowsCut || strays[index].isUnread) row.doubts.add('column');
         const beside = [lines[Math.min(...spans[index]) - 1], lines[Math.max(...spans[index]) + 1]];
         const [above] = beside;
         if (isFragment(above) && !above.name.parameter && PREFIX.test(above.folded)) row.doubts.add('name');
-        const lacksStart = /^\(|^[^(]*\)/.test(row.name) || (hasCapitals && /^[a-z]{4}/.test(row.name));
-        if (!row.parameter && (isUnfinished(row.name) || lacksStart || beside.some(isFragment))) row.doubts.add('name');
+        // The start that the next name lacks may have been joined to this one.
+        const isCut = isUnfinished(row.name) || rows.slice(index, index + 2).some(lacksStart);
+        if (!row.parameter && (isCut || beside.some(isFragment))) row.doubts.add('name');
     });
 }

@@ -89,8 +89,10 @@ function hasUnknownBasis(row) {
     const isUnknown = (token, at) => {
         const followsUnit = tokens[at - 1]?.cell === token.cell && /kg$/.test(tokens[at - 1].folded);
         const isAbbreviation = /^\(?(?:[a-z]{1,4}\.)+[a-z]{0,4}\)?$/i.test(token.text);
-        const isInColumn = column && (line.layout === 'text' || overlap(column, token) > 0);
-        return token.type === 'word' && (DRYING.test(token.folded) || (followsUnit && isAbbreviation) || isInColumn);
+        const isInColumn =
+            column &&
+            (line.layout === 'text' ? token.type === 'word' : overlap(column, token) > 0 && /\w/.test(token.folded));
+        return isInColumn || (token.type === 'word' && (DRYING.test(token.folded) || (followsUnit && isAbbreviation)));
     };
     return tokens.some(isUnknown) || DRYING.test(resultHeading(row));
 }

@@ -40,8 +40,9 @@ function dropRowNumbers(lines) {
     const continued = numbered.filter((line, at) =>
         [numbered[at - 1], numbered[at + 1]].some((near) => near && areOfOneSeries(line.tokens[0], near.tokens[0])),
     );
+    const isMeasured = ({ folded }) => /^[<≤]|^\d+,\d+$/.test(folded);
     const measured = lines.filter(
-        ({ name, tokens }) => name?.parameter && name.start > 0 && /^[<≤]|^\d+,\d+$/.test(tokens[0].folded),
+        ({ name, tokens }) => name?.parameter && tokens.slice(0, name.start).some(isMeasured),
     );
     if (2 * continued.length <= numbered.length || measured.length > 1) return;
     for (const line of numbered) {

@@ -18,7 +18,7 @@ function sizesOf(token) {
     return token.sizes;
 }
 
-export const isBelow = ({ folded }) => /^(?:[<≤]|inf|n\.? ?r)/.test(folded);
+export const isBelow = ({ folded }) => /^(?:[<≤]|inf|n\.? ?[rq]|non (?:rilev|quant)|not.detect|bdl)/.test(folded);
 
 /** 0,5, 25, 120 and 2.500, as against 0,43, 17 and 88,4. */
 export const isRound = (token) =>

@@ -33,7 +33,7 @@ const KINDS = {
     // A figure that says what it is: "LQ: 0,5", "(limite 100)".
     quoted: raw`(?:(?:[([]|(?<=; ))${SIDE_FIGURE} ?[:=]?|${SIDE_FIGURE} ?[:=]) ?(?:${PLUS_MINUS} ?)?${NUMBER}(?: ?${UNIT}(?: ?${BASIS})?)?(?:[)\];]|(?=\s|$|[,.]\s))`,
     unit: raw`[([]?${ANY_UNIT}(?:[)\]]?,? ?${UNIT_BASIS}|(?![a-z0-9/]))[)\]]?`,
-    mark: raw`${LABEL}|(?:\((?:[*#°§^†]+|\d{1,2}|[a-z])\)|\[[\d*]\])(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|[:=;|]|\.{3,}|_{3,}`,
+    mark: raw`${LABEL}|(?:\((?:[*#°§^†]+|\d{1,2}|[a-z])\)|\[[\d*]\])(?=\s|$)|[*#§†]+\d(?![\d.,])\)?|[*#§†¹²³⁴-⁹]+\)?|[°^]+(?=\s|$)|[a-z]\)(?=\s)|^\d{1,3}(?:\)| -)(?= [a-z]{4})|^\d\)(?=\t)|[:=;|]|\.{3,}|_{3,}`,
     spread: raw`\(?${PLUS_MINUS}\s?${NUMBER}(?: ?%(?! ?[pm]\/)(?=\)|\s+${ANY_UNIT})|%)?\)?`,
     range: raw`${NUMBER}(?: ?÷ ?|-)${NUMBER}(?=\s|$)`,
     value: raw`(?:${SIGN}\s?${LIMIT_NAME}|${NOT_FOUND})${END}(?: ?\(<? ?${NUMBER}\))?|(?:${UNDETERMINED}|${FOUND})${END}|(?:${SIGN}\s?)?${NUMBER}${AFTER_NUMBER}`,

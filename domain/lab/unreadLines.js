@@ -128,13 +128,15 @@ function mayLackResult(line, lines, rowOf) {
     const { at, name, rest, folded } = line;
     const { parameter } = name;
     const [above, below] = [-1, 1].map((step) => neighbour(lines, at, step));
+    // "al" is a word before it is aluminium.
+    if (/^[a-z]{1,2}$/.test(name.text) && !hasType(rest, 'unit')) return false;
     if (folded.includes('=')) {
         // "TOC = carbonio organico totale" is a legend.
         const [term, meaning] = line.text.split('=').map((text) => lookUp(text.trim()));
         return Boolean(term?.cas) && !meaning && !rowOf.has(term);
     }
     if (parameter && !GROUP_KINDS.includes(parameter.kind))
-        return !(below?.row && TITLE_IDS.includes(parameter.id) && rest.length === 0);
+        return !((below?.row || below?.isHeader) && TITLE_IDS.includes(parameter.id) && rest.length === 0);
     // A group's name alone can be a title, but a single determination's cannot.
     const isSingle = parameter?.kind === 'general' || (parameter?.kind === 'hydrocarbon' && /\d/.test(name.text));
     if (isSingle && line.header && isNearRow(lines, at, -1)) return below?.row?.parameter !== parameter;

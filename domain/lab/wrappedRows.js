@@ -67,10 +67,10 @@ export function addWrappedName(row, lines, first, last) {
             (isSentence(below) && !isUnfinished(row.name) && joined === row.parameter)
         )
             break;
-        // A line that adds nothing to this name may start that of the figures under it.
+        // A line that adds nothing to this name may be another, or start that of the figures under it.
         const next = lines[below.at + 1];
         const isWhole = joined === row.parameter && !isUnfinished(row.name) && !isContinuation(below.name.text);
-        if (isWhole && isLoose(next) && hasFigure(next)) break;
+        if (isWhole && ((isLoose(next) && hasFigure(next)) || /^[A-Z][a-z]{2,} /.test(below.text))) break;
         const runsOn =
             isContinuation(below.name.text) &&
             !/^\(?(?:segue|continu|not[ae]\b)/i.test(below.text) &&

@@ -44,7 +44,7 @@ function dropRowNumbers(lines) {
     const measured = lines.filter(
         ({ name, tokens }) => name?.parameter && tokens.slice(0, name.start).some(isMeasured),
     );
-    if (2 * continued.length <= numbered.length || measured.length > 1) return;
+    if (2 * continued.length <= numbered.length || measured.length > numbered.length / 10) return;
     for (const line of numbered) {
         const { name, rest, header } = line;
         const hasColumn = header?.columns.findIndex(({ role }) => role === 'name') > 0;

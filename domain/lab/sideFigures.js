@@ -61,7 +61,8 @@ function figuresOfKind(isOfKind, rows, left) {
         (isOfKind !== isCode && row.others.some((token) => isRound(token) && isOfKind(token, row)));
     const hits = fitting.filter(({ length }) => length > 0).length;
     const misses = rows.filter((row, at) => left[at].length > 0 && fitting[at].length === 0 && !isExcused(row)).length;
-    if (hits < Math.min(MIN_FIGURES, rows.length) || hits < MOST * (hits + misses)) return rows.map(() => []);
+    const least = isOfKind === isRecovery ? MIN_ROWS : Math.min(MIN_FIGURES, rows.length);
+    if (hits < least || hits < MOST * (hits + misses)) return rows.map(() => []);
     // A row can have several codes, but one uncertainty and one recovery.
     return isOfKind === isCode ? fitting : fitting.map((own) => [own.find((token) => !isRecovery(token)) ?? own[0]]);
 }

@@ -108,7 +108,8 @@ function mayBeResult(line, lines, rowOf) {
     const after = line.tokens.slice(line.name.end);
     const isLabelledText = after[0]?.folded === ':' && after[1]?.type === 'word' && !isFigure(after[1]);
     if (isLabelledText || isFurniture(line) || isSentence(line)) return false;
-    if (continuesTable(line, lines) || hidesResult(line, lines, rowOf)) return true;
+    const isBelowLimit = isOfTable(lines[at - 1]) && values.some((value) => /^[<≤]/.test(value.folded));
+    if (isBelowLimit || continuesTable(line, lines) || hidesResult(line, lines, rowOf)) return true;
     const isPlain = after.some(isFigure) && rest.every((token) => token.type !== 'word' || isFigure(token));
     const isTitle = TITLE.test(folded) || (!isPlain && (ELUATE.test(folded) || basesIn(folded).length > 0));
     if (!rest.some(isFigure) || (isTitle && !values.some(isPrecise))) return false;

@@ -13,6 +13,7 @@ test.each([
     'Telodrin (prova non accreditata) 120',
     'Sostanza attiva 12 100 Metodo interno',
     'Fibre ceramiche presenti',
+    '<0,5 Per fluoro ottanolo',
     'Il campione contiene il 2 % di amianto.',
     'Nota: riscontrata presenza di amianto crisotilo',
     'Il piombo, alla seconda analisi, risulta pari a 4100 mg/kg.',

@@ -21,7 +21,7 @@ import { useText } from '../hooks/useText';
 import { sharePdf } from '../services/share';
 
 // An empty field is pointed out only after a try at sharing; these are wrong as soon as they appear.
-const SHOWN_AT_ONCE = ['codeWithdrawn', 'tooLong', 'notHazardous', 'calculationOpen'];
+const SHOWN_AT_ONCE = ['codeWithdrawn', 'tooLong', 'notHazardous', 'calculationOpen', 'hazardDoubted'];
 
 const startingLabel = (wasteCase) =>
     wasteCase ? labelOfCase(wasteCase, dayOf(Date.now())) : emptyLabel(dayOf(Date.now()));

@@ -93,10 +93,14 @@ function basisDoubts(wasteCase, entry) {
     ];
 }
 
-function removedFindingDoubt(wasteCase) {
+function removedFindingDoubt(wasteCase, entry) {
     const held = hazardGrounds(wasteCase);
-    const grounds = removedGrounds(wasteCase).filter((ground) => !held.includes(ground));
-    return groundsDoubt('findingRemoved', grounds);
+    const removed = removedGrounds(wasteCase);
+    const grounds = removed.grounds.filter((ground) => !held.includes(ground));
+    const isUnanswered = !wasteCase.assessment && entry && !entry.hazardous;
+    return (
+        groundsDoubt('findingRemoved', grounds) || (isUnanswered && groundsDoubt('openRemoved', removed.openGrounds))
+    );
 }
 
 /** Results that the case should have been calculated from. */
@@ -178,7 +182,7 @@ export function findDoubts(wasteCase, moment) {
     const entry = findEntry(wasteCase.code);
     return [
         downgradeDoubt(wasteCase, entry),
-        removedFindingDoubt(wasteCase),
+        removedFindingDoubt(wasteCase, entry),
         ...descriptionDoubts(wasteCase, entry),
         ...unreadDoubts(wasteCase, entry),
         ...calculationDoubts(wasteCase, entry),

@@ -8,6 +8,7 @@ import { currentRevision } from './wasteCase.js';
 export const DOUBTS = {
     wasHazardous: { mendedAt: 'code', reasons: ['newAnalysis', 'earlierCodeWrong'] },
     findingRemoved: { mendedAt: 'declaredHps', reasons: ['entryError', 'chemistReport'] },
+    openRemoved: { mendedAt: 'assessment', reasons: ['entryError', 'chemistReport'] },
     asbestosDescribed: { mendedAt: 'code', reasons: ['belowLimit', 'chemistReport'] },
     pcbDescribed: { mendedAt: 'code', reasons: ['pcbBelowLimit', 'chemistReport'] },
     notRecalculated: { mendedAt: 'assessment', reasons: ['chemistReport', 'processUnchanged'] },
@@ -68,6 +69,19 @@ export const doubtsOf = (wasteCase, now = new Date()) =>
         const key = [kind, wasteCase.code, ...facts].join('|');
         return { key, kind, values, reason: reasonFor(wasteCase, kind, key) };
     });
+
+const DOUBTS_ON_HAZARD = [
+    'wasHazardous',
+    'findingRemoved',
+    'openRemoved',
+    'asbestosDescribed',
+    'pcbDescribed',
+    'asbestosOnNonHazardous',
+];
+
+/** True while something in the case speaks against its being non-hazardous, and no reason answers it. */
+export const isHazardDoubted = (wasteCase) =>
+    doubtsOf(wasteCase).some(({ kind, reason }) => !reason && DOUBTS_ON_HAZARD.includes(kind));
 
 /** The doubts in words: `text` states the fact and may print; `advice` is for the screen; `reason` is "" while open. */
 export function describeDoubts(wasteCase, language, now) {

@@ -1,3 +1,4 @@
+import { openGrounds } from '../hazard/assessment.js';
 import { assessDraft, draftOf } from '../hazard/draft.js';
 import { inCurrentShape } from '../hazard/formatOne.js';
 import { isFilled } from './fields.js';
@@ -5,6 +6,8 @@ import { calculatedGrounds } from './hazardGrounds.js';
 import { namesReport } from './names.js';
 
 // What a calculation found is remembered when it or its results are taken away, since the report still says it.
+
+const NOTHING_REMOVED = { grounds: [], openGrounds: [] };
 
 const rowIdsOf = (assessment) => inCurrentShape(assessment).rows.map(({ id }) => id);
 
@@ -30,27 +33,29 @@ function groundsLost(before, after) {
     return calculatedGrounds(withLaterChoices(before, after)).filter((ground) => lost.includes(ground));
 }
 
-/** The remembered grounds, while the case rests on the same report. */
+/** The `grounds` found and the `openGrounds` left, while the case rests on the same report. */
 export function removedGrounds(wasteCase) {
     const { removedFinding, testReport, assessment } = wasteCase;
-    if (!removedFinding) return [];
+    if (!removedFinding) return NOTHING_REMOVED;
     // Where a number is missing, only wholly new results show that the report is another.
     const isSameReport =
         isFilled(removedFinding.testReport) && isFilled(testReport)
             ? namesReport(wasteCase, removedFinding.testReport)
             : !assessment || rowIdsOf(assessment).some((id) => removedFinding.rowIds.includes(id));
-    return isSameReport ? removedFinding.grounds : [];
+    return isSameReport ? removedFinding : NOTHING_REMOVED;
 }
 
 /** The case's `removedFinding` once its calculation is `next`, which may be null. */
 export function removedFindingWith(wasteCase, next) {
     const { assessment, removedFinding, changedFrom } = wasteCase;
     const lost = groundsLost(assessment, next);
-    if (lost.length === 0) return removedFinding;
+    const leftOpen = assessment && !next ? openGrounds(assessment) : [];
+    if (lost.length + leftOpen.length === 0) return removedFinding;
     // A new report's number may have been typed ahead of its results.
     const formerReport = changedFrom.testReport?.fields.includes('assessment') && changedFrom.testReport.names[0];
     return {
-        grounds: [...new Set([...removedGrounds(wasteCase), ...lost])],
+        grounds: [...new Set([...removedGrounds(wasteCase).grounds, ...lost])],
+        openGrounds: leftOpen,
         testReport: formerReport || wasteCase.testReport,
         rowIds: rowIdsOf(assessment),
     };

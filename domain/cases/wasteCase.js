@@ -83,6 +83,7 @@ const fieldsSchema = v.object({
         v.nullable(
             v.object({
                 grounds: v.array(v.string()),
+                openGrounds: v.optional(v.array(v.string()), []),
                 testReport: v.string(),
                 rowIds: v.optional(v.array(v.string()), []),
             }),

@@ -1,7 +1,9 @@
 import { awaitsAnswer } from '../cases/dependents.js';
+import { isHazardDoubted } from '../cases/doubts.js';
 import { declarationOf, declaredGrounds, hazardGrounds } from '../cases/hazardGrounds.js';
 import { codeProblem } from '../cases/signing.js';
 import { fieldText } from '../cases/values.js';
+import { isDraft } from '../cases/wasteCase.js';
 import { findEntry } from '../catalogue/entries.js';
 import { verdictOf } from '../hazard/assessment.js';
 
@@ -46,6 +48,8 @@ export const emptyLabel = (today) => ({
     sharps: false,
     /** The non-hazardous mirror code that the case's calculation leaves open. */
     openCode: null,
+    /** The non-hazardous code of a draft that has an open doubt on hazard. */
+    doubtedCode: null,
 });
 
 /** Adds and removes only the pictograms of the HPs that changed, so that the user's own choices stay. */
@@ -82,6 +86,7 @@ export function labelOfCase(wasteCase, today) {
         ...withHps(withCode(emptyLabel(today), code), declaredHps),
         popGround,
         openCode: isCalculated && verdictOf(assessment, code) === 'open' ? code : null,
+        doubtedCode: !entry?.hazardous && isDraft(wasteCase) && isHazardDoubted(wasteCase) ? code : null,
         description: tidy(wasteCase.description),
         producer: fieldText(wasteCase, awaitsAnswer(wasteCase, 'client') ? 'client' : 'producerName'),
     };
@@ -95,8 +100,9 @@ export function labelProblems(draft) {
     const entry = findEntry(draft.code);
     const tooLong = (field) =>
         tidy(draft[field]).length > TEXT_LIMITS[field] && { error: 'tooLong', limit: TEXT_LIMITS[field] };
+    const stopped = (field, error) => draft.code === draft[field] && { error };
     const problems = {
-        code: codeProblem(entry) ?? (draft.code === draft.openCode && { error: 'calculationOpen' }),
+        code: codeProblem(entry) ?? (stopped('openCode', 'calculationOpen') || stopped('doubtedCode', 'hazardDoubted')),
         description: tooLong('description'),
         producer: tidy(draft.producer) ? tooLong('producer') : { error: 'producerMissing' },
         date: !draft.date && { error: 'dateMissing' },

@@ -47,6 +47,15 @@ describe('a renewal', () => {
     });
 });
 
+test('removing a calculation that left a hazard open is a doubt, until there is another or a new report', () => {
+    const open = withAssessment(soilCase({ assessment: null }), assessmentOf({ 'hydrocarbons-c10-c40': '8000' }));
+    const draft = { ...open, ...removingAssessment(open) };
+    expect(textOf(draft, 'openRemoved')).toContain('HP7');
+    expect([canSign(draft), canSign(settled(draft))]).toEqual([false, true]);
+    expect(kinds(withAssessment(draft, soilCase().assessment))).toEqual([]);
+    expect(kinds({ ...draft, testReport: 'another' })).toEqual([]);
+});
+
 describe('a hazardous calculation that is edited', () => {
     const calculated = (results, changes) =>
         withAssessment(soilCase({ assessment: null, ...changes }), assessmentOf(results));

@@ -82,6 +82,12 @@ test("a case fills the label, and its calculation stops a mirror code's non-haza
     expect(Object.keys(labelProblems(contradicted))).toEqual(['declaredHps']);
 });
 
+test('an open doubt on hazard stops a non-hazardous label', () => {
+    const label = labelOfCase(soilCase({ description: 'Terra con frammenti di eternit' }), '2027-01-06');
+    expect(labelProblems(label)).toEqual({ code: { error: 'hazardDoubted' } });
+    expect(labelProblems(withCode(label, '170503'))).toEqual({});
+});
+
 test("an open calculation stops a mirror code's non-hazardous label too", () => {
     const assessment = assessmentOf({ 'hydrocarbons-c10-c40': '5000', 'benzo-a-pyrene': '150' });
     const label = labelOfCase(soilCase({ assessment }), '2027-01-06');

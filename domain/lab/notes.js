@@ -65,6 +65,8 @@ function withoutOthers(folded) {
         : text.replace(LETTERS, '');
 }
 
+export const speaksOfDryness = ({ folded }) => DRYNESS.test(withoutOthers(folded));
+
 export const basesOn = ({ folded }) => basesIn(withoutOthers(folded));
 
 /** "sul secco", "mg/kg s.s." or "(s.s.)", as against "campione secco". */

@@ -11,6 +11,7 @@ import {
     hasMark,
     isSentence,
     readNotes,
+    speaksOfDryness,
     STATES,
     unitOn,
 } from './notes.js';
@@ -89,13 +90,15 @@ function doubtUnexplainedDry(lines) {
     const isOfMatter = (line) => line.name?.parameter?.id.endsWith('matter');
     const namesDry = (line) => basesOn(line).includes('dry') && !isOfMatter(line);
     const applied = new Set(lines.filter((line) => line.isNote || line.setsBasis).map(({ folded }) => folded));
+    const isDryTitle = (line, next) =>
+        /^(?:[a-z]+ ){0,4}[a-z]+\W*$/.test(line.folded) && (next?.isHeader || next?.row) && speaksOfDryness(line);
     const unused = lines.filter(
         (line) =>
             !line.isTaken &&
             !line.isHeader &&
             !applied.has(line.folded) &&
             !isOfMatter(line) &&
-            ['dry', 'unclear'].includes(basisStatedIn(line.folded)),
+            (['dry', 'unclear'].includes(basisStatedIn(line.folded)) || isDryTitle(line, lines[line.at + 1])),
     );
     // Where some rows are on dry matter, a bare "s.s." may have strayed from one of them.
     const isExplained =

@@ -73,3 +73,12 @@ test.each([
         `${AS_RECEIVED}, Cu 0.23 mg/kg ${basis}, chloride 231 mg/kg ${basis}`,
     );
 });
+
+test.each([
+    ['Matrice secca', ASKED],
+    ['Dati su materiale anidro', ASKED],
+    ['Campione secco', ASKED],
+    ['Descrizione: fango secco', AS_RECEIVED],
+])('the words "%s" straight over a table give %s', (title, expected) => {
+    expect(shortReadings(readReportText(`${title}\n${TABLE}`))).toBe(expected);
+});

@@ -5,7 +5,7 @@ import { applyRestore, planRestore } from '../domain/backup/restore.js';
 import { planBackup, writeBackup } from '../domain/backup/write.js';
 import { createBackupFile, pickBackupFile } from './backupFile';
 import { fileSize, readBytes, removeFile, removeFolder, writeBytes } from './files';
-import { readRecord, setRecordAside, writeRecord } from './records';
+import { readRecord, recordKeys, setRecordAside, writeRecord } from './records';
 
 // `progress(phase)` gives the `onProgress(share)` of that phase.
 
@@ -24,6 +24,7 @@ export async function makeBackup(store, name, progress, askIfSaved) {
     try {
         await progress('preparing')(0);
         const cases = await store.snapshot();
+        const idsWithWork = new Set((await recordKeys('work:')).map((key) => key.split(':').pop()));
         const plan = await planBackup(cases, device, progress('preparing'));
         await writeBackup(plan, device, file.append, progress('writing'));
         await openBackup(file.finish(), progress('checking')).catch((fault) => {
@@ -34,6 +35,7 @@ export async function makeBackup(store, name, progress, askIfSaved) {
         await writeRecord('backupLog', { madeAt: new Date().toISOString(), signedAt: signaturesOf(cases) });
         return {
             caseCount: cases.length,
+            unsavedCases: cases.filter(({ id }) => idsWithWork.has(id)),
             missingFileCount: plan.missingFileCount,
             unreadableCount: plan.unreadableCount + store.getState().unreadableIds.length,
         };

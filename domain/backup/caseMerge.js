@@ -4,6 +4,8 @@ import { caseName } from '../cases/values.js';
 import { caseFolder, isDraft, storedCaseSchema } from '../cases/wasteCase.js';
 import { withPaths } from '../filePaths.js';
 
+export const numberedName = (wasteCase) => [wasteCase.reference, caseName(wasteCase)].filter(Boolean).join(' · ');
+
 /** What a case says, leaving out when it was saved and whether its sheet was shared. */
 function contentOf(wasteCase) {
     const { updatedAt, earlierVersions, status, ...content } = parse(storedCaseSchema, wasteCase);
@@ -35,7 +37,7 @@ export function restoreActionFor(incoming, { get, isUnreadable }) {
 
 /** `revisions` are the numbers that each side has signed in its own way. `local` is null if it cannot be read. */
 export const conflictBetween = (incoming, local) => ({
-    name: [incoming.reference, caseName(incoming)].filter(Boolean).join(' · '),
+    name: numberedName(incoming),
     revisions: incoming.revisions
         .filter(({ signedAt }, index) => local?.revisions[index] && local.revisions[index].signedAt !== signedAt)
         .map(({ number }) => number),

@@ -1,4 +1,5 @@
 import { translatorFor } from '../../locales/index.js';
+import { numberedName } from './caseMerge.js';
 import { MERGED_KINDS } from './format.js';
 
 const CHANGES = ['add', 'update', 'copy', 'files', ...MERGED_KINDS];
@@ -32,11 +33,18 @@ export function restorePreview(counts, language) {
     return { hasChanges: true, message: paragraphs.filter(Boolean).join('\n\n') };
 }
 
+function unsavedText(cases, t) {
+    const names = cases.slice(0, MOST_NAMED).map(numberedName);
+    const more = cases.length > MOST_NAMED ? ['…'] : [];
+    return [t('backup.unsaved', { count: cases.length }), ...names, ...more].join('\n• ');
+}
+
 /** What a finished backup holds, and what it had to leave out. */
-export function backupSummary({ name, caseCount, unreadableCount, missingFileCount }, language) {
+export function backupSummary({ name, caseCount, unsavedCases, unreadableCount, missingFileCount }, language) {
     const t = translatorFor(language);
     return [
         `${name}\n${t('cases.list.count', { count: caseCount })}`,
+        unsavedCases.length > 0 && unsavedText(unsavedCases, t),
         unreadableCount > 0 && t('backup.unreadable', { count: unreadableCount }),
         missingFileCount > 0 && t('backup.missingFiles', { count: missingFileCount }),
         t('backup.keepElsewhere'),

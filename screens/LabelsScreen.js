@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ActionButton } from '../components/buttons';
 import { CasePicker } from '../components/cases';
 import { Copy, Notice, Page, Section, Waiting } from '../components/common';
@@ -8,6 +8,7 @@ import { LabelForm, LabelPreview } from '../components/labels';
 import { useCaseStore } from '../contexts/CasesContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useProfile } from '../contexts/ProfileContext';
+import { useWorkStore } from '../contexts/WorkContext';
 import { LOGO_POSITIONS } from '../domain/cases/profile';
 import { findEntry } from '../domain/catalogue/entries';
 import { dayOf } from '../domain/dates';
@@ -18,13 +19,21 @@ import { useFieldAnchors } from '../hooks/useFieldAnchors';
 import { useLabelCompany } from '../hooks/useLabelCompany';
 import { useOpen } from '../hooks/useOpen';
 import { useText } from '../hooks/useText';
+import { hasUnsavedResults, useUnsavedResults } from '../hooks/useUnsavedResults';
 import { sharePdf } from '../services/share';
 
 // An empty field is pointed out only after a try at sharing; these are wrong as soon as they appear.
-const SHOWN_AT_ONCE = ['codeWithdrawn', 'tooLong', 'notHazardous', 'calculationOpen', 'hazardDoubted'];
+const SHOWN_AT_ONCE = [
+    'codeWithdrawn',
+    'tooLong',
+    'notHazardous',
+    'calculationOpen',
+    'calculationUnsaved',
+    'hazardDoubted',
+];
 
-const startingLabel = (wasteCase) =>
-    wasteCase ? labelOfCase(wasteCase, dayOf(Date.now())) : emptyLabel(dayOf(Date.now()));
+const startingLabel = (wasteCase, isUnsaved) =>
+    wasteCase ? labelOfCase(wasteCase, dayOf(Date.now()), isUnsaved) : emptyLabel(dayOf(Date.now()));
 
 const CompanyChoice = ({ company, isLogoLost }) => {
     const { t } = useText();
@@ -51,13 +60,14 @@ const CompanyChoice = ({ company, isLogoLost }) => {
     );
 };
 
-const LabelEditor = ({ wasteCase, navigation }) => {
+const LabelEditor = ({ wasteCase, isUnsaved, navigation }) => {
     const { t, language } = useText();
     const { confirm, showFault } = useFeedback();
     const caseStore = useCaseStore();
+    const workStore = useWorkStore();
     const { company, isReady, isLogoLost } = useLabelCompany();
     const { scrollRef, anchor, reveal } = useFieldAnchors();
-    const [draft, setDraft] = useState(() => startingLabel(wasteCase));
+    const [draft, setDraft] = useState(() => startingLabel(wasteCase, isUnsaved));
     // The last label that exists outside this screen: in its case, or as a shared PDF.
     const [kept, setKept] = useState(draft);
     const [wasRefused, setRefused] = useState(false);
@@ -83,7 +93,7 @@ const LabelEditor = ({ wasteCase, navigation }) => {
     async function fillFrom(caseId) {
         setPicking(false);
         if (hasTypedText && !(await mayLoseText('replace'))) return;
-        const label = startingLabel(caseStore.get(caseId));
+        const label = startingLabel(caseStore.get(caseId), await hasUnsavedResults(workStore, caseId));
         setDraft(label);
         setKept(label);
     }
@@ -126,8 +136,11 @@ const LabelEditor = ({ wasteCase, navigation }) => {
 
 export default function LabelsScreen({ route, navigation }) {
     const { t } = useText();
-    const { wasteCase, loading } = useCase(route.params.caseId);
-    if (!loading) return <LabelEditor wasteCase={wasteCase} navigation={navigation} />;
+    const { caseId } = route.params;
+    const { wasteCase, loading } = useCase(caseId);
+    const isUnsaved = useUnsavedResults(useMemo(() => (caseId ? [caseId] : []), [caseId]))[caseId];
+    const isKnown = !caseId || (!loading && isUnsaved !== undefined);
+    if (isKnown) return <LabelEditor {...{ wasteCase, isUnsaved, navigation }} />;
     return (
         <Page title={t('labels.title')}>
             <Waiting />

@@ -50,6 +50,8 @@ export const emptyLabel = (today) => ({
     openCode: null,
     /** The non-hazardous code of a draft that has an open doubt on hazard. */
     doubtedCode: null,
+    /** The non-hazardous code of a draft whose calculation has unsaved results. */
+    unsavedCode: null,
 });
 
 /** Adds and removes only the pictograms of the HPs that changed, so that the user's own choices stay. */
@@ -75,18 +77,20 @@ export const withoutWaste = (draft) => ({
 });
 
 /** The label of a case's waste, dated today. It takes nothing that was entered for an earlier client or code. */
-export function labelOfCase(wasteCase, today) {
+export function labelOfCase(wasteCase, today, hasUnsavedResults = false) {
     const { code, assessment } = wasteCase;
     const entry = findEntry(code);
     // On a non-hazardous mirror code the calculation comes along too, so that a hazardous or open one stops the label.
     const isCalculated = assessment && entry?.mirror && !entry.hazardous;
     const grounds = isCalculated ? hazardGrounds(wasteCase) : declaredGrounds(wasteCase);
     const { declaredHps, popGround } = declarationOf(grounds);
+    const isUnsettled = !entry?.hazardous && isDraft(wasteCase);
     const label = {
         ...withHps(withCode(emptyLabel(today), code), declaredHps),
         popGround,
         openCode: isCalculated && verdictOf(assessment, code) === 'open' ? code : null,
-        doubtedCode: !entry?.hazardous && isDraft(wasteCase) && isHazardDoubted(wasteCase) ? code : null,
+        doubtedCode: isUnsettled && isHazardDoubted(wasteCase) ? code : null,
+        unsavedCode: isUnsettled && hasUnsavedResults ? code : null,
         description: tidy(wasteCase.description),
         producer: fieldText(wasteCase, awaitsAnswer(wasteCase, 'client') ? 'client' : 'producerName'),
     };
@@ -102,7 +106,11 @@ export function labelProblems(draft) {
         tidy(draft[field]).length > TEXT_LIMITS[field] && { error: 'tooLong', limit: TEXT_LIMITS[field] };
     const stopped = (field, error) => draft.code === draft[field] && { error };
     const problems = {
-        code: codeProblem(entry) ?? (stopped('openCode', 'calculationOpen') || stopped('doubtedCode', 'hazardDoubted')),
+        code:
+            codeProblem(entry) ??
+            (stopped('unsavedCode', 'calculationUnsaved') ||
+                stopped('openCode', 'calculationOpen') ||
+                stopped('doubtedCode', 'hazardDoubted')),
         description: tooLong('description'),
         producer: tidy(draft.producer) ? tooLong('producer') : { error: 'producerMissing' },
         date: !draft.date && { error: 'dateMissing' },

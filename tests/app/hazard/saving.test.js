@@ -3,6 +3,7 @@ import { readRecord, recordKeys } from '../../../services/records';
 import formatOne from '../../fixtures/format-1/case.json';
 import { assessmentOf, caseRecords, clearAssessment } from '../../support/cases';
 import { press, renderApp, settle, TABLET, type } from '../../support/renderApp';
+import { willChooseFolder } from '../backup/steps';
 import { add, field, openFor, soilCase, stored, verdict } from './steps';
 
 const onlyCase = async () => readRecord((await recordKeys('case:'))[0]);
@@ -84,6 +85,21 @@ describe('unsaved work', () => {
         screen.unmount();
         await renderApp({ route: 'HpAssessment', keepStorage: true });
         expect(screen.getByLabelText(field('Lead'))).toHaveDisplayValue('<12');
+    });
+
+    test('stops a non-hazardous label, and is named by a backup', async () => {
+        const wasteCase = soilCase();
+        await openFor(wasteCase);
+        await type(field('Arsenic'), '8730');
+        screen.unmount();
+        const { goTo } = await renderApp({ route: 'Labels', params: { caseId: wasteCase.id }, keepStorage: true });
+        expect(screen.getByText(/calculation has unsaved results/)).toBeOnTheScreen();
+
+        await goTo('Settings');
+        willChooseFolder();
+        await press(/Make a backup/);
+        await press('Save the backup');
+        expect(screen.getByText(/1 case has unsaved changes.*Edil Nord/s)).toBeOnTheScreen();
     });
 
     test("survives a tablet's list taking its place", async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useCaseStore } from '../contexts/CasesContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useWorkStore } from '../contexts/WorkContext';
+import { assessDraft } from '../domain/hazard/draft';
 import { releaseReportFiles, reportChanges } from '../services/labReports';
 import { useCaseActions } from './useCaseActions';
 import { workNameFor } from './useHazardWork';
@@ -12,7 +13,7 @@ const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 /** Saves an assessment in progress to a case. Going back asks before it is discarded; any other way out keeps it. */
 export function useAssessmentSaving(work, { isEdited, openedCaseId }) {
-    const { t } = useText();
+    const { t, language } = useText();
     const navigation = useNavigation();
     const caseStore = useCaseStore();
     const workStore = useWorkStore();
@@ -43,9 +44,14 @@ export function useAssessmentSaving(work, { isEdited, openedCaseId }) {
             confirmLabel: t('hazard.save.replace'),
         });
 
-    const store = async (caseId, assessment) =>
-        (await mayReplaceIn(caseId)) &&
-        attachAssessment(caseId, assessment, await reportChanges(work.getState().reports, caseStore.get(caseId)));
+    async function store(caseId, assessment) {
+        if (!(await mayReplaceIn(caseId))) return false;
+        const { reports } = work.getState();
+        const asRead = reports.flatMap(
+            (report) => (report.asRead && assessDraft(report.asRead, language).assessment) ?? [],
+        );
+        return attachAssessment(caseId, assessment, await reportChanges(reports, caseStore.get(caseId)), asRead);
+    }
 
     /** From then on the screen is that case's, so it always shows what the case holds. */
     async function saveTo(caseId, assessment) {

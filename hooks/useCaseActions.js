@@ -50,8 +50,7 @@ function createActions(store, { confirm, offerUndo }, reportAs) {
 
     return {
         reopenCase: (caseId) => asDraft(caseId, () => store.reopen(caseId)),
-        attachAssessment: (caseId, assessment, changes) =>
-            asDraft(caseId, () => store.attachAssessment(caseId, assessment, changes)),
+        attachAssessment: (caseId, ...saved) => asDraft(caseId, () => store.attachAssessment(caseId, ...saved)),
 
         /** Each case is signed on its own, so a failure stops no other, and a second try signs only those left. */
         async signCases(caseIds, profile, signing) {

@@ -23,6 +23,7 @@ export const workSchema = v.object({
             date: v.nullable(v.string()),
             file: v.nullable(attachmentSchema),
             isAdded: v.boolean(),
+            asRead: v.optional(draftSchema),
         }),
     ),
     seed: v.nullable(v.string()),

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { attachmentProblem, isPdf, isWholePdf } from '../domain/cases/attachments.js';
+import { attachmentProblem, fingerprintOf, isPdf, isWholePdf } from '../domain/cases/attachments.js';
 import { isDraft, isOnIssuedSheet, newAttachment } from '../domain/cases/wasteCase.js';
 import { removeFile, removeTemporaryFile, writeBytes } from './files';
 import { pickedBytes } from './pickedBytes';
@@ -21,7 +21,7 @@ async function attach(store, caseId, kind, picked) {
     const bytes = await pickedBytes(picked);
     if (!isPdf(bytes)) return 'notPdf';
     if (!isWholePdf(bytes)) return 'incomplete';
-    const attachment = newAttachment(caseId, kind, picked.name, bytes.length);
+    const attachment = { ...newAttachment(caseId, kind, picked.name, bytes.length), fingerprint: fingerprintOf(bytes) };
     await writeBytes(attachment.path, bytes);
     // Copying takes a moment, in which the case may have been signed or deleted.
     if (!store.get(caseId) || !isDraft(store.get(caseId))) return removeFile(attachment.path).then(() => 'failed');

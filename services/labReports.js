@@ -5,11 +5,11 @@ import { caseFolder } from '../domain/cases/wasteCase.js';
 import { copyFile, keepFile, removeFile } from './files';
 
 /** Keeps a report's PDF until its assessment is saved or discarded. In a case's folder, it goes when the case does. */
-export async function holdReportFile({ uri, path: attachedPath, name, size }, caseId) {
+export async function holdReportFile({ uri, path: attachedPath, name, size, fingerprint }, caseId) {
     const id = nanoid();
     const path = `${caseId ? caseFolder(caseId) : 'unsaved'}/unsaved-report-${id}.pdf`;
     await (attachedPath ? copyFile(attachedPath, path) : keepFile(uri, path));
-    return { id, path, name, size };
+    return { id, path, name, size, fingerprint };
 }
 
 const filesOf = (reports) => reports.flatMap(({ file }) => file ?? []);

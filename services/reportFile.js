@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { isWholePdf } from '../domain/cases/attachments.js';
+import { fingerprintOf, isWholePdf } from '../domain/cases/attachments.js';
 import { isTooLarge } from '../domain/lab/limits.js';
 import { readBytes, removeTemporaryFile } from './files';
 import { pickedBytes } from './pickedBytes';
@@ -12,7 +12,7 @@ async function read({ name, size, uri, path }, loadBytes) {
     if (isTooLarge(size)) return { error: 'tooLarge' };
     const bytes = await loadBytes();
     if (isPdf(bytes) && !isWholePdf(bytes)) return { error: 'damaged' };
-    const file = { name, uri, path, size: bytes.length, isPdf: isPdf(bytes) };
+    const file = { name, uri, path, size: bytes.length, fingerprint: fingerprintOf(bytes), isPdf: isPdf(bytes) };
     return { ...(await readReportBytes(bytes)), file };
 }
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { DOUBTS, usualReasonsForDoubt } from '../../domain/cases/doubts';
+import { usualReasonsForDoubt } from '../../domain/cases/doubts';
 import { useText } from '../../hooks/useText';
 import { Copy, Notice } from '../common';
 import { ReasonChoices } from '../hazard/ReasonChoices';
 import { BottomSheet } from '../modals';
 
 /** A described doubt. `onMend` takes the field that mends it, and `onSettle` a reason, or null to open it again. */
-export const DoubtNotice = ({ wasteCase, doubt: { kind, text, advice, reason }, onMend, onSettle }) => {
+export const DoubtNotice = ({ wasteCase, doubt: { kind, text, advice, mendedAt, reason }, onMend, onSettle }) => {
     const { t } = useText();
     const [isChoosing, setChoosing] = useState(false);
 
@@ -25,7 +25,6 @@ export const DoubtNotice = ({ wasteCase, doubt: { kind, text, advice, reason }, 
         setChoosing(false);
         onSettle(chosen);
     }
-    const { mendedAt } = DOUBTS[kind];
     const actions = [
         mendedAt && { label: t('cases.review.mend'), onPress: () => onMend(mendedAt) },
         { label: t('cases.review.giveReason'), onPress: () => setChoosing(true) },

@@ -108,6 +108,7 @@ const Renewal = ({ draft, renews, showsProblems }) => {
                 <>
                     <CaseField field="testReport" draft={draft} showsProblem={showsProblems} inputRef={reportInput} />
                     <CaseField field="testReportDate" draft={draft} showsProblem={showsProblems} />
+                    <CaseField field="laboratory" draft={draft} />
                     <AttachmentEditor caseId={caseId} kinds={['labReport']} />
                 </>
             )}

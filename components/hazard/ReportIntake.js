@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { unreadReports } from '../../domain/cases/attachments';
-import { draftOfReport, hasResults, isSameSample, withReport } from '../../domain/hazard/draft';
+import { attachedReports } from '../../domain/cases/attachments';
+import { draftAsRead, draftOfReport, hasResults, isSameSample, withReport } from '../../domain/hazard/draft';
 import { useCaseValue } from '../../hooks/useCase';
 import { useText } from '../../hooks/useText';
 import { holdReportFile, releaseReportFiles } from '../../services/labReports';
@@ -15,7 +15,7 @@ export const ReportIntake = memo(function ReportIntake({ work, caseId, onTaken }
     const { t, language } = useText();
     const { showFault } = useFeedback();
     const [waiting, setWaiting] = useState(null);
-    const attached = useCaseValue(caseId, unreadReports) ?? [];
+    const attached = useCaseValue(caseId, attachedReports) ?? [];
 
     async function take(report, isAdded) {
         setWaiting(null);
@@ -26,11 +26,12 @@ export const ReportIntake = memo(function ReportIntake({ work, caseId, onTaken }
               })
             : null;
         const { draft, reports } = work.getState();
-        const record = { number: report.reportNumber, date: report.reportDate, file: held, isAdded };
-        work.change({
-            draft: isAdded ? withReport(draft, report, language) : draftOfReport(report, draft.physicalState, language),
-            reports: isAdded ? [...reports, record] : [record],
-        });
+        const next = isAdded
+            ? withReport(draft, report, language)
+            : draftOfReport(report, draft.physicalState, language);
+        const asRead = draftAsRead(next, report, language);
+        const record = { number: report.reportNumber, date: report.reportDate, file: held, isAdded, asRead };
+        work.change({ draft: next, reports: isAdded ? [...reports, record] : [record] });
         if (!isAdded) releaseReportFiles(reports).catch(showFault);
         onTaken();
     }

@@ -11,7 +11,7 @@ import { ReviewSheet } from './ReviewSheet';
 
 /**
  * Reads a report that is picked, pasted or among those `attached`, and has the user check it. `onImport` then gets
- * `{ rows, findings, dryMatterPercent, ph, reportNumber, reportDate, file }`.
+ * `{ rows, findings, dryMatterPercent, ph, asRead, reportNumber, reportDate, file }`.
  */
 export const ReportImport = ({ attached, onImport }) => {
     const { t } = useText();

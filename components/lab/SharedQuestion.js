@@ -13,6 +13,17 @@ function answersTo(t, language, doubt, entries) {
     // Rows with another number of figures have empty cells, so the same place may be another column.
     const countOf = (example) => entries.filter(({ choices }) => choices.length === example.choices.length).length;
     const example = entries.slice(0, 20).reduce((best, entry) => (countOf(entry) > countOf(best) ? entry : best));
+    const headings = example.choices.map(({ heading }) => heading);
+    if (doubt === 'sample' && new Set(headings.filter(Boolean)).size === headings.length) {
+        // A short figure may stand clear of its heading, and is then known by its place.
+        const isInPlace = (choices) =>
+            choices.length === headings.length &&
+            choices.every(({ heading }, at) => !heading || heading === headings[at]);
+        return headings.map((wanted, at) => [
+            wanted,
+            ({ choices }) => (isInPlace(choices) ? choices[at] : choices.find(({ heading }) => heading === wanted)),
+        ]);
+    }
     return example.choices.map((choice, at) => [
         t('lab.choice', { place: at + 1, name: example.name, figure: figureText(t, language, choice) }),
         ({ choices }) => choices.length === example.choices.length && choices[at],

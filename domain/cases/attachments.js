@@ -1,4 +1,6 @@
+import CRC32 from 'crc-32';
 import * as v from 'valibot';
+import { fileSchema } from '../hazard/schema.js';
 
 export const ATTACHMENT_KINDS = ['labReport', 'safetyData'];
 export const MAX_ATTACHMENTS = 20;
@@ -9,15 +11,28 @@ export const attachmentSchema = v.object({
     id: v.string(),
     kind: v.optional(v.picklist(ATTACHMENT_KINDS), 'labReport'),
     path: v.string(),
-    name: v.string(),
-    size: v.number(),
+    ...fileSchema.entries,
 });
 
-export const holdsFile = (files, { name, size }) => files.some((held) => held.name === name && held.size === size);
+/** Files are told by their names only where a fingerprint is missing. */
+export const holdsFile = (files, { name, size, fingerprint }) =>
+    files.some(
+        (held) =>
+            held.size === size &&
+            (fingerprint && held.fingerprint ? held.fingerprint === fingerprint : held.name === name),
+    );
+
+export const attachedReports = ({ attachments }) => attachments.filter(({ kind }) => kind === 'labReport');
 
 /** The attached test reports that the case's calculation, if it has one, was not read from. */
-export const unreadReports = ({ attachments, assessment }) =>
-    attachments.filter((file) => file.kind === 'labReport' && !holdsFile(assessment?.sourceFiles ?? [], file));
+export const unreadReports = (wasteCase) =>
+    attachedReports(wasteCase).filter((file) => !holdsFile(wasteCase.assessment?.sourceFiles ?? [], file));
+
+/** Each test report that is attached or was calculated from, as `{ name, size, fingerprint }`. */
+export const reportFiles = (wasteCase) => [
+    ...(wasteCase.assessment?.sourceFiles ?? []),
+    ...unreadReports(wasteCase).map(({ name, size, fingerprint }) => ({ name, size, fingerprint })),
+];
 
 /** Why a picked file cannot join these attachments, before it is read. */
 export function attachmentProblem({ name, size }, attachments) {
@@ -30,6 +45,9 @@ export function attachmentProblem({ name, size }, attachments) {
 export const isPdf = (bytes) => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
 
 const TAIL_BYTES = 32_768;
+
+/** Tells a file under another name. A PDF's end, with its id and its index, is enough. */
+export const fingerprintOf = (bytes) => CRC32.buf(bytes.subarray(-TAIL_BYTES));
 
 /** A whole PDF has an end mark after its last object. One that was saved in steps has earlier marks too. */
 export function isWholePdf(bytes) {

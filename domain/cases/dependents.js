@@ -2,7 +2,7 @@ import { findEntry } from '../catalogue/entries.js';
 import { inCurrentShape } from '../hazard/formatOne.js';
 import { isFilled, OPTIONAL_GROUPS, REPORT_FIELDS } from './fields.js';
 import { nameKey } from './names.js';
-import { emptied } from './wasteCase.js';
+import { emptied, removingAssessment } from './wasteCase.js';
 
 /** The two sides of a mirror pair are one waste. */
 export const isOtherWaste = (before, after) =>
@@ -131,5 +131,8 @@ export function answeringChange(wasteCase, subject, clearedGroups) {
     const changedFrom = { ...wasteCase.changedFrom };
     delete changedFrom[subject];
     if (subject === 'client') delete changedFrom.originProcess;
-    return { ...emptied(clearedGroups.flatMap((group) => staleFields(wasteCase, subject, group))), changedFrom };
+    const cleared = clearedGroups.flatMap((group) => staleFields(wasteCase, subject, group));
+    // Under another number, the report may still be the same.
+    const removal = subject === 'testReport' && cleared.includes('assessment') && removingAssessment(wasteCase);
+    return { ...emptied(cleared), ...removal, changedFrom };
 }

@@ -1,15 +1,16 @@
+import { translatorFor } from '../../locales/index.js';
 import { displayCode, findEntry } from '../catalogue/entries.js';
 import { dayOf, displayDay, displayMoment } from '../dates.js';
 import { openGrounds } from '../hazard/assessment.js';
 import { describePoints } from '../hazard/describePoints.js';
 import { hpsWith } from '../hazard/properties.js';
 import { addMonths } from '../storage/calendar.js';
-import { unreadReports } from './attachments.js';
-import { isFilled } from './fields.js';
+import { holdsFile, reportFiles, unreadReports } from './attachments.js';
+import { isFilled, TEXT_FIELDS } from './fields.js';
 import { calculatedGrounds, declaredGrounds, hazardGrounds } from './hazardGrounds.js';
 import { graveSubstancesIn } from './mentions.js';
-import { namesReport } from './names.js';
-import { popsFound } from './presence.js';
+import { citesReport, namesReport } from './names.js';
+import { hasResultFor, popsFound } from './presence.js';
 import { removedGrounds } from './removedFinding.js';
 import { isDraft } from './wasteCase.js';
 
@@ -20,10 +21,21 @@ const LAST_OPERATION = { R: 13, D: 15 };
 const ONCE_ONLY = /una tantum|una (sola )?volta|unic[oa]|singol[oa]|\bonce\b|one.?off|single/i;
 const RECURRING = /\b(al|ogni|per|a|an|every)\b|all'|l'anno/i;
 
+const DESCRIBING_FIELDS = ['description', 'originProcess', 'hazardBasis', 'appearance', 'composition', 'notes'];
+const PROSE_FIELDS = Object.keys(TEXT_FIELDS).filter((field) => TEXT_FIELDS[field].multiline);
+
 const doubt = (kind, facts, values = () => ({})) => ({ kind, facts, values });
 
 const groundsDoubt = (kind, grounds) =>
     grounds.length > 0 && doubt(kind, grounds, () => ({ grounds: grounds.join(', ') }));
+
+/** A doubt about what some `fields` say, which is mended at the first of them. */
+function wordingDoubt(kind, wasteCase, fields, values) {
+    const texts = fields.map((field) => wasteCase[field]);
+    const labels = (language) => fields.map((field) => translatorFor(language)(`cases.fields.${field}`)).join(', ');
+    const valuesIn = (language) => ({ ...values, fields: labels(language) });
+    return fields.length > 0 && { ...doubt(kind, texts, valuesIn), mendedAt: fields[0] };
+}
 
 function undeclaredDoubt(wasteCase, entry) {
     const declared = declaredGrounds(wasteCase);
@@ -68,14 +80,28 @@ const isAttached = ({ attachments }, wanted) => attachments.some(({ kind }) => k
 export const hasReport = (wasteCase) => isFilled(wasteCase.testReport) || isAttached(wasteCase, 'labReport');
 
 function reportDoubts(wasteCase, today) {
-    const { testReport, testReportDate, samplingDate, renewedReport } = wasteCase;
+    const { testReport, testReportDate, samplingDate } = wasteCase;
     const old = (kind, day) =>
         day && addMonths(day, 12) < today && doubt(kind, [day], () => ({ date: displayDay(day) }));
     return [
         old('oldReport', testReportDate) || old('oldSample', samplingDate),
         hasReport(wasteCase) && !testReportDate && doubt('reportUndated', [testReport]),
-        namesReport(wasteCase, renewedReport) &&
-            doubt('reportRenewed', [testReport], () => ({ report: renewedReport.trim() })),
+    ];
+}
+
+/** What a renewal still takes from the renewed sheet's report: its number, its file, or a mention of it. */
+function renewalDoubts(wasteCase) {
+    const { renewedReport, renewedFiles, testReport } = wasteCase;
+    const report = renewedReport.trim();
+    if (namesReport(wasteCase, report)) return [doubt('reportRenewed', [testReport], () => ({ report }))];
+    const file = reportFiles(wasteCase).find((own) => holdsFile(renewedFiles, own));
+    const citing = PROSE_FIELDS.filter((field) => report && citesReport(wasteCase[field], report));
+    return [
+        file && {
+            ...doubt('reportRenewed', [testReport, file.name], () => ({ report: file.name })),
+            mendedAt: 'attachments',
+        },
+        wordingDoubt('renewedReportCited', wasteCase, citing, { report }),
     ];
 }
 
@@ -119,12 +145,21 @@ function unreadDoubts(wasteCase, entry) {
     return [attached && read && doubt('reportNotRead', [...facts, read], () => ({ attached, read }))];
 }
 
-function descriptionDoubts({ description, containsAsbestos }, entry) {
-    const named = entry && !entry.hazardous ? graveSubstancesIn(description) : [];
+function descriptionDoubts(wasteCase, entry) {
+    if (!entry || entry.hazardous) return [];
+    const { assessment, containsAsbestos, containsPops } = wasteCase;
+    const described = (kind, substance, statement) => {
+        // The process is that of the whole job, so this waste's own result or statement answers it.
+        const isAnswered = (field) =>
+            field === 'originProcess' && (statement === 'no' || hasResultFor(assessment, substance));
+        const names = (field) => wasteCase[field] && graveSubstancesIn(wasteCase[field]).includes(substance);
+        const fields = DESCRIBING_FIELDS.filter((field) => names(field) && !isAnswered(field));
+        return wordingDoubt(kind, wasteCase, fields);
+    };
     return [
         // The statement raises a doubt of its own.
-        named.includes('asbestos') && containsAsbestos !== 'yes' && doubt('asbestosDescribed', [description]),
-        named.includes('pcb') && doubt('pcbDescribed', [description]),
+        containsAsbestos !== 'yes' && described('asbestosDescribed', 'asbestos', containsAsbestos),
+        described('pcbDescribed', 'pcb', containsPops),
     ];
 }
 
@@ -177,7 +212,7 @@ function clockDoubt(wasteCase, now) {
     return doubt('clockBehind', [earlier.signedAt], values);
 }
 
-/** What the technician has to settle at `moment`, as `{ kind, facts, values }`. */
+/** What the technician has to settle at `moment`, as `{ kind, facts, values, mendedAt? }`. */
 export function findDoubts(wasteCase, moment) {
     const entry = findEntry(wasteCase.code);
     return [
@@ -187,6 +222,7 @@ export function findDoubts(wasteCase, moment) {
         ...unreadDoubts(wasteCase, entry),
         ...calculationDoubts(wasteCase, entry),
         ...reportDoubts(wasteCase, dayOf(moment)),
+        ...renewalDoubts(wasteCase),
         ...basisDoubts(wasteCase, entry),
         ...statementDoubts(wasteCase, entry),
         ...deliveryDoubts(wasteCase),

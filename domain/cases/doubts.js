@@ -2,15 +2,16 @@ import { LANGUAGES, translatorFor } from '../../locales/index.js';
 import { findDoubts, hasReport } from './doubtRules.js';
 import { calculatedGrounds } from './hazardGrounds.js';
 import { namesReport } from './names.js';
+import { findsAsbestos } from './presence.js';
 import { currentRevision } from './wasteCase.js';
 
-/** Each kind of doubt, with the field of the editor that mends it and its ready-made reasons. */
+/** Each kind of doubt, with the field of the editor that mends it, unless the doubt names one, and its usual reasons. */
 export const DOUBTS = {
     wasHazardous: { mendedAt: 'code', reasons: ['newAnalysis', 'earlierCodeWrong'] },
     findingRemoved: { mendedAt: 'declaredHps', reasons: ['entryError', 'chemistReport'] },
     openRemoved: { mendedAt: 'assessment', reasons: ['entryError', 'chemistReport'] },
-    asbestosDescribed: { mendedAt: 'code', reasons: ['belowLimit', 'chemistReport'] },
-    pcbDescribed: { mendedAt: 'code', reasons: ['pcbBelowLimit', 'chemistReport'] },
+    asbestosDescribed: { reasons: ['belowLimit', 'chemistReport', 'asbestosHandledApart'] },
+    pcbDescribed: { reasons: ['pcbBelowLimit', 'chemistReport', 'pcbHandledApart'] },
     notRecalculated: { mendedAt: 'assessment', reasons: ['chemistReport', 'processUnchanged'] },
     reportNotRead: { mendedAt: 'assessment', reasons: ['sameResults', 'notForClassification'] },
     declaredNotCalculated: { mendedAt: 'declaredHps', reasons: ['precaution', 'knownFromOrigin', 'chemistReport'] },
@@ -21,6 +22,7 @@ export const DOUBTS = {
     oldSample: { mendedAt: 'samplingDate', reasons: ['processUnchanged', 'sameLot'] },
     reportUndated: { mendedAt: 'testReportDate', reasons: [] },
     reportRenewed: { mendedAt: 'testReport', reasons: ['processUnchanged'] },
+    renewedReportCited: { reasons: ['citedAsHistory'] },
     reportNotNamed: { mendedAt: 'testReport', reasons: ['reportSentApart'] },
     safetyDataNotNamed: { mendedAt: 'attachments', reasons: ['safetyDataSentApart'] },
     originNotStated: { mendedAt: 'originProcess', reasons: ['originInDescription'] },
@@ -42,6 +44,8 @@ const CONDITIONS = {
     chemistReport: hasReport,
     belowLimit: (wasteCase) => hasReport(wasteCase) && !calculatedGrounds(wasteCase.assessment).includes('HP7'),
     pcbBelowLimit: (wasteCase) => hasReport(wasteCase) && !wasteCase.assessment?.popExceeded,
+    asbestosHandledApart: ({ assessment }) => !findsAsbestos(assessment),
+    pcbHandledApart: ({ assessment }) => !assessment?.popExceeded,
     popsUnderLimit: ({ assessment }) => Boolean(assessment.pops?.every(({ outcome }) => outcome === 'under')),
 };
 
@@ -61,19 +65,21 @@ function reasonFor(wasteCase, kind, key) {
 }
 
 /**
- * Every doubt about a case, as `{ key, kind, values, reason }`. A signed case is judged as of its signing.
+ * Every doubt about a case, as `{ key, kind, values, mendedAt, reason }`. A signed case is judged as of its signing.
  * The key holds the code and the facts, so a reason lapses when they change.
  */
 export const doubtsOf = (wasteCase, now = new Date()) =>
-    findDoubts(wasteCase, new Date(currentRevision(wasteCase)?.signedAt ?? now)).map(({ kind, facts, values }) => {
+    findDoubts(wasteCase, new Date(currentRevision(wasteCase)?.signedAt ?? now)).map(({ kind, facts, ...own }) => {
         const key = [kind, wasteCase.code, ...facts].join('|');
-        return { key, kind, values, reason: reasonFor(wasteCase, kind, key) };
+        return { key, kind, mendedAt: DOUBTS[kind].mendedAt, ...own, reason: reasonFor(wasteCase, kind, key) };
     });
 
 const DOUBTS_ON_HAZARD = [
     'wasHazardous',
     'findingRemoved',
     'openRemoved',
+    'reportNotRead',
+    'notRecalculated',
     'asbestosDescribed',
     'pcbDescribed',
     'asbestosOnNonHazardous',
@@ -86,9 +92,10 @@ export const isHazardDoubted = (wasteCase) =>
 /** The doubts in words: `text` states the fact and may print; `advice` is for the screen; `reason` is "" while open. */
 export function describeDoubts(wasteCase, language, now) {
     const t = translatorFor(language);
-    return doubtsOf(wasteCase, now).map(({ key, kind, values, reason }) => ({
+    return doubtsOf(wasteCase, now).map(({ key, kind, values, mendedAt, reason }) => ({
         key,
         kind,
+        mendedAt,
         text: t(`cases.doubts.${kind}.text`, values(language)),
         advice: t(`cases.doubts.${kind}.advice`),
         reason: reason?.[language] ?? '',

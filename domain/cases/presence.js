@@ -3,8 +3,10 @@ import { parameterById } from '../lab/parameters.js';
 
 // What a calculation, if there is one, shows to be present, whatever the amount. A "<" result shows nothing.
 
-const isAsbestos = ({ parameterId, substance }) =>
-    [parameterId, substance?.id, parameterById(parameterId)?.partOf].includes('asbestos');
+const isOf = (id, { parameterId, substance }) =>
+    [parameterId, substance?.id, parameterById(parameterId)?.partOf].includes(id);
+
+const isAsbestos = (row) => isOf('asbestos', row);
 
 const isPresent = ({ sign, value }) => sign === '>' || (sign === '=' && value > 0);
 
@@ -13,6 +15,10 @@ const rowsOf = (assessment) => (assessment ? inCurrentShape(assessment).rows.fil
 export const asbestosRows = (assessment) => rowsOf(assessment).filter(isAsbestos);
 
 export const findsAsbestos = (assessment) => asbestosRows(assessment).length > 0;
+
+/** Whether the waste itself was analysed for a substance, whatever the result. */
+export const hasResultFor = (assessment, id) =>
+    Boolean(assessment) && inCurrentShape(assessment).rows.some((row) => row.basis !== 'eluate' && isOf(id, row));
 
 /** Whether a line of the report that found asbestos was left out. */
 export const leavesOutAsbestos = (assessment) =>

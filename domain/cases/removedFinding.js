@@ -1,13 +1,14 @@
 import { openGrounds } from '../hazard/assessment.js';
 import { assessDraft, draftOf } from '../hazard/draft.js';
 import { inCurrentShape } from '../hazard/formatOne.js';
+import { holdsFile, reportFiles } from './attachments.js';
 import { isFilled } from './fields.js';
 import { calculatedGrounds } from './hazardGrounds.js';
 import { namesReport } from './names.js';
 
 // What a calculation found is remembered when it or its results are taken away, since the report still says it.
 
-const NOTHING_REMOVED = { grounds: [], openGrounds: [] };
+const NOTHING_REMOVED = { grounds: [], openGrounds: [], sourceFiles: [] };
 
 const rowIdsOf = (assessment) => inCurrentShape(assessment).rows.map(({ id }) => id);
 
@@ -42,7 +43,8 @@ export function removedGrounds(wasteCase) {
         isFilled(removedFinding.testReport) && isFilled(testReport)
             ? namesReport(wasteCase, removedFinding.testReport)
             : !assessment || rowIdsOf(assessment).some((id) => removedFinding.rowIds.includes(id));
-    return isSameReport ? removedFinding : NOTHING_REMOVED;
+    const holdsSource = reportFiles(wasteCase).some((file) => holdsFile(removedFinding.sourceFiles, file));
+    return isSameReport || holdsSource ? removedFinding : NOTHING_REMOVED;
 }
 
 /** The case's `removedFinding` once its calculation is `next`, which may be null. */
@@ -53,10 +55,19 @@ export function removedFindingWith(wasteCase, next) {
     if (lost.length + leftOpen.length === 0) return removedFinding;
     // A new report's number may have been typed ahead of its results.
     const formerReport = changedFrom.testReport?.fields.includes('assessment') && changedFrom.testReport.names[0];
+    const earlier = removedGrounds(wasteCase);
+    const newFiles = (assessment.sourceFiles ?? []).filter((file) => !holdsFile(earlier.sourceFiles, file));
     return {
-        grounds: [...new Set([...removedGrounds(wasteCase).grounds, ...lost])],
+        grounds: [...new Set([...earlier.grounds, ...lost])],
         openGrounds: leftOpen,
         testReport: formerReport || wasteCase.testReport,
         rowIds: rowIdsOf(assessment),
+        sourceFiles: [...earlier.sourceFiles, ...newFiles],
     };
 }
+
+/** Remembers what a report's results found `asRead`, if they were changed before the case's calculation was saved. */
+export const withFindingAsRead = (wasteCase, asRead) => ({
+    ...wasteCase,
+    removedFinding: removedFindingWith({ ...wasteCase, assessment: asRead, changedFrom: {} }, wasteCase.assessment),
+});

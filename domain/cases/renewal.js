@@ -1,5 +1,6 @@
 import { dayOf } from '../dates.js';
 import { addDays, addMonths } from '../storage/calendar.js';
+import { reportFiles } from './attachments.js';
 import { isFilled, REPORT_FIELDS } from './fields.js';
 import { currentRevision, duplicateOf, emptied } from './wasteCase.js';
 
@@ -34,6 +35,7 @@ export function renewalOf(wasteCase, now) {
         bases: hadReport && bases.length === 0 ? ['analysis'] : bases,
         renews: wasteCase.id,
         renewedReport: wasteCase.testReport,
+        renewedFiles: reportFiles(wasteCase),
         renewsCalculation: wasteCase.assessment !== null,
     };
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { edited } from './dependents.js';
 import { listingRow, newestFirst } from './listing.js';
+import { withFindingAsRead } from './removedFinding.js';
 import { renewalOf } from './renewal.js';
 import {
     anotherWasteOf,
@@ -214,10 +215,12 @@ export function createCaseStore(storage) {
 
         reopen: (id) => commit(id, reopened),
         markExported: (id, revision) => commit(id, (wasteCase) => markedExported(wasteCase, revision)),
-        attachAssessment: (id, assessment, changes) =>
+        /** `asRead` are the assessments of its reports before any result was changed. */
+        attachAssessment: (id, assessment, changes, asRead = []) =>
             commit(id, (wasteCase) => {
                 const draft = reopened(wasteCase);
-                return edited(draft, { ...withAssessment(draft, assessment), ...changes });
+                const next = { ...withAssessment(draft, assessment), ...changes };
+                return edited(draft, asRead.reduce(withFindingAsRead, next));
             }),
 
         /** One write, after which the case is gone. Resolves to the case, which `restore` takes until its `purge`. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { dayOf } from '../dates.js';
 import { assessmentSchema } from '../hazard/assessment.js';
 import { HP_CODES } from '../hazard/properties.js';
+import { fileListSchema } from '../hazard/schema.js';
 import { bilingual } from '../hazard/substance.js';
 import { attachmentSchema } from './attachments.js';
 import { BASES, CHOICE_FIELDS, JOB_FIELDS, TEXT_FIELDS, UNITS } from './fields.js';
@@ -44,8 +45,9 @@ const fieldsSchema = v.object({
         v.nullable(v.object({ reference: v.string(), number: v.number(), code: codeSchema, testReport: v.string() })),
         null,
     ),
-    /** The report number of the sheet that this one renews. */
+    /** The report number and report files of the sheet that this one renews. */
     renewedReport: v.optional(v.string(), ''),
+    renewedFiles: fileListSchema,
     /** The sheet that this one renews had a calculation. */
     renewsCalculation: v.optional(v.boolean(), false),
     status: v.picklist(['draft', 'signed', 'exported']),
@@ -78,7 +80,7 @@ const fieldsSchema = v.object({
         }),
     ),
     assessment: v.nullable(assessmentSchema),
-    /** What a calculation had found before it or its results were removed, and in which report and rows. */
+    /** What a calculation had found before it or its results were removed, and in which report, rows and files. */
     removedFinding: v.optional(
         v.nullable(
             v.object({
@@ -86,6 +88,7 @@ const fieldsSchema = v.object({
                 openGrounds: v.optional(v.array(v.string()), []),
                 testReport: v.string(),
                 rowIds: v.optional(v.array(v.string()), []),
+                sourceFiles: fileListSchema,
             }),
         ),
         null,
@@ -134,6 +137,7 @@ function freshIdentity(now) {
         isConflictCopy: false,
         renews: null,
         renewedReport: '',
+        renewedFiles: [],
         renewsCalculation: false,
         isDiscontinued: false,
         doubtReasons: {},

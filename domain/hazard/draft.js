@@ -82,7 +82,7 @@ export function draftOfReport({ rows: read, findings = [], file, dryMatterPercen
         rows,
         dryMatter: asText(dryMatterPercent, language),
         ph: asText(ph, language),
-        sourceFiles: file ? [{ name: file.name, size: file.size }] : [],
+        sourceFiles: file ? [{ name: file.name, size: file.size, fingerprint: file.fingerprint }] : [],
         findings: findings.map(({ rowIndex, ...finding }) => ({ ...finding, rowId: rows[rowIndex]?.id ?? null })),
     };
 }
@@ -110,6 +110,19 @@ export function withReport(draft, report, language) {
         ph: draft.ph || added.ph,
         sourceFiles: [...draft.sourceFiles, ...added.sourceFiles],
         findings: [...draft.findings, ...added.findings],
+    };
+}
+
+/** A draft that has just taken a report, without the corrections that were made while checking it. */
+export function draftAsRead(draft, report, language) {
+    const { rows, dryMatter, ph } = draftOfReport(report.asRead, draft.physicalState, language);
+    const first = draft.rows.length - rows.length;
+    return {
+        ...draft,
+        rows: draft.rows.map((row, at) => ({ ...(rows[at - first] ?? row), id: row.id })),
+        dryMatter: dryMatter || draft.dryMatter,
+        ph: ph || draft.ph,
+        findings: [],
     };
 }
 

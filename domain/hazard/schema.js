@@ -57,9 +57,12 @@ const printed = {
     reason,
 };
 
+export const fileSchema = v.object({ name: v.string(), size: v.number(), fingerprint: v.optional(v.number()) });
+export const fileListSchema = v.optional(v.array(fileSchema), []);
+
 // What was read: the files, and each line that finds a hazardous substance, with the row that it became, if any.
 const fromReports = {
-    sourceFiles: v.optional(v.array(v.object({ name: v.string(), size: v.number() })), []),
+    sourceFiles: fileListSchema,
     findings: v.optional(
         v.array(v.object({ parameterId: v.string(), source: v.string(), rowId: v.nullable(v.string()) })),
         [],

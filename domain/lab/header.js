@@ -303,6 +303,7 @@ function headerOf(given, body) {
     return {
         layout: widest.layout,
         width: widest.width,
+        printed: given.map(({ text }) => text).join(' '),
         isPlaced,
         isDouble: again > 0,
         columns: withResult(withCompound(again > 0 ? columns.slice(0, again) : columns, body, isAligned)),
@@ -334,6 +335,16 @@ export function findHeaders(lines) {
             Object.assign(line, { header, isHeader: Boolean(found) });
         at = Math.max(end, at + 1);
     }
+}
+
+/** The heading over a figure, as it is printed. Null unless its place on the page or in the grid shows it. */
+export function headingOver(token, { header, line }) {
+    if (line.layout === 'text' || header?.layout !== line.layout) return null;
+    const over = header.columns.filter((column) => overlap(column, token) > 0);
+    if (over.length !== 1) return null;
+    const [{ text }] = over;
+    const start = foldText(header.printed).indexOf(text);
+    return (start < 0 ? text : header.printed.slice(start, start + text.length)) || null;
 }
 
 /** Lines or rows, parted by the headings that they stand under. A header repeated on each page heads one table. */

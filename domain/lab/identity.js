@@ -83,7 +83,7 @@ function labelledPairs(lines) {
 
 /**
  * `{ reportNumber, reportDate }`, each null when the lines do not label it. Each line gets the `reportNumber` that
- * it stands under.
+ * it stands under, and the `reportDate` printed right after that number.
  */
 export function identityOf(lines) {
     patterns ??= {
@@ -121,5 +121,11 @@ export function identityOf(lines) {
     const dates = [...labelled.map(dateOn), ...datelines].map((match) => match?.[1]);
     const isMonthFirst = lines.some(({ folded }) => MONTH_FIRST.test(folded));
     const days = [...dates, new Set(bare).size === 1 && bare[0]].map((date) => date && dayFrom(date, isMonthFirst));
+    const titleDays = new Map();
+    for (const own of numbers.values()) {
+        const date = own && !titleDays.has(own.number) && patterns.afterNumber.exec(own.rest)?.[1];
+        if (date) titleDays.set(own.number, dayFrom(date, isMonthFirst));
+    }
+    for (const line of lines) line.reportDate = titleDays.get(line.reportNumber) ?? null;
     return { reportNumber, reportDate: days.find(Boolean) ?? null };
 }

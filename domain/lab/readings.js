@@ -2,6 +2,7 @@
 import { foldText } from '../text.js';
 import { isEluate } from './eluate.js';
 import { flaggedBases } from './flags.js';
+import { headingOver } from './header.js';
 import { phrasesIn } from './headings.js';
 import { ELUATE } from './notes.js';
 import { parameterById } from './parameters.js';
@@ -254,6 +255,7 @@ export function readingsOf(rows) {
                 doubts: [...ownDoubts],
                 unit: isCondition ? unit : ownMeasure.unit,
                 basis: basisFor(own, ownMeasure, new Set()),
+                heading: headingOver(token, row),
             };
         };
         const printedTwice = doubts.has('number') && TWO_READINGS.test(row.result.folded);

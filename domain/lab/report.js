@@ -73,7 +73,7 @@ function readLines(given, unreadPages = []) {
     const samples = samplesOf(results, onWaste, lines);
     results.forEach((row, at) => {
         const { sample = null, isMain = row.line.reportNumber === identity.reportNumber } = samples.get(row) ?? {};
-        Object.assign(readings[at], { sample, reportNumber: row.line.reportNumber });
+        Object.assign(readings[at], { sample, reportNumber: row.line.reportNumber, reportDate: row.line.reportDate });
         if (!isMain) readings[at].doubts.push('otherReport');
     });
     settleTwinColumns(readings);
@@ -103,7 +103,8 @@ function readLines(given, unreadPages = []) {
 
 /**
  * Reads pasted text or a CSV file's text. Returns `{ reportNumber, reportDate, readings, unread }` or `{ error }`.
- * A reading is `{ name, parameterId, value, sign, unit, basis, source, sample, reportNumber, doubts, choices }`.
+ * A reading is `{ name, parameterId, value, sign, unit, basis, source, sample, reportNumber, reportDate, doubts,
+ * choices }`.
  */
 export const readReportText = (text) =>
     text.length > MAX_CHARACTERS ? { error: 'tooLong' } : readLines(textLines(text));

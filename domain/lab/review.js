@@ -41,8 +41,13 @@ function withRepeatsSettled(entries) {
     return entries.map((entry) => (isAlone(entry) ? without(entry, 'repeated') : entry));
 }
 
+const rowOf = ({ parameterId, name, value, sign, unit, basis }) => ({ parameterId, name, value, sign, unit, basis });
+
+/** A settled reading keeps what it was `asRead` through any correction. An open one had no sure figure. */
+const changed = (entry, changes) => ({ asRead: isOpen(entry) ? null : rowOf(entry), ...entry, ...changes });
+
 export const withChanges = (entries, key, changes) =>
-    withRepeatsSettled(entries.map((entry) => (entry.key === key ? { ...entry, ...changes } : entry)));
+    withRepeatsSettled(entries.map((entry) => (entry.key === key ? changed(entry, changes) : entry)));
 
 /** The samples to choose from, while the lines of any but the main one are open. */
 export function samplesToChoose(entries) {
@@ -52,14 +57,16 @@ export function samplesToChoose(entries) {
         : [];
 }
 
-/** Keeps the entries of `samples`, and leaves out those of the others. */
-export const withSamples = (entries, samples) =>
-    withRepeatsSettled(
-        entries.map((entry) => {
-            if (!entry.sample) return entry;
-            return samples.includes(entry.sample) ? without(entry, 'otherReport') : { ...entry, status: 'left' };
-        }),
-    );
+/** Keeps the entries of `samples`. Those of the others are left out, and go last. */
+export function withSamples(entries, samples) {
+    const isOther = ({ sample }) => sample && !samples.includes(sample);
+    return withRepeatsSettled([
+        ...entries
+            .filter((entry) => !isOther(entry))
+            .map((entry) => (entry.sample ? without(entry, 'otherReport') : entry)),
+        ...entries.filter(isOther).map((entry) => ({ ...entry, status: 'left' })),
+    ]);
+}
 
 // Doubts that one answer settles for every line that has them.
 const SHARED = ['otherReport', 'sample', 'unit', 'basis', 'number', 'aside', 'unread'];
@@ -96,25 +103,23 @@ export function withSharedAnswer(entries, { doubt, entries: sharing }, changesFo
     return withRepeatsSettled(all);
 }
 
-/** What the assessment takes from the entries: `{ rows, findings, dryMatterPercent, ph }`. */
+/** What the assessment takes from the entries: `{ rows, findings, dryMatterPercent, ph, asRead }`. */
 export function resultsOf(entries) {
     const kept = entries.filter(({ status }) => status === 'kept').sort((a, b) => a.key - b.key);
     const results = kept.filter((entry) => !isCondition(entry));
-    const rowOf = ({ parameterId, name, value, sign, unit, basis }) => ({
-        parameterId,
-        name,
-        value,
-        sign,
-        unit,
-        basis,
-    });
-    return { rows: results.map(rowOf), findings: findingsOf(entries, results), ...conditionsOf(kept) };
+    const uncorrected = (entry) => ({ ...entry, ...entry.asRead });
+    return {
+        rows: results.map(rowOf),
+        findings: findingsOf(entries, results),
+        ...conditionsOf(kept),
+        asRead: { rows: results.map(uncorrected).map(rowOf), ...conditionsOf(kept.map(uncorrected)) },
+    };
 }
 
-/** The number and date that go with the kept entries. The date is known only for a file's first report. */
-export function keptIdentity(entries, { reportNumber, reportDate }) {
-    const numbers = entries.flatMap((entry) => (entry.status === 'kept' && entry.reportNumber) || []);
-    return numbers.length === 0 || numbers.includes(reportNumber)
-        ? { reportNumber, reportDate }
-        : { reportNumber: numbers[0], reportDate: null };
+/** The number and date that go with the kept entries. */
+export function keptIdentity(entries, report) {
+    const numbered = entries.filter((entry) => entry.status === 'kept' && entry.reportNumber);
+    const isFirst = numbered.length === 0 || numbered.some((entry) => entry.reportNumber === report.reportNumber);
+    const { reportNumber, reportDate } = isFirst ? report : numbered[0];
+    return { reportNumber, reportDate };
 }

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { doubtsOf } from '../../../domain/cases/doubts';
 import { newAttachment } from '../../../domain/cases/wasteCase';
 import { writeText } from '../../../services/files';
 import { pdfPages } from '../../../services/pdfText';
 import { archivedFiles, filesUnder, wipeDevice } from '../../support/device';
 import { press, type } from '../../support/renderApp';
 import { soilText } from '../../support/soilReport';
-import { openFor, soilCase, stored, verdict } from './steps';
+import { field, openFor, pressText, soilCase, stored, verdict } from './steps';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 // The browser tests run the PDF library itself.
@@ -68,6 +69,8 @@ test('a second report is added to the first, and a third replaces both with thei
     await press('Use 1 result');
     expect(await saved()).toEqual(['1', '2026-12-01', ['a.pdf'], 1]);
     expect(Object.values(archivedFiles())).toEqual(['%PDF-1.7 a.pdf %%EOF']);
+    const files = [{ fingerprint: expect.any(Number) }];
+    expect(await stored(wasteCase)).toMatchObject({ attachments: files, assessment: { sourceFiles: files } });
 
     await openPdf('b.pdf', 'Rapporto di prova n. 2 del 02/12/2026', 'Zinco mg/kg 40');
     await press('Use 1 result');
@@ -97,7 +100,32 @@ test('an attached report is read without picking it again, and stays attached on
         attachments: [attachment],
     });
     expect(Object.values(archivedFiles())).toEqual([pdf]);
-    expect(screen.queryByRole('button', { name: /Read the attached/ })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Read the attached c.pdf' })).toBeOnTheScreen();
+});
+
+test.each([
+    ['873', ['findingRemoved|170504|HP10|HP14']],
+    ['8731', []],
+])('lead read as 8730 and changed to %s before the first save raises %j', async (text, keys) => {
+    const wasteCase = soilCase();
+    await openFor(wasteCase);
+    await paste(`Rapporto di prova n. 5 del ${wasteCase.date}\nPiombo mg/kg 8730`);
+    await press('Use 1 result');
+    await type(field('Piombo'), text);
+    await press('Save to the case');
+    expect(doubtsOf(await stored(wasteCase)).map(({ key }) => key)).toEqual(keys);
+});
+
+test('a ground is also remembered when its result is corrected while the report is checked', async () => {
+    const wasteCase = soilCase();
+    await openFor(wasteCase);
+    await paste('Piombo mg/kg 8730');
+    await pressText('8730 mg/kg');
+    await type('Result', '873');
+    await press('Confirm');
+    await press('Use 1 result');
+    await press('Save to the case');
+    expect(await stored(wasteCase)).toMatchObject({ declaredHps: [], removedFinding: { grounds: ['HP10', 'HP14'] } });
 });
 
 test('a report with another dry matter cannot be added', async () => {
@@ -117,7 +145,7 @@ test('doubtful and unread lines must be settled, and one answer chooses the samp
         'Parametro;UM;Campione 1;Campione 2\nArsenico;mg/kg;12;15\nPiombo;mg/kg;140;<5\nZinco;mg/kg;88;91\nRame;mg/kg;in corso;',
     );
     expect(screen.getByRole('button', { name: '4 lines to check' })).toBeDisabled();
-    await press(/^2\) Arsenico/);
+    await press('Campione 2');
     await press('Leave out');
     await press('Use 3 results');
     await press('Save to the case');
@@ -125,16 +153,17 @@ test('doubtful and unread lines must be settled, and one answer chooses the samp
     expect(rows.map(({ sign, value }) => sign + value)).toEqual(['=15', '<5', '=91']);
 });
 
-test('one tap takes the second of two reports, with its own number', async () => {
+test('one tap takes the second of two reports, with its own number and date', async () => {
     const wasteCase = soilCase();
     const report = (number, lead) =>
-        `Rapporto di prova n. ${number} del 01/12/2026\nPiombo mg/kg ${lead}\nRame mg/kg 9`;
+        `Rapporto di prova n. ${number} del ${number - 60}/12/2026\nPiombo mg/kg ${lead}\nRame mg/kg 9`;
     await openFor(wasteCase);
     await paste(`${report(71, 12)}\n${report(72, 140)}`);
     await press('Only 72');
     await press('Use 2 results');
     await press('Save to the case');
-    const { testReport, assessment } = await stored(wasteCase);
+    const { testReport, testReportDate, assessment } = await stored(wasteCase);
+    expect(testReportDate).toBe('2026-12-12');
     expect([testReport, ...assessment.rows.map(({ value }) => value)]).toEqual(['72', 140, 9]);
 });
 

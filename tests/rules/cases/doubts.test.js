@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { edited } from '../../../domain/cases/dependents.js';
+import { fingerprintOf } from '../../../domain/cases/attachments.js';
+import { answeringChange, edited } from '../../../domain/cases/dependents.js';
 import { describeDoubts, doubtsOf, settling, usualReasonsForDoubt } from '../../../domain/cases/doubts.js';
 import { renewalOf } from '../../../domain/cases/renewal.js';
 import { canSign } from '../../../domain/cases/signing.js';
@@ -41,6 +42,30 @@ describe('a renewal', () => {
         expect(canSign({ ...settled(draft), attachments: [report('C.pdf')] })).toBe(false);
     });
 
+    test.each([
+        ['2027/902', 'Vedi RdP 2027/902.', true],
+        ['RdP n. 2027/902', 'Come da analisi 902-2027', true],
+        ['15', 'Rapporto di prova 15', true],
+        ['2027/902', 'Vedi RdP 2027/9021', false],
+        ['15', 'Cumulo di 15 m3', false],
+    ])('of report %s with the note "%s" is doubted: %s', (testReport, hazardBasis, isDoubted) => {
+        const draft = renewal(soilCase({ assessment: null, testReport, hazardBasis }));
+        expect(kinds(draft)).toEqual(isDoubted ? ['renewedReportCited'] : []);
+    });
+
+    test("with the renewed sheet's own file is a doubt, under any number", () => {
+        const draft = renewal(soilCase({ assessment: null, attachments: [report('A.pdf')] }));
+        expect(textOf({ ...draft, attachments: [report('A.pdf')] }, 'reportRenewed')).toContain('A.pdf');
+        expect(kinds({ ...draft, attachments: [report('A.pdf', 101)] })).toEqual([]);
+    });
+
+    test('tells that file by its contents, whatever its name', () => {
+        const file = (name, text) => ({ ...report(name), fingerprint: fingerprintOf(Buffer.from(text)) });
+        const draft = renewal(soilCase({ assessment: null, attachments: [file('A.pdf', '2027')] }));
+        expect(kinds({ ...draft, attachments: [file('B.pdf', '2027')] })).toEqual(['reportRenewed']);
+        expect(kinds({ ...draft, attachments: [file('A.pdf', '2028')] })).toEqual([]);
+    });
+
     test('needs neither on a hazardous code, or if nothing was calculated', () => {
         expect(kinds({ ...renewal(soilCase()), code: '170503' })).toEqual([]);
         expect(kinds(renewal(soilCase({ assessment: null })))).toEqual([]);
@@ -54,6 +79,45 @@ test('removing a calculation that left a hazard open is a doubt, until there is 
     expect([canSign(draft), canSign(settled(draft))]).toEqual([false, true]);
     expect(kinds(withAssessment(draft, soilCase().assessment))).toEqual([]);
     expect(kinds({ ...draft, testReport: 'another' })).toEqual([]);
+});
+
+describe('a hazardous calculation that is removed', () => {
+    const assessment = { ...assessmentOf({ Pb: '8730' }), sourceFiles: [report('A.pdf')] };
+    const calculated = withAssessment(soilCase({ assessment: null, testReport: '2027/902' }), assessment);
+    const removed = { ...calculated, ...removingAssessment(calculated), declaredHps: [] };
+
+    test.each(['RdP 2027/902', 'R.d.P. n° 902-2027', '2027/0902 del 11/12/2027', '2027/902 rev. 1', '902'])(
+        'stays a doubt with its number reworded as %s',
+        (testReport) => expect(kinds({ ...removed, testReport })).toEqual(['findingRemoved']),
+    );
+
+    test.each(['2027/903', '2028/902'])('stays one under number %s only while its file is attached', (testReport) => {
+        expect(kinds({ ...removed, testReport, attachments: [report('A.pdf')] })).toEqual(['findingRemoved']);
+        expect(kinds({ ...removed, testReport })).toEqual([]);
+    });
+
+    test('in answer to the reworded number is a doubt too', () => {
+        const draft = edited(calculated, { testReport: 'RdP 2027/902' });
+        const answer = answeringChange(draft, 'testReport', ['calculation']);
+        expect(kinds({ ...draft, ...answer, declaredHps: [] })).toEqual(['findingRemoved']);
+    });
+});
+
+describe('asbestos that is named outside the description', () => {
+    const text = 'Demolizione di tettoia con lastre in cemento-amianto';
+    const rubble = (changes) =>
+        completeCase({ code: '170904', declaredHps: [], originProcess: 'Demolizione', ...changes });
+
+    test.each(['originProcess', 'hazardBasis', 'notes'])('in %s is a doubt with a ready reason', (field) => {
+        const draft = rubble({ [field]: text });
+        expect(doubtsOf(draft)).toMatchObject([{ kind: 'asbestosDescribed', mendedAt: field }]);
+        expect(canSign(settled(draft))).toBe(true);
+    });
+
+    test("in the process is answered by the waste's own statement or result", () => {
+        expect(kinds(rubble({ originProcess: text, containsAsbestos: 'no' }))).toEqual([]);
+        expect(kinds(soilCase({ originProcess: text, containsAsbestos: null }))).toEqual([]);
+    });
 });
 
 describe('a hazardous calculation that is edited', () => {
@@ -125,13 +189,21 @@ describe('the description of a non-hazardous waste', () => {
         'Senza amianto, salvo due lastre di eternit',
         'Amianto presente e PCB assenti',
         'Macerie con amianto e PCB assenti',
+        'Non è stata esclusa la presenza di amianto',
+        'Non è stata verificata la presenza di amianto',
+        'È stata rilevata presenza di amianto',
+        'Visivamente non è stata rilevata presenza di amianto',
+        'Nessuna analisi di amianto',
         'Not asbestos-free',
         'Asbestos free of paint',
     ])('"%s" names asbestos', (text) => expect(described(text)).toContain('asbestosDescribed'));
 
-    test.each(['Calcestruzzo con sigillanti ai PCB', 'Senza amianto, PCB 80 mg/kg'])('"%s" names PCB', (text) =>
-        expect(described(text)).toEqual(['pcbDescribed']),
-    );
+    test.each([
+        'Calcestruzzo con sigillanti ai PCB',
+        'Senza amianto, PCB 80 mg/kg',
+        'Condensatori con P.C.B.',
+        'Contiene P.C.B. Non rilevato amianto',
+    ])('"%s" names PCB', (text) => expect(described(text)).toEqual(['pcbDescribed']));
 
     test.each([
         'Calcestruzzo',
@@ -145,6 +217,11 @@ describe('the description of a non-hazardous waste', () => {
         'Amianto e PCB assenti',
         'Senza amianto né PCB',
         'Privo di materiali contenenti amianto',
+        'Non è stata rilevata presenza di amianto',
+        'Non si riscontrano tracce di amianto',
+        'L’amianto non è stato rilevato',
+        'Nessuna traccia di amianto',
+        'P.C.B. assenti',
         'Asbestos-free concrete',
         'Concrete, no asbestos',
     ])('"%s" names neither', (text) => expect(described(text)).toEqual([]));

@@ -14,6 +14,7 @@ describe.each([IN_COLUMN, IN_TITLES])('%j', (text) => {
         expect(samplesToChoose(entries)).toEqual(['S1', 'S2']);
         const chosen = withSamples(entries, [sample]);
         expect(chosen.filter(isOpen)).toEqual([]);
+        expect(chosen.map(({ status }) => status)).toEqual(['kept', 'kept', 'left', 'left']);
         expect(resultsOf(chosen)).toMatchObject({ rows: [{ value }], ph });
     });
 

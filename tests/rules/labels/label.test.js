@@ -88,6 +88,13 @@ test('an open doubt on hazard stops a non-hazardous label', () => {
     expect(labelProblems(withCode(label, '170503'))).toEqual({});
 });
 
+test('so does an attached report that the calculation was not read from', () => {
+    const assessment = { ...soilCase().assessment, sourceFiles: [{ name: 'a.pdf', size: 1 }] };
+    const attachments = [{ kind: 'labReport', name: 'b.pdf', size: 2 }];
+    const label = labelOfCase(soilCase({ assessment, attachments }), '2027-01-06');
+    expect(labelProblems(label)).toEqual({ code: { error: 'hazardDoubted' } });
+});
+
 test("an open calculation stops a mirror code's non-hazardous label too", () => {
     const assessment = assessmentOf({ 'hydrocarbons-c10-c40': '5000', 'benzo-a-pyrene': '150' });
     const label = labelOfCase(soilCase({ assessment }), '2027-01-06');

@@ -58,6 +58,7 @@ describe('concentrations', () => {
         expect(describeVerdict(assessment, 'en')).toEqual({
             verdict: 'hazardous',
             title: 'Hazardous: HP14',
+            restriction: '',
             grounds: [{ code: 'HP14', name: 'Ecotoxic', cause: 'Zinco (Zn) as Zinc oxide (assumed)' }],
         });
     });

@@ -20,6 +20,7 @@ function mark({ codes = [], streams, wrongSide = [], group }, answer) {
         return { ...marks, first: isRight, withinThree: isRight };
     }
     if (codes.length === 0) return { ...marks, first: !answer, withinThree: !answer };
+    if (answer?.streams) return { ...marks, first: false };
     // Where the words cannot settle a mirror pair, the right answer shows both sides and admits its doubt.
     if (group === 'open-mirror') return { ...marks, first: marks.first && hits > 1 && !isHigh, withinThree: hits > 1 };
     return marks;

@@ -3,7 +3,7 @@ const READER = {
     seeds: [1, 2],
     // Multiples of eight. The time that a note takes grows with their products.
     sizes: { word: 32, state: 64, feature: 64 },
-    epochs: 16,
+    epochs: 17,
     batch: 32,
     rate: 0.0035,
     partRate: 0.1,
@@ -18,7 +18,7 @@ const READER = {
     minimumCount: 2,
     phraseCountWeight: 0.3,
     // The shares of sentences that are varied in each way, and the examples added for each sentence.
-    shares: { renamed: 0.3, chatty: 0.08, unpunctuated: 0.1, phrases: 0.2, chatter: 0.025, lists: 0.02 },
+    shares: { renamed: 0.3, chatty: 0.08, unpunctuated: 0.1, phrases: 0.22, chatter: 0.025, lists: 0.02 },
 };
 
 const NAMER = {

@@ -3,9 +3,10 @@ import { judgeFigures } from './figureVerdict.js';
 import { chanceOfAny, decidingClause, hasRole, readNote, stanceOf, textOf, wordsUnder } from './note.js';
 import { STANCES } from './readings.js';
 import { GRAVE_SUBSTANCES, substanceNamedBy } from './substances.js';
+import { NEGATED } from './terms.js';
 
 // Every one of the reader's networks must give a verdict this chance before it settles a side. See docs/classifier.md.
-const SURE = { verdict: 0.99, silence: 0.85 };
+const SURE = { verdict: 0.985, silence: 0.85 };
 // The name of a measured substance says little of what the waste is.
 const FIGURE_WEIGHT = 0.3;
 const ANSWERED_STANCES = { stated: 'yes', denied: 'no' };
@@ -91,6 +92,7 @@ export function readHazard(note, read, { state, answer }) {
         // An answer against what the note states is obeyed, but one of the two is wrong.
         ...(answered && { isSure: found.stance === answered || (found.stance !== 'yes' && found.stance !== 'no') }),
         ...substancesIn(words.filter(({ token }) => !hasRole(token, 'aside'))),
+        negatedStems: words.filter(({ negator }) => negator).map(({ key }) => key.slice(NEGATED.length)),
         hasAmount: hasAmount(ownText),
         rows: figures.map(({ rows }) => rows[0]),
         figureQuotes: quoted.map(({ tokens }) => textOf({ text: note.text, tokens })),

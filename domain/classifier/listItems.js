@@ -4,6 +4,8 @@ import { carriesMeaning } from './terms.js';
 
 const SEPARATORS = [',', ';', '.', '+', '/', '-', ':', 'e', 'ed', 'and', 'piu', 'plus'];
 
+const LINKS = ['di', 'del', 'della', 'dell', 'd', 'da', 'al', 'in', 'of'];
+const ANDS = ['e', 'ed', 'and'];
 const COMMAS = [',', ';'];
 const LONGEST_BARE_NAME = 3;
 // After a separator, a word with this much chance of starting a waste's name does so.
@@ -33,6 +35,8 @@ function startsIn(tokens) {
         // Brackets after a name say more about that waste.
         if (token.word === '(' || token.word === ')') isBracketed = token.word === '(' && starts.length > 0;
         if (isBracketed || !namesWaste(token) || isSeparator(token)) return;
+        if (at > 1 && LINKS.includes(tokens[at - 1].word) && namesWaste(tokens[at - 2])) return;
+        if (LINKS.includes(token.word)) return;
         const since = tokens.slice(starts[starts.length - 1] ?? 0, at);
         const isParted = since.some((other) => isSeparator(other) && roleOf(other) !== 'waste');
         const isNew = roleOf(token) === 'wasteStart' ? since.some(({ word }) => carriesMeaning(word)) : isParted;
@@ -66,4 +70,16 @@ export function splitList(tokens) {
         heading: tokens.slice(0, cuts[0]),
         items: cuts.map((cut, at) => trimmed(tokens.slice(cut, cuts[at + 1]))),
     };
+}
+
+/** Joins neighbouring items that are the same waste, unless a mark parts them: "stracci e guanti sporchi". */
+export function joinItems(tokens, items, isSameAsLast) {
+    const joined = [];
+    items.forEach((item, at) => {
+        const last = joined[joined.length - 1];
+        const gap = last && tokens.slice(tokens.indexOf(last[last.length - 1]) + 1, tokens.indexOf(item[0]));
+        const isJoined = gap?.every(({ word }) => ANDS.includes(word)) && isSameAsLast(at);
+        joined.push(isJoined ? [...joined.pop(), ...gap, ...item] : item);
+    });
+    return joined;
 }

@@ -1,3 +1,4 @@
+import { openDesignations, wordingGains } from './designations.js';
 import { dot, openMatrix } from './matrix.js';
 import { NO_WASTE } from './readings.js';
 import { STANCE } from './terms.js';
@@ -21,6 +22,7 @@ export function openNamer(weights) {
     const table = openTermTable(weights.terms, dimensions);
     const vectorsOf = wordVectors(table, weights);
     const cosinesWith = openMatrix(labelVectors, dimensions);
+    const gainsOf = wordingGains(openDesignations(weights.designations, labels.length));
     const labelNumbers = new Map(labels.map((label, at) => [label, at]));
 
     function along(vector, label) {
@@ -28,17 +30,23 @@ export function openNamer(weights) {
         return dot(vector, labelVectors.weights, row) * labelVectors.scales[row];
     }
 
-    /** A score for each label, in the order of `labels`, and the words that counted, each with its share in any score. */
+    /** A score and a gain for each label, in the order of `labels`, and the words that counted, with their shares in both. */
     function weigh(words, stance) {
         const counted = vectorsOf(words);
         const sum = new Array(dimensions).fill(0);
         for (const { vector } of counted) for (let at = 0; at < dimensions; at++) sum[at] += vector[at];
         table.add(sum, STANCE + stance, 1);
         const scale = sharpness / Math.sqrt(dot(sum, sum) + damping);
-        return {
-            scores: cosinesWith(sum.map((value) => scale * value)),
-            words: counted.map((word) => ({ ...word, supportFor: (label) => scale * along(word.vector, label) })),
-        };
+        const scores = cosinesWith(sum.map((value) => scale * value));
+        const gainsByWord = gainsOf(counted);
+        const gains = new Array(labels.length).fill(0);
+        for (const own of gainsByWord) own.forEach((gain, at) => (gains[at] += gain));
+        const supporting = counted.map((word, at) => ({
+            ...word,
+            supportFor: (label) =>
+                scale * along(word.vector, label) + (gainsByWord[at].get(labelNumbers.get(label)) ?? 0),
+        }));
+        return { scores, gains, words: supporting };
     }
 
     return { labels, labelNumbers, common, weigh };

@@ -37,8 +37,8 @@ export function weighNote({ read, namer }, note, { state, answer, sharedWords = 
 }
 
 /** The proposal for a weighed note as `classify` returns it, or null. */
-export function resultOf({ namer }, { clues, scores, words }) {
-    const ranking = rankCodes(namer, scores, clues);
+export function resultOf({ namer }, { clues, words, ...weighed }) {
+    const ranking = rankCodes(namer, weighed, clues);
     const proposal = propose(ranking, clues);
     if (!proposal) return null;
     return {

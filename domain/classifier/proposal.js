@@ -4,10 +4,11 @@ import { chanceOfAny } from './note.js';
 import { EXCLUSIONS, NO_WASTE } from './readings.js';
 import { likeliest, sideOf } from './side.js';
 import { CODES_NAMING, GRAVE_SUBSTANCES, isCalledFor } from './substances.js';
+import { ownKeys } from './wording.js';
 
 // Set on the validation rows and on real descriptions: see docs/classifier.md.
 const LEAST_CLARITY = { proposal: 3.6, high: 6, perChanceOfNoWaste: 5 };
-const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.82 };
+const LEAST_CHANCE = { rival: 0.02, medium: 0.35, high: 0.87 };
 // No more than this may speak for a note that is about no waste, or for the other side of the hazard line.
 const MOST_DOUBT = { kind: 0.15, side: 0.08 };
 const ALTERNATIVES = 2;
@@ -32,6 +33,10 @@ function rivalsOf(code, { leaders, chanceOf }, hazard) {
     return leaders.filter((other) => isCalledFor(other, hazard) || isSerious(other));
 }
 
+/** True if a hazardous entry is named after something that the note denies, as in "tranne i citotossici". */
+const isNamedAfterDenied = (entry, { negatedStems }) =>
+    entry.hazardous && negatedStems.some((key) => ownKeys(entry).includes(key));
+
 /** True if any part of the model has a doubt, however likely the code. */
 function isDoubted(code, side, { hazard, citedCodes, note, mayBeList }) {
     const { yes, no, open } = hazard.chances;
@@ -44,6 +49,7 @@ function isDoubted(code, side, { hazard, citedCodes, note, mayBeList }) {
         chanceOfAny([NO_WASTE, ...EXCLUSIONS], note) > MOST_DOUBT.kind ||
         mayBeList ||
         isResidual(code) ||
+        isNamedAfterDenied(findEntry(code), hazard) ||
         citedCodes.includes(code)
     );
 }

@@ -80,14 +80,14 @@ function shiftSides(codes, oddsOf, { hazard, scope }) {
  * `leaders` are the plausible codes, likeliest first, and `chanceOf` gives any code's probability.
  * `clarity` says how plainly the words describe a waste at all.
  */
-export function rankCodes({ labels, labelNumbers, common }, scores, clues) {
+export function rankCodes({ labels, labelNumbers, common }, { scores, gains }, clues) {
     const { citedCodes, scope } = clues;
     const known = new Map();
     const oddsOf = (code) => {
         if (known.has(code)) return known.get(code);
         const at = labelNumbers.get(code);
         const odds = Math.exp(
-            WEIGHTS.score * scores[at] + WEIGHTS.common * common[at] + adjustment(findEntry(code), clues),
+            WEIGHTS.score * (scores[at] + gains[at]) + WEIGHTS.common * common[at] + adjustment(findEntry(code), clues),
         );
         known.set(code, odds);
         return odds;

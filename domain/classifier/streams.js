@@ -1,4 +1,4 @@
-import { splitList } from './listItems.js';
+import { joinItems, splitList } from './listItems.js';
 import { exclusionOf, hasRole, readNote, stanceOf, textOf, wordsUnder } from './note.js';
 import { resultOf, weighNote } from './oneWaste.js';
 import { propose } from './proposal.js';
@@ -7,19 +7,29 @@ import { NO_WASTE } from './readings.js';
 
 // The reader's chance of several wastes from which a note is shown as a list, or at least is not "high".
 export const LIST_CHANCE = { shown: 0.7, shownIfBare: 0.08, doubted: 0.15 };
+// What is said around one waste, such as its origin, often holds for the others.
+const SHARED_CONTEXT_WEIGHT = 0.4;
 
+const differ = (outcomes) => new Set(outcomes.filter(Boolean)).size > 1;
 const speaksOfHazard = (tokens) => tokens.some((token) => hasRole(token, 'clause'));
 
-/** Each item as a note of its own. */
-function itemNotes({ read }, { text }, heading, items) {
+/** An item as a note of its own. */
+function itemNote({ read }, { text }, heading, tokens) {
     // A verdict in the heading is about every item.
     const shared = speaksOfHazard(heading) ? heading : [];
-    return items.map((tokens) => {
-        const own = readNote(read, text, [...shared, ...tokens]);
-        // The list has shown that the item is a waste, and which of its words name it.
-        const roles = stanceOf(own) === 'silent' && { tokens: [...shared, ...tokens] };
-        return { ...own, ...roles, kinds: { ...own.kinds, [NO_WASTE]: 0 }, ownText: textOf({ text, tokens }) };
-    });
+    const own = readNote(read, text, [...shared, ...tokens]);
+    // The list has shown that the item is a waste, and which of its words name it.
+    const roles = stanceOf(own) === 'silent' && { tokens: [...shared, ...tokens] };
+    return { ...own, ...roles, kinds: { ...own.kinds, [NO_WASTE]: 0 }, ownText: textOf({ text, tokens }) };
+}
+
+function wordsSharedWith({ tokens: own }, { tokens }, heading) {
+    const isElsewhere = ({ start }) => !own.some((token) => token.start === start);
+    const context = tokens.slice(heading.length).filter((token) => hasRole(token, 'context') && isElsewhere(token));
+    return [
+        ...wordsUnder('silent', { tokens: heading }),
+        ...wordsUnder('silent', { tokens: context }).map((word) => ({ ...word, weight: SHARED_CONTEXT_WEIGHT })),
+    ];
 }
 
 /** How much of the other items' chances falls in each chapter: wastes listed together tend to share an origin. */
@@ -41,25 +51,34 @@ function chapterSharesOf(rankings) {
 export function streamsOf(model, note, answers = []) {
     const { heading, items } = splitList(note.tokens);
     if (items.length < 2) return null;
-    const sharedWords = wordsUnder('silent', { tokens: heading });
-    const weigh = (item, answer) => weighNote(model, item, { answer, sharedWords });
-    const listed = itemNotes(model, note, heading, items).map((item) => {
+    const weigh = (item, answer) =>
+        weighNote(model, item, { answer, sharedWords: wordsSharedWith(item, note, heading) });
+    const readItem = (tokens) => {
+        const item = itemNote(model, note, heading, tokens);
         const weighed = weigh(item);
-        const ranking = rankCodes(model.namer, weighed.scores, weighed.clues);
+        const ranking = rankCodes(model.namer, weighed, weighed.clues);
         const exclusion = exclusionOf(item);
         return { item, weighed, ranking, exclusion, found: exclusion ?? propose(ranking, weighed.clues)?.code };
-    });
-    // Opening words that name no waste are a heading. Later ones stay, so that no waste is forgotten.
-    const wastes = listed[0].found ? listed : listed.slice(1);
-    const isList = new Set(wastes.map(({ found }) => found).filter(Boolean)).size > 1;
-    if (!isList || !wastes.some(({ found, exclusion }) => found && !exclusion)) return null;
-
-    return wastes.map(({ item, weighed, exclusion }, at) => {
+    };
+    const apart = items.map(readItem);
+    const joined = joinItems(note.tokens, items, (at) => apart[at].found && apart[at].found === apart[at - 1].found);
+    const listed = joined.map((tokens) => apart[items.indexOf(tokens)] ?? readItem(tokens));
+    const resultAt = (at, answer) => {
+        const { item, weighed, exclusion } = listed[at];
         const text = item.ownText;
         if (exclusion) return { text, code: null, exclusion };
-        const chapterShares = chapterSharesOf(wastes.filter((_, other) => other !== at).map(({ ranking }) => ranking));
-        const { clues, ...rest } = answers[at] ? weigh(item, answers[at]) : weighed;
+        const others = listed.filter(({ found }, other) => found && other !== at);
+        const chapterShares = chapterSharesOf(others.map(({ ranking }) => ranking));
+        const { clues, ...rest } = answer ? weigh(item, answer) : weighed;
         const mayBeList = item.kinds.several >= LIST_CHANCE.doubted;
         return { text, code: null, ...resultOf(model, { ...rest, clues: { ...clues, chapterShares, mayBeList } }) };
-    });
+    };
+    if (!differ(listed.map(({ found }) => found))) return null;
+    const results = listed.map((_, at) => resultAt(at));
+    const outcomes = results.map(({ code, exclusion }) => code ?? exclusion);
+    if (!differ(outcomes) || !results.some(({ code }) => code)) return null;
+
+    // Opening words that name no waste are a heading. Later ones stay, so that no waste is forgotten.
+    const first = outcomes[0] ? 0 : 1;
+    return results.slice(first).map((result, at) => (answers[at] ? resultAt(first + at, answers[at]) : result));
 }

@@ -1,5 +1,5 @@
 import { stem } from '../stem.js';
-import { isPause } from './tokens.js';
+import { isPause, tokenise } from './tokens.js';
 
 const setOf = (words) => new Set(words.split(/\s+/));
 
@@ -8,6 +8,9 @@ const FUNCTION_WORDS = setOf(`di del della dello dei degli delle dell il lo la g
     dagli dalle dall che si ci tra the of and or an to for from with on at by is are was were be been it its as that
     this these including do does did has have had`);
 const NEGATORS = setOf('senza non tranne eccetto escluso esclusa esclusi escluse not no without excluding except');
+// "Senza A o B" denies both. "Non A o B" may not.
+const WIDE_NEGATORS = setOf('senza without');
+const ALTERNATIVES = setOf('o ne or nor /');
 const UNITS = setOf('mg kg ppm ppb ss');
 const FRAGMENT_LENGTHS = [3, 4, 5];
 
@@ -31,17 +34,22 @@ export const carriesMeaning = (word) =>
 export function wordsOf(tokens, denies) {
     const words = [];
     let negator = null;
-    for (const token of tokens) {
+    for (const [at, token] of tokens.entries()) {
         const { typed, word, roles } = token;
+        const last = words[words.length - 1];
         if (NEGATORS.has(word)) {
-            negator = typed;
+            negator = token;
+        } else if (ALTERNATIVES.has(word)) {
+            const isBetweenWords = last?.token === tokens[at - 1] && carriesMeaning(tokens[at + 1]?.word ?? '');
+            if (isBetweenWords && WIDE_NEGATORS.has(last?.negator?.word)) negator = last.negator;
         } else if (isPause(word)) {
             negator = null;
         } else if (carriesMeaning(word)) {
             const isDenied = Boolean(negator) || denies(token);
             words.push({
                 token,
-                typed: negator ? `${negator} ${typed}` : typed,
+                typed: negator ? `${negator.typed} ${typed}` : typed,
+                negator,
                 key: (isDenied ? NEGATED : '') + stem(word),
                 weight: ROLE_NAMES.reduce((sum, role) => sum + ROLE_WEIGHTS[role] * roles[role], 0),
                 isDenied,
@@ -51,6 +59,14 @@ export function wordsOf(tokens, denies) {
     }
     return words;
 }
+
+/** The keys of a text that needs no reader, such as a designation. */
+export function keysOf(text) {
+    const tokens = tokenise(text).map((token) => ({ ...token, roles: {} }));
+    return wordsOf(tokens, () => false).map(({ key }) => key);
+}
+
+export const rootOf = (key) => key.replace(/(?:[aeio]|ing|ed)$/, '');
 
 /** Order is dropped, so that "steel drums" and "drums, steel" meet. */
 export const pairKey = (first, second) => (first < second ? first + PAIRED + second : second + PAIRED + first);

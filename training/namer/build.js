@@ -3,6 +3,7 @@ import { storeMatrix } from '../../domain/classifier/matrix.js';
 import { NO_WASTE } from '../../domain/classifier/readings.js';
 import { storeTermTable } from '../../domain/classifier/termTable.js';
 import { shelveWords } from '../../domain/spelling.js';
+import { indexDesignations } from './designations.js';
 import { namingExamples } from './examples.js';
 import { fit } from './fit.js';
 import { buildVocabulary, isWord } from './vocabulary.js';
@@ -26,6 +27,7 @@ export function buildNamer(data, read, settings, examples = namingExamples(data,
         labels,
         common: labels.map((label) => data.common[label] ?? 1),
         labelVectors: storeMatrix(labelVectors, dimensions),
+        designations: indexDesignations(labels, data.lexicon),
         spellings: shelveWords(mostFrequentFirst(vocabulary.wordCounts, settings.minimumSpellingCount)),
         terms: storeTermTable(vocabulary.terms.keys(), (key) => parts.vectorOf(vocabulary.terms.get(key))),
     };

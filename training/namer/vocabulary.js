@@ -1,4 +1,4 @@
-import { fragmentKeys, NEGATED, pairKey, STANCE } from '../../domain/classifier/terms.js';
+import { fragmentKeys, NEGATED, pairKey, rootOf, STANCE } from '../../domain/classifier/terms.js';
 import { numberParts, tally } from '../parts.js';
 
 export const isWord = (key) => /^[a-z0-9&]+$/.test(key);
@@ -33,7 +33,7 @@ export function buildVocabulary(examples, lexicon, settings) {
         if (sign) return parts;
         return [
             ...parts,
-            [`root ${key.replace(/(?:[aeio]|ing|ed)$/, '')}`, root],
+            [`root ${rootOf(key)}`, root],
             ...fragmentKeys(key)
                 .filter((name) => fragments.has(name))
                 .map((name) => [name, fragment]),

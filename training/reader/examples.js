@@ -9,6 +9,7 @@ const PAUSES = [',', ';', '.', ':'];
 const LONGEST_NAME = 7;
 const LONGEST_LISTED_NAME = 4;
 const FURTHER_REMARK = 0.4;
+const DICTATED_LIST = 0.3;
 
 const isJoiner = (word) => JOINERS.includes(word) || LAST_JOINERS.includes(word) || PAUSES.includes(word);
 const bitsOf = (all, names) => names.reduce((bits, name) => bits | (1 << all.indexOf(name)), 0);
@@ -28,6 +29,9 @@ function rolesIn({ role, words }) {
     if (role === 'phrase') return words.map(() => rolesOf('context', 'wasteStart', 'waste', 'clause'));
     return words.map(() => ROLE_BITS[role]);
 }
+
+const unpunctuated = (spans) =>
+    spans.map((span) => ({ ...span, words: span.words.filter((word) => !PAUSES.includes(word)) }));
 
 const exampleOf = (kinds, spans) => ({
     kinds,
@@ -89,9 +93,7 @@ export function exampleMaker(sentences, corpusPhrases, shares, random) {
             return { role: 'name', words: random.pick(names).words };
         });
         if (chance(shares.chatty)) varied = amidChatter(varied);
-        if (chance(shares.unpunctuated)) {
-            varied = varied.map((span) => ({ ...span, words: span.words.filter((word) => !PAUSES.includes(word)) }));
-        }
+        if (chance(shares.unpunctuated)) varied = unpunctuated(varied);
         return exampleOf(kindsOf(kind), varied);
     }
 
@@ -112,7 +114,8 @@ export function exampleMaker(sentences, corpusPhrases, shares, random) {
                 ? random.pick(shortNotes).spans
                 : [{ role: 'waste', words: random.pick(shortNames).words }]),
         ]);
-        return exampleOf(kindsOf('several'), spans.flat().slice(1));
+        const listed = spans.flat().slice(1);
+        return exampleOf(kindsOf('several'), count > 2 && chance(DICTATED_LIST) ? unpunctuated(listed) : listed);
     }
 
     const some = (share, make) => Array.from({ length: Math.round(share * sentences.length) }, make);

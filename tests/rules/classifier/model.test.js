@@ -30,6 +30,7 @@ test.each([
     ['empty', () => ({})],
     ['cut short', damaged('namer', ({ terms }) => ({ terms: { ...terms, rows: terms.rows.slice(0, -1) } }))],
     ['for another list', damaged('namer', ({ labels }) => ({ labels: labels.slice(1) }))],
+    ['short of its index', damaged('namer', () => ({ designations: undefined }))],
     ['short of a network', damaged('reader', ({ members }) => ({ members: members.slice(1) }))],
 ])('a model that is %s is reported as unavailable', async (_, load) => {
     const { LocalModel, ModelUnavailableError } = serviceWith(WEIGHTS, () => load);

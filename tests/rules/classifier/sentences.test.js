@@ -34,6 +34,11 @@ describe('the side of a pair', () => {
     });
 });
 
+test.each(['farmaci del reparto, tutti tranne i citotossici', 'all the ward medicines except cytotoxic ones'])(
+    '"%s" is not surely what it leaves out',
+    async (text) => expect(await classify(text)).not.toMatchObject({ code: '180108', confidence: 'high' }),
+);
+
 describe('a figure', () => {
     test('over a limit gives the hazardous side, with its properties and a row for the HP Assessment', async () => {
         const result = await classify('terra da scavo, piombo 30000 mg/kg');
@@ -80,6 +85,12 @@ describe('a list', () => {
         ['concrete, timber, plasterboard, cables', ['170101', '170201', '170802', '170411']],
     ])('of bare names, "%s", is split at each', async (text, codes) => {
         expect((await classify(text)).streams.map(({ code }) => code)).toEqual(codes);
+    });
+
+    test('keeps together a waste whose name holds an "and"', async () => {
+        const { streams } = await classify('pneumatici; stracci e guanti sporchi di grasso; filtri olio');
+        expect(streams.map(({ code }) => code)).toEqual(['160103', '150202', '160107']);
+        expect(streams[1].text).toBe('stracci e guanti sporchi di grasso');
     });
 
     test('keeps a verdict with the waste that it is about', async () => {

@@ -11,19 +11,33 @@ const LIMIT_WORDS = /\b(?:limit[ei]?|sogli[ae]|threshold|csc|max|contro|against)
 const EVERYDAY_WORDS = /^(?:al|as|be|ca|co|se|si|te|na|mo|[A-Za-z])$|^(?:Al|As|Be|Se|Si)$/;
 const UNCLASSIFYING_KINDS = ['general', 'condition'];
 const MOST_FIGURES = 12;
+const PER_KILO = ' (?:al|per|a|su) (?:chilo(?:grammo)?|kilo(?:gram(?:m[eo])?)?|kg)';
+const SPOKEN_UNITS = {
+    'mg/kg': `milligram(?:mi|mes|s)?${PER_KILO}|part[is] per mil+ione?`,
+    'µg/kg': `microgram(?:mi|mes|s)?${PER_KILO}|part[is] per (?:miliardo|billion)`,
+    '%': 'per ?cento?',
+};
+// A number in words is not read, but its unit shows that the note gives one.
+const SPOKEN_AMOUNT = /(?:milli|micro|nano)gram|part[is] per [mb]il|\bper ?cento?\b|\b(?:pp[mb]|[mun]g\/(?:kg|l))\b/i;
 
 let pattern;
 
 function amountsIn(text) {
     pattern ??= new RegExp(
-        `(?:(${SIGN}) ?)?(?<![a-z\\d.,])(\\d{1,3}(?: \\d{3})+|${NUMBER}) ?(${UNIT}(?![a-z])(?: ?${BASIS})?)`,
+        `(?:(${SIGN}) ?)?(?<![a-z\\d.,])(\\d{1,3}(?: \\d{3})+|${NUMBER}) ?((?:${Object.values(SPOKEN_UNITS).join('|')}|${UNIT})(?![a-z])(?: ?${BASIS})?)`,
         'gi',
     );
     return [...text.matchAll(pattern)].slice(0, MOST_FIGURES);
 }
 
 /** True if the text gives a concentration, whether or not the substance is one that the hazard rules know. */
-export const hasAmount = (text) => /\d/.test(text) && amountsIn(text).length > 0;
+export const hasAmount = (text) => SPOKEN_AMOUNT.test(text) || (/\d/.test(text) && amountsIn(text).length > 0);
+
+const withSymbol = (unit) =>
+    Object.entries(SPOKEN_UNITS).reduce(
+        (text, [symbol, spoken]) => text.replace(new RegExp(spoken, 'i'), symbol),
+        unit,
+    );
 
 function nameAt(text, tokens) {
     if (tokens.length === 0 || !/[a-z]/.test(tokens[0].word)) return null;
@@ -74,7 +88,7 @@ export function findFigures(text, tokens) {
         const before = between(free, index);
         const leadsOn = LEADS_TO_NAME.includes(after[0]?.word);
         const named = (leadsOn && nameAfter(text, after)) || nameBefore(text, before) || nameAfter(text, after);
-        const { unit, basis } = readUnit(printedUnit) ?? {};
+        const { unit, basis } = readUnit(printedUnit) ?? readUnit(withSymbol(printedUnit)) ?? {};
         free = Math.max(end, named?.tokens[named.tokens.length - 1].end ?? 0);
         if (!named || !unit || UNCLASSIFYING_KINDS.includes(named.parameter.kind)) return;
 

@@ -30,8 +30,11 @@ function byText(note) {
 function besideHarmlessFigures(note, figures, read) {
     const rest = note.tokens.filter((token) => !figures.some(({ tokens }) => tokens.includes(token)));
     const own = byText(note);
-    if (own.stance !== 'yes' || rest.length === 0) return { ...own, isSure: false };
-    return { ...byText(readNote(read, note.text, rest)), isSure: false, quote: own.quote };
+    // The figure may also have hidden a hazard that the note names elsewhere.
+    const mayDiffer = own.stance === 'yes' || rest.some(({ word }) => substanceNamedBy(word));
+    const without = mayDiffer && rest.length > 0 ? byText(readNote(read, note.text, rest)) : own;
+    const found = own.stance === 'yes' || without.stance === 'yes' ? without : own;
+    return { ...found, isSure: false, quote: own.quote };
 }
 
 function verdictOf(note, figures, { grounds, over, doubt, lean }, read) {

@@ -58,6 +58,21 @@ describe('a figure', () => {
         expect(result.confidence).not.toBe('high');
     });
 
+    test.each([
+        ['terra da scavo pericolosa con piombo 5 mg/kg', '170503'],
+        ['terra da scavo intrisa di gasolio, piombo 5 mg/kg', '170503'],
+        ['stracci sporchi di solvente piombo 2 mg/kg', '150202'],
+        ['soil with asbestos fragments and lead 20 mg/kg', '170503'],
+    ])('that is harmless leaves "%s" as %s', async (text, code) => {
+        expect(await classify(text)).toMatchObject({ code, confidence: 'medium' });
+    });
+
+    test('in words is never "high"', async () => {
+        expect((await classify('terreno contaminato da mercurio, due microgrammi al chilo')).confidence).not.toBe(
+            'high',
+        );
+    });
+
     test('for PCB decides the code of an oil', async () => {
         expect((await classify('olio del trasformatore, PCB 12 ppm')).code).toBe('130307');
         expect((await classify('olio del trasformatore, PCB 400 ppm')).code).toBe('130301');

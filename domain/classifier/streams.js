@@ -8,7 +8,7 @@ import { NO_WASTE } from './readings.js';
 // The reader's chance of several wastes from which a note is shown as a list, or at least is not "high".
 export const LIST_CHANCE = { shown: 0.7, shownIfBare: 0.08, doubted: 0.15 };
 // What is said around one waste, such as its origin, often holds for the others.
-const SHARED_CONTEXT_WEIGHT = 0.4;
+const SHARED_CONTEXT = { words: 4, weight: 0.4 };
 
 const differ = (outcomes) => new Set(outcomes.filter(Boolean)).size > 1;
 const speaksOfHazard = (tokens) => tokens.some((token) => hasRole(token, 'clause'));
@@ -28,7 +28,9 @@ function wordsSharedWith({ tokens: own }, { tokens }, heading) {
     const context = tokens.slice(heading.length).filter((token) => hasRole(token, 'context') && isElsewhere(token));
     return [
         ...wordsUnder('silent', { tokens: heading }),
-        ...wordsUnder('silent', { tokens: context }).map((word) => ({ ...word, weight: SHARED_CONTEXT_WEIGHT })),
+        ...wordsUnder('silent', { tokens: context })
+            .slice(0, SHARED_CONTEXT.words)
+            .map((word) => ({ ...word, weight: SHARED_CONTEXT.weight })),
     ];
 }
 

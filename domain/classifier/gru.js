@@ -9,10 +9,12 @@ export const gate = (x) => 0.5 + 0.5 * squash(0.5 * x);
 export function openGru(weights, inputSize, size) {
     const fromInput = openMatrix(weights.input, inputSize);
     const fromState = openMatrix(weights.state, size);
+    const inputs = new WeakMap();
     return (vectors) => {
         let state = new Array(size).fill(0);
         return vectors.map((vector) => {
-            const input = fromInput(vector);
+            if (!inputs.has(vector)) inputs.set(vector, fromInput(vector));
+            const input = inputs.get(vector);
             const past = fromState(state);
             state = state.map((before, at) => {
                 const reset = gate(input[at] + past[at]);

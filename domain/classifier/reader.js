@@ -5,6 +5,7 @@ import { openTermTable } from './termTable.js';
 
 const PREFIX_LENGTHS = [3, 4, 5, 7];
 const SUFFIX_LENGTH = 3;
+const MOST_RECENT_WORDS = 300;
 /** The piece that stands for a word of which the reader knows only letters. */
 export const UNKNOWN = '_';
 
@@ -64,18 +65,23 @@ export function openReader({ sizes, terms, members }) {
     const table = openTermTable(terms, members.length * sizes.word);
     const networks = members.map((member) => openMember(member, sizes));
 
-    function vectorOf({ word }) {
+    // Common words recur, and a list is read twice. A network does not multiply the same vector again.
+    const recent = new Map();
+
+    function vectorsOf({ word }) {
         const key = readerKey(word);
-        const vector = new Array(members.length * sizes.word).fill(0);
-        if (!table.add(vector, key, 1)) for (const piece of [UNKNOWN, ...piecesOf(key)]) table.add(vector, piece, 1);
-        return vector;
+        if (recent.has(key)) return recent.get(key);
+        const all = new Array(members.length * sizes.word).fill(0);
+        if (!table.add(all, key, 1)) for (const piece of [UNKNOWN, ...piecesOf(key)]) table.add(all, piece, 1);
+        const vectors = members.map((_, at) => all.slice(at * sizes.word, (at + 1) * sizes.word));
+        if (recent.size === MOST_RECENT_WORDS) recent.clear();
+        recent.set(key, vectors);
+        return vectors;
     }
 
     return (tokens) => {
-        const vectors = tokens.map(vectorOf);
-        const results = networks.map((network, at) =>
-            network(vectors.map((vector) => vector.slice(at * sizes.word, (at + 1) * sizes.word))),
-        );
+        const vectors = tokens.map(vectorsOf);
+        const results = networks.map((network, at) => network(vectors.map((own) => own[at])));
         const kinds = results.map((result) => result.kinds);
         return {
             kinds: meanChances(NOTE_KINDS, kinds),

@@ -6,20 +6,20 @@ import { readJsonLines } from '../training/files.js';
 import { readValidationRows } from '../training/score.js';
 import { contentWordsOf } from '../training/split.js';
 
-// Per cent. Each floor leaves room for what retraining alone moves: about two points on a hundred rows.
+// Per cent. Retraining alone moves a score by about two points, which is more than some floors leave.
 const FLOORS = {
     'Real descriptions': {
-        'public-it': { first: 80, within3: 92, afterOneAnswer: 89, saidHigh: 25, rightWhenHigh: 86 },
-        'public-en': { first: 67, within3: 83, afterOneAnswer: 82, saidHigh: 25, rightWhenHigh: 89 },
+        'public-it': { first: 80, within3: 92, afterOneAnswer: 90, saidHigh: 25, rightWhenHigh: 89 },
+        'public-en': { first: 67, within3: 83, afterOneAnswer: 82, saidHigh: 26, rightWhenHigh: 89 },
     },
     'Validation notes': {
-        'hazard-yes': { right: 90, saidHigh: 30 },
-        'hazard-no': { right: 89, saidHigh: 30 },
+        'hazard-yes': { right: 92, saidHigh: 30 },
+        'hazard-no': { right: 90, saidHigh: 30 },
         figure: { right: 90 },
         order: { right: 92 },
         outside: { right: 93 },
         'not-waste': { right: 92 },
-        several: { right: 78 },
+        several: { right: 80 },
         'one-mixed': { right: 90 },
     },
     'Field sentences': {
